@@ -1,0 +1,61 @@
+export const colors = {
+  primary: '#D20236',
+  primaryDark: '#6C011C',
+  primaryTint: '#FDF2F5',
+  primaryTintBorder: '#F0D0D8',
+  primaryDisabled: '#E9A9B6',
+  onPrimary: '#FFFFFF',
+  success: '#1A7F37',
+  successTint: '#EAFAF0',
+  warning: '#9A6700',
+  warningTint: '#FFF7E6',
+  info: '#2B6CB0',
+  infoTint: '#EEF4FC',
+  gold: '#C99700',
+  goldOnPrimary: '#F6D97E',
+  textPrimary: '#111111',
+  textBody: '#333333',
+  textMuted: '#666666',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F5F5F5',
+  surfaceOnPrimary: 'rgba(255, 255, 255, 0.16)',
+  backgroundGrouped: '#F7F7F7',
+  backgroundAuth: '#FFF7F9',
+  backgroundAuthOrnament: 'rgba(210, 2, 54, 0.06)',
+  backgroundMedia: '#000000',
+  backdrop: 'rgba(0, 0, 0, 0.4)',
+  coverScrim: '#2E000C',
+  borderCard: '#F0F0F0',
+  borderInput: '#E0E0E0',
+  borderControl: '#8C8C8C',
+  bubbleOutgoing: '#FDEAEF',
+  bubbleIncoming: '#F0F0F0',
+  transparent: 'transparent',
+} as const;
+
+export type ColorName = keyof typeof colors;
+
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
+
+export const radii = {
+  control: 8,
+  card: 14,
+  section: 16,
+  sheet: 24,
+  pill: 999,
+} as const;
+
+export const iconSizes = { sm: 14, md: 18, lg: 22 } as const;
+
+export const shadows = { card: '0 2px 6px rgba(0, 0, 0, 0.05)' } as const;
+
+export const MIN_TOUCH_TARGET_SIZE = 44;
+
+export const ANIMATION_DURATION_MS = 220;

@@ -1,0 +1,64 @@
+import type { Language } from '../i18n/languages';
+
+export type FontWeight = 'regular' | 'medium' | 'semiBold' | 'bold' | 'accent';
+
+type TextStyleSpecification = {
+  fontSize: number;
+  lineHeight: number;
+  weight: FontWeight;
+};
+
+export const textVariants = {
+  display: { fontSize: 40, lineHeight: 48, weight: 'semiBold' },
+  title: { fontSize: 26, lineHeight: 32, weight: 'bold' },
+  sheetTitle: { fontSize: 20, lineHeight: 26, weight: 'bold' },
+  header: { fontSize: 18, lineHeight: 24, weight: 'bold' },
+  section: { fontSize: 16, lineHeight: 22, weight: 'bold' },
+  label: { fontSize: 15, lineHeight: 21, weight: 'semiBold' },
+  bodyLarge: { fontSize: 15, lineHeight: 22, weight: 'regular' },
+  body: { fontSize: 14, lineHeight: 20, weight: 'regular' },
+  secondary: { fontSize: 13, lineHeight: 19, weight: 'regular' },
+  caption: { fontSize: 12, lineHeight: 16, weight: 'regular' },
+  tab: { fontSize: 11, lineHeight: 14, weight: 'semiBold' },
+} satisfies Record<string, TextStyleSpecification>;
+
+export type TextVariant = keyof typeof textVariants;
+
+type Typeface = {
+  /** PostScript names, which are also the file names in src/assets/fonts. */
+  fontFamilies: Record<FontWeight, string>;
+  lineHeightScale: number;
+};
+
+export const typefaces: Record<Language, Typeface> = {
+  en: {
+    fontFamilies: {
+      regular: 'Outfit-Regular',
+      medium: 'Outfit-Medium',
+      semiBold: 'Outfit-SemiBold',
+      bold: 'Outfit-Bold',
+      accent: 'YesevaOne-Regular',
+    },
+    lineHeightScale: 1,
+  },
+  ar: {
+    fontFamilies: {
+      regular: 'NotoSansArabic-Regular',
+      medium: 'NotoSansArabic-Medium',
+      semiBold: 'NotoSansArabic-SemiBold',
+      bold: 'NotoSansArabic-Bold',
+      accent: 'NotoSansArabic-Bold',
+    },
+    lineHeightScale: 1.2,
+  },
+  ur: {
+    fontFamilies: {
+      regular: 'NotoNastaliqUrdu-Regular',
+      medium: 'NotoNastaliqUrdu-Regular',
+      semiBold: 'NotoNastaliqUrdu-Bold',
+      bold: 'NotoNastaliqUrdu-Bold',
+      accent: 'NotoNastaliqUrdu-Bold',
+    },
+    lineHeightScale: 1.7,
+  },
+};

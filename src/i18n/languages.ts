@@ -1,0 +1,5 @@
+export const LANGUAGES = ['en', 'ar', 'ur'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+export type LayoutDirection = 'ltr' | 'rtl';
