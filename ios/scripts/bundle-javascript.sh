@@ -6,6 +6,9 @@ export PROJECT_ROOT="$PROJECT_DIR/.."
 export ENTRY_FILE="$PROJECT_ROOT/index.js"
 export BUNDLE_COMMAND="export:embed"
 
+# With a source map, Hermes omits the debug information from the bytecode, as it does on Android.
+export SOURCEMAP_FILE="$DERIVED_FILE_DIR/main.jsbundle.map"
+
 # npm nests @expo/cli inside the expo package.
 CLI_PATH="$("$NODE_BINARY" --print "require.resolve('@expo/cli', { paths: [require.resolve('expo/package.json')] })")"
 export CLI_PATH
