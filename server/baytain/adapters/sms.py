@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class SmsSender(Protocol):
+    def send_sms(self, recipient: str, text: str) -> None: ...

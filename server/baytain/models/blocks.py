@@ -1,0 +1,20 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from baytain.clock import get_current_time
+from baytain.models.base import Model
+
+
+class Block(Model):
+    __tablename__ = "blocks"
+    __table_args__ = (
+        UniqueConstraint("blocker_profile_id", "blocked_profile_id"),
+        Index(None, "blocked_profile_id", "blocker_profile_id"),
+    )
+
+    blocker_profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
+    blocked_profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

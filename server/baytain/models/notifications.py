@@ -1,0 +1,49 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from baytain.clock import get_current_time
+from baytain.models.base import Model
+
+
+class NotificationKind(StrEnum):
+    INTEREST_RECEIVED = auto()
+    INTEREST_ACCEPTED = auto()
+    PHOTO_REQUEST_RECEIVED = auto()
+    PHOTO_REQUEST_GRANTED = auto()
+    VERIFICATION_APPROVED = auto()
+    VERIFICATION_REJECTED = auto()
+    PHOTO_REMOVED_BY_STAFF = auto()
+    GUARDIAN_LINKED = auto()
+    GUARDIAN_LEFT = auto()
+    GUARDIAN_EDITED_PROFILE = auto()
+    GUARDIAN_CHANGED_IDENTITY = auto()
+    GUARDIAN_MANAGED_INTEREST = auto()
+
+
+class Notification(Model):
+    """A notification to user_id, who is the candidate profile_id or one of their guardians."""
+
+    __tablename__ = "notifications"
+    __table_args__ = (
+        Index(None, "user_id", "created_at"),
+        Index(None, "user_id", postgresql_where=text("read_at IS NULL")),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    kind: Mapped[NotificationKind]
+    profile_id: Mapped[UUID] = mapped_column(
+        ForeignKey("profiles.id", ondelete="CASCADE"), index=True
+    )
+    other_profile_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("profiles.id", ondelete="CASCADE"), index=True
+    )
+    # The guardian whose action caused the notification.
+    guardian_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    read_at: Mapped[datetime | None]

@@ -1,0 +1,79 @@
+"""Authentication, validation and the transaction that all client-to-server events share."""
+
+import logging
+from collections.abc import Callable
+from typing import Any, TypeVar
+
+from flask import request
+from flask_socketio import join_room
+from pydantic import ValidationError
+from socketio.exceptions import ConnectionRefusedError
+
+from baytain.database import commit_transaction
+from baytain.errors.common import ApiError, InternalError, InvalidSessionError
+from baytain.models.accounts import User
+from baytain.operations import sessions
+from baytain.realtime.publishing import get_room_name, socketio
+from baytain.schemas.common import ClientEvent, Schema
+from baytain.serializers.errors import serialize_api_error, serialize_validation_error
+
+logger = logging.getLogger(__name__)
+
+EventType = TypeVar("EventType", bound=ClientEvent)
+Acknowledgement = dict[str, Any]
+
+
+class SocketCredentials(Schema):
+    token: str
+
+
+def register_connection_handlers() -> None:
+    socketio.on_event("connect", handle_connect)
+    socketio.on_event("disconnect", handle_disconnect)
+
+
+def register_event_handler(
+    event_type: type[EventType], handler: Callable[[User, EventType], Schema]
+) -> None:
+    """Acknowledge each event_type with {"data": handler's result} or {"error": ErrorResponse}."""
+
+    def handle_event(payload: object = None, *_extra_arguments: object) -> Acknowledgement:
+        try:
+            user = sessions.authenticate_socket(_get_socket_id()).user
+            sessions.require_active_account(user)
+            result = handler(user, event_type.model_validate(payload))
+            commit_transaction()
+            return {"data": result.model_dump(mode="json")}
+        except ApiError as error:
+            error_response = serialize_api_error(error)
+        except ValidationError as error:
+            error_response = serialize_validation_error(error)
+        except Exception:
+            logger.exception("Handler of %s failed", event_type.event_name)
+            error_response = serialize_api_error(InternalError())
+        return {"error": error_response.model_dump(mode="json")}
+
+    socketio.on_event(event_type.event_name, handle_event)
+
+
+def handle_connect(credentials: object) -> None:
+    try:
+        auth_session = sessions.authenticate_token(
+            SocketCredentials.model_validate(credentials).token
+        )
+    except (InvalidSessionError, ValidationError) as error:
+        raise ConnectionRefusedError(InvalidSessionError.code) from error
+    sessions.add_socket_connection(auth_session, _get_socket_id())
+    commit_transaction()
+    join_room(get_room_name(auth_session.user_id))
+
+
+def handle_disconnect(_reason: str) -> None:
+    sessions.remove_socket_connection(_get_socket_id())
+    commit_transaction()
+
+
+def _get_socket_id() -> str:
+    # Flask-SocketIO adds the attribute to Flask's request object.
+    socket_id: str = request.sid  # type: ignore[attr-defined]
+    return socket_id

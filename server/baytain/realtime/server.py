@@ -1,0 +1,25 @@
+from typing import Any
+
+from flask import Flask
+
+from baytain.realtime.handlers import register_connection_handlers
+from baytain.realtime.publishing import socketio
+from baytain.settings import Settings
+
+MAX_PACKET_BYTES = 64 * 1024
+
+
+def attach_socket_server(app: Flask, settings: Settings) -> None:
+    options: dict[str, Any] = {
+        "async_mode": "gevent",
+        # Handling one event at a time on each socket preserves the order of a burst.
+        "async_handlers": False,
+        # Android's WebSocket client sends the server's own URL as its Origin header.
+        "cors_allowed_origins": [settings.public_url, *settings.allowed_origins],
+        "max_http_buffer_size": MAX_PACKET_BYTES,
+        "message_queue": settings.redis_url,
+        # The polling transport would need sticky sessions.
+        "transports": ["websocket"],
+    }
+    socketio.init_app(app, **options)
+    register_connection_handlers()

@@ -1,0 +1,32 @@
+from pathlib import Path
+from typing import Annotated
+
+from pydantic import AfterValidator, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+
+
+def normalize_database_url(database_url: str) -> str:
+    """Select the psycopg driver for a postgres:// or postgresql:// URL."""
+    url = make_url(database_url).set(drivername="postgresql+psycopg")
+    return url.render_as_string(hide_password=False)
+
+
+DatabaseUrl = Annotated[str, AfterValidator(normalize_database_url)]
+BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+
+
+class Settings(BaseSettings):
+    """Configuration of create_app. Each field is read from the variable of the same name."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    secret_key: SecretStr = Field(min_length=32)
+    database_url: DatabaseUrl
+    storage_directory: Path
+    public_url: BaseUrl
+    operator_name: str
+    operator_email: str
+    redis_url: str | None = None
+    allowed_origins: list[str] = []
+    sign_in_requests_per_ip_per_hour: int = 100

@@ -1,0 +1,78 @@
+import os
+from datetime import UTC, datetime
+
+import pytest
+from sqlalchemy import text
+
+from baytain.app import create_app
+from baytain.database import db
+from baytain.http.rate_limits import limiter
+from baytain.models.base import Model
+from baytain.models.profile_options import Gender
+from dev.configuration import create_dev_settings, create_fake_adapters
+from dev.database import drop_database, get_database_url, migrate_database
+from dev.factories.members import create_candidate
+from dev.fakes.message_sender import FakeMessageSender
+from tests.support.clients import ApiClient
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    url = get_database_url(f"baytain_test_{os.getpid()}")
+    drop_database(url)
+    migrate_database(url)
+    yield url
+    drop_database(url)
+
+
+@pytest.fixture(scope="session")
+def app(database_url, tmp_path_factory):
+    settings = create_dev_settings(database_url, tmp_path_factory.mktemp("storage"))
+    return create_app(settings, create_fake_adapters(settings, FakeMessageSender()))
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return create_dev_settings(database_url, tmp_path / "storage")
+
+
+@pytest.fixture
+def adapters(settings):
+    return create_fake_adapters(settings, FakeMessageSender())
+
+
+@pytest.fixture(autouse=True)
+def app_context(app, settings, adapters):
+    """Give each test its own settings, adapters, rate limits and empty tables."""
+    app.extensions.update(settings=settings, adapters=adapters)
+    with app.app_context():
+        limiter.reset()
+        yield
+        db.session.rollback()
+        table_names = [table.name for table in reversed(Model.metadata.sorted_tables)]
+        for table_name in table_names:
+            db.session.execute(text(f"DELETE FROM {table_name}"))
+        db.session.commit()
+
+
+@pytest.fixture
+def test_client(app):
+    return ApiClient(app)
+
+
+@pytest.fixture
+def clock(time_machine):
+    """A clock that is frozen at noon UTC today until clock.shift(timedelta) moves it."""
+    noon = datetime.now(UTC).replace(hour=12, minute=0, second=0, microsecond=0)
+    time_machine.move_to(noon, tick=False)
+    return time_machine
+
+
+@pytest.fixture
+def female_candidate():
+    return create_candidate(Gender.FEMALE)
+
+
+@pytest.fixture
+def male_candidate():
+    return create_candidate(Gender.MALE)
