@@ -7,12 +7,16 @@ import {
   type TextVariant,
 } from '../constants/typography';
 import { useLanguage } from '../hooks/useLanguage';
+import type { Language } from '../i18n/languages';
+import { getLanguageDirection } from '../utils/textDirection';
 
-type Props = TextProps & {
+export type AppTextProps = TextProps & {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
   isCentered?: boolean;
+  /** Selects the typeface and writing direction. Defaults to the interface language. */
+  language?: Language;
 };
 
 export default function AppText({
@@ -20,10 +24,13 @@ export default function AppText({
   weight = textVariants[variant].weight,
   color = 'textPrimary',
   isCentered = false,
+  language,
   style,
   ...textProps
-}: Props) {
-  const { fontFamilies, lineHeightScale } = typefaces[useLanguage()];
+}: AppTextProps) {
+  const interfaceLanguage = useLanguage();
+  const textLanguage = language ?? interfaceLanguage;
+  const { fontFamilies, lineHeightScale } = typefaces[textLanguage];
   const { fontSize, lineHeight } = textVariants[variant];
   const textStyle = {
     color: colors[color],
@@ -31,6 +38,7 @@ export default function AppText({
     fontSize,
     lineHeight: Math.round(lineHeight * lineHeightScale),
     textAlign: isCentered ? 'center' : 'auto',
+    writingDirection: getLanguageDirection(textLanguage),
   } as const;
 
   return <Text style={[textStyle, style]} {...textProps} />;

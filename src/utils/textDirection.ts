@@ -1,7 +1,11 @@
-import type { LayoutDirection } from '../i18n/languages';
+import type { Language, LayoutDirection } from '../i18n/languages';
 
 const LETTER_PATTERN = /\p{L}/u;
 const RTL_LETTER_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const URDU_LETTER_PATTERN =
+  /[\u0679\u0688\u0691\u06A9\u06BA\u06BE\u06C1\u06CC\u06D2]/;
+const ARABIC_LETTER_PATTERN = /[\u0623\u0625\u0629\u0643\u0647\u0649\u064A]/;
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
@@ -23,4 +27,36 @@ export function isolateText(
     return text;
   }
   return `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+}
+
+/** Keeps a phone number or a code left to right inside an RTL sentence. */
+export function isolateLeftToRight(text: string): string {
+  return `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+}
+
+export function getLanguageDirection(language: Language): LayoutDirection {
+  return language === 'en' ? 'ltr' : 'rtl';
+}
+
+/**
+ * Returns the language whose typeface suits `text`. Letters that only Urdu or
+ * only Arabic uses decide between the two; without one, `interfaceLanguage` does.
+ */
+export function detectTextLanguage(
+  text: string,
+  interfaceLanguage: Language,
+): Language {
+  const direction = getTextDirection(text);
+  if (direction === null) {
+    return interfaceLanguage;
+  }
+  if (direction === 'ltr') {
+    return 'en';
+  }
+  if (URDU_LETTER_PATTERN.test(text)) {
+    return 'ur';
+  }
+  return interfaceLanguage === 'ur' && !ARABIC_LETTER_PATTERN.test(text)
+    ? 'ur'
+    : 'ar';
 }

@@ -1,0 +1,33 @@
+const untranspiledPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@formatjs',
+  '@reduxjs',
+  '@shopify/flash-list',
+  '@expo',
+  'expo',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  modulePathIgnorePatterns: ['<rootDir>/(android|build|ios|server)/'],
+  setupFiles: [
+    'jest-expo/src/preset/setup.js',
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test-support/setupJest.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!${untranspiledPackages.join('|')})`,
+  ],
+  // The first test of a file also transforms React Native's lazily required modules.
+  testTimeout: 60_000,
+};

@@ -1,0 +1,104 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  colors,
+  MIN_TOUCH_TARGET_SIZE,
+  radii,
+  spacing,
+  tones,
+} from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+const defaultIcons = {
+  info: Info,
+  warning: TriangleAlert,
+  error: CircleAlert,
+  success: CircleCheck,
+  neutral: Info,
+};
+
+type Props = {
+  tone?: keyof typeof defaultIcons;
+  icon?: LucideIcon;
+  title?: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+  /** A square-cornered strip that spans the screen. */
+  isFullBleed?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export default function Banner({
+  tone = 'info',
+  icon = defaultIcons[tone],
+  title,
+  message,
+  action,
+  isFullBleed = false,
+  style,
+}: Props) {
+  const { foreground, background } = tones[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? message ?? title : undefined);
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        isFullBleed && styles.fullBleed,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
+      <Icon icon={icon} size={20} color={foreground} />
+      <View accessible role={isError ? 'alert' : undefined} style={styles.text}>
+        {title ? (
+          <AppText weight="semiBold" color={foreground}>
+            {title}
+          </AppText>
+        ) : null}
+        {message ? (
+          <AppText
+            variant="secondary"
+            weight={isFullBleed && !title ? 'medium' : 'regular'}
+            color={foreground}
+          >
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <AppText weight="bold" color={foreground} isCentered>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+  },
+  fullBleed: { borderRadius: 0 },
+  text: { flex: 1, paddingVertical: 11 },
+  action: {
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_TARGET_SIZE,
+    maxWidth: '35%',
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+  },
+});

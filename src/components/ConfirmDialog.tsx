@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import Banner from './Banner';
+import Button from './Button';
+import ButtonRow from './ButtonRow';
+import Dialog, { type DialogProps } from './Dialog';
+
+type Props = DialogProps & {
+  confirmLabel: string;
+  cancelLabel?: string;
+  error?: string;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  onConfirm: () => void;
+};
+
+export default function ConfirmDialog({
+  confirmLabel,
+  cancelLabel,
+  error,
+  isDestructive = false,
+  isBusy = false,
+  onConfirm,
+  children,
+  ...dialogProps
+}: Props) {
+  const { t } = useTranslation();
+
+  function confirmWhileOpen() {
+    // The button is still pressable while the dialog fades out.
+    if (dialogProps.isOpen) {
+      onConfirm();
+    }
+  }
+
+  return (
+    <Dialog {...dialogProps}>
+      {children}
+      {error ? <Banner tone="error" message={error} /> : null}
+      <ButtonRow>
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="neutral"
+          size="compact"
+          onPress={dialogProps.onClose}
+        />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          size="compact"
+          isBusy={isBusy}
+          onPress={confirmWhileOpen}
+        />
+      </ButtonRow>
+    </Dialog>
+  );
+}

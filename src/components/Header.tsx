@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_TARGET_SIZE, spacing } from '../constants/theme';
+import AppText from './AppText';
+import BackButton from './BackButton';
+
+type Props = { title?: string; onBack?: () => void; trailing?: ReactNode };
+
+export default function Header({ title, onBack, trailing }: Props) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        {onBack && <BackButton onPress={onBack} />}
+      </View>
+      {title ? (
+        <AppText
+          role="heading"
+          variant="header"
+          isCentered
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      ) : null}
+      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    minHeight: 60,
+    paddingHorizontal: 13,
+  },
+  side: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minWidth: MIN_TOUCH_TARGET_SIZE,
+  },
+  trailing: { justifyContent: 'flex-end' },
+  title: { flex: 1 },
+});

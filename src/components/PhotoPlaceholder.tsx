@@ -1,0 +1,164 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useState } from 'react';
+import {
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  iconSizes,
+  radii,
+  shadows,
+  spacing,
+} from '../constants/theme';
+import AppText from './AppText';
+import FrostedPanel from './FrostedPanel';
+import LatticeBackground from './LatticeBackground';
+import {
+  getPlaceholderArtwork,
+  type SilhouetteGender,
+} from './placeholderArtwork';
+import SilhouetteArch from './SilhouetteArch';
+
+const LOCK_SIZE = 48;
+const ARCH_ASPECT_RATIO = 0.86;
+/** The height at the bottom of a cover that its screen's caption occupies. */
+const COVER_CAPTION_HEIGHT = 92;
+
+type Props = {
+  profileId: string;
+  gender: SilhouetteGender;
+  message: string;
+  layout?: 'card' | 'cover';
+  /** Defaults to filling the parent. */
+  style?: StyleProp<ViewStyle>;
+};
+
+export default function PhotoPlaceholder({
+  profileId,
+  gender,
+  message,
+  layout = 'card',
+  style = StyleSheet.absoluteFill,
+}: Props) {
+  const insets = useSafeAreaInsets();
+  const [archWidth, setArchWidth] = useState(0);
+  const artwork = getPlaceholderArtwork(profileId);
+
+  function fitArch({ nativeEvent }: LayoutChangeEvent) {
+    const { width, height } = nativeEvent.layout;
+    setArchWidth(Math.floor(Math.min(width, height * ARCH_ASPECT_RATIO)));
+  }
+
+  const arch = archWidth > 0 && (
+    <SilhouetteArch
+      artwork={artwork}
+      gender={gender}
+      width={archWidth}
+      height={Math.floor(archWidth / ARCH_ASPECT_RATIO)}
+    />
+  );
+  const lock = (
+    <View aria-hidden style={styles.lock}>
+      <LockKeyhole size={iconSizes.lg} color={artwork.gradient[1]} />
+    </View>
+  );
+  const caption = (
+    <AppText
+      weight="medium"
+      color="onPrimary"
+      isCentered
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+    >
+      {message}
+    </AppText>
+  );
+
+  return (
+    <View
+      testID="photo-placeholder"
+      style={[
+        styles.placeholder,
+        { backgroundColor: artwork.gradient[1] },
+        style,
+      ]}
+    >
+      <LatticeBackground colors={artwork.gradient} />
+      {layout === 'card' ? (
+        <View style={styles.card}>
+          <View onLayout={fitArch} style={styles.cardArch}>
+            {arch}
+          </View>
+          <View style={styles.cardNotice}>
+            {lock}
+            {caption}
+          </View>
+        </View>
+      ) : (
+        <View style={[styles.cover, { paddingTop: insets.top + spacing.lg }]}>
+          <View onLayout={fitArch} style={styles.coverArch}>
+            {arch}
+          </View>
+          <View style={styles.coverNotice}>
+            {lock}
+            <FrostedPanel>{caption}</FrostedPanel>
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { overflow: 'hidden' },
+  // The vertical padding clears the pills that a card draws in its corners.
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingTop: 36,
+    paddingBottom: 50,
+    paddingHorizontal: spacing.lg,
+  },
+  cardArch: { flex: 4, alignItems: 'center', justifyContent: 'center' },
+  cardNotice: {
+    flex: 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    paddingTop: spacing.xl,
+  },
+  cover: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: COVER_CAPTION_HEIGHT,
+    paddingHorizontal: spacing.lg,
+  },
+  coverArch: {
+    flex: 1,
+    width: '64%',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  coverNotice: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    marginTop: -LOCK_SIZE * 0.6,
+  },
+  lock: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: LOCK_SIZE,
+    height: LOCK_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+});

@@ -1,0 +1,68 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  colors,
+  iconSizes,
+  radii,
+  spacing,
+  type ColorName,
+} from '../constants/theme';
+import type { FontWeight } from '../constants/typography';
+import AppText from './AppText';
+import Icon from './Icon';
+
+type Props = {
+  label: string;
+  foreground: ColorName;
+  background: ColorName;
+  icon?: LucideIcon;
+  size: 'regular' | 'compact';
+  weight?: FontWeight;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** The read-only shape behind Tag, StatusPill, VerifiedPill and ScoreBadge. */
+export default function Pill({
+  label,
+  foreground,
+  background,
+  icon,
+  size,
+  weight = 'semiBold',
+  style,
+}: Props) {
+  return (
+    <View
+      style={[
+        styles.pill,
+        styles[size],
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
+      {icon && <Icon icon={icon} size={iconSizes.sm} color={foreground} />}
+      <AppText
+        variant={size === 'compact' ? 'caption' : 'secondary'}
+        weight={weight}
+        color={foreground}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    maxWidth: '100%',
+    paddingVertical: 2,
+    borderRadius: radii.pill,
+  },
+  regular: { minHeight: 29, paddingHorizontal: spacing.md },
+  compact: { minHeight: 26, paddingHorizontal: 10 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+import { colors } from '../constants/theme';
+import IconCircle from './IconCircle';
+import { rowStyles } from './rowStyles';
+import RowText from './RowText';
+import SelectionIndicator from './SelectionIndicator';
+import Touchable from './Touchable';
+
+type Props = {
+  icon?: LucideIcon;
+  title: string;
+  description?: string;
+  isSelected: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+};
+
+export default function RadioRow({
+  icon,
+  title,
+  description,
+  isSelected,
+  isDisabled = false,
+  onPress,
+}: Props) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[
+        rowStyles.row,
+        isSelected && styles.selected,
+        isDisabled && rowStyles.disabled,
+      ]}
+    >
+      {icon && (
+        <IconCircle icon={icon} tone={isSelected ? 'surface' : 'neutral'} />
+      )}
+      <RowText
+        title={title}
+        description={description}
+        titleColor={isSelected ? 'primary' : 'textPrimary'}
+      />
+      <SelectionIndicator type="radio" isSelected={isSelected} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  selected: { backgroundColor: colors.primaryTint },
+});

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../constants/theme';
+import AppText from './AppText';
+
+type Props = { title: string; description?: string; titleColor?: ColorName };
+
+/** The title and description that fill the middle of a row. */
+export default function RowText({ title, description, titleColor }: Props) {
+  return (
+    <View style={styles.text}>
+      <AppText variant="label" color={titleColor}>
+        {title}
+      </AppText>
+      {description ? (
+        <AppText variant="secondary" color="textMuted">
+          {description}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,114 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing, type ColorName } from '../constants/theme';
+import ScreenStatusBar from './ScreenStatusBar';
+
+const gutters = { none: 0, regular: spacing.lg, wide: spacing.xl };
+
+type Props = PropsWithChildren<{
+  background?: ColorName;
+  /** Drawn behind the content, under the system bars too. */
+  backdrop?: ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  hasFooterBorder?: boolean;
+  isScrollable?: boolean;
+  gutter?: keyof typeof gutters;
+  statusBarStyle?: 'dark' | 'light';
+  /** The edges that are padded by the safe area insets. */
+  edges?: readonly ('top' | 'bottom')[];
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
+  refreshControl?: ScrollViewProps['refreshControl'];
+}>;
+
+export default function Screen({
+  background = 'surface',
+  backdrop,
+  header,
+  footer,
+  hasFooterBorder = true,
+  isScrollable = false,
+  gutter = 'regular',
+  statusBarStyle = 'dark',
+  edges = ['top', 'bottom'],
+  contentStyle,
+  scrollRef,
+  refreshControl,
+  children,
+}: Props) {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const paddingTop = edges.includes('top') ? insets.top : 0;
+  const paddingBottom =
+    edges.includes('bottom') && !hasTabBar ? insets.bottom : 0;
+  const gutterStyle = { paddingHorizontal: gutters[gutter] };
+  const footerStyle = {
+    paddingHorizontal: Math.max(gutters[gutter], spacing.lg),
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md + paddingBottom,
+  };
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors[background] }]}>
+      <ScreenStatusBar contentColor={statusBarStyle} />
+      {backdrop && <View style={styles.backdrop}>{backdrop}</View>}
+      {/* Edge-to-edge Android does not resize the window, so both platforms pad. The keyboard covers the bottom inset. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-paddingBottom}
+        style={[styles.fill, { paddingTop }]}
+      >
+        {header}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            style={styles.fill}
+            contentContainerStyle={[
+              styles.scrollContent,
+              gutterStyle,
+              contentStyle,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, gutterStyle, contentStyle]}>
+            {children}
+          </View>
+        )}
+        {footer ? (
+          <View style={[footerStyle, hasFooterBorder && styles.borderedFooter]}>
+            {footer}
+          </View>
+        ) : (
+          <View style={{ paddingBottom }} />
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  backdrop: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  scrollContent: { flexGrow: 1, paddingBottom: spacing.xl },
+  borderedFooter: {
+    borderTopWidth: 1,
+    borderTopColor: colors.borderCard,
+    backgroundColor: colors.surface,
+  },
+});

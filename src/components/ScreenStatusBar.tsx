@@ -1,0 +1,20 @@
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { use } from 'react';
+import { StatusBar } from 'react-native';
+
+type Props = { contentColor: 'dark' | 'light' };
+
+function FocusedStatusBar({ contentColor }: Props) {
+  return useIsFocused() && <StatusBar barStyle={`${contentColor}-content`} />;
+}
+
+/** Navigators keep unfocused screens mounted, so only the focused one sets the style. */
+export default function ScreenStatusBar({ contentColor }: Props) {
+  const isInNavigator = use(NavigationContext) !== undefined;
+
+  return isInNavigator ? (
+    <FocusedStatusBar contentColor={contentColor} />
+  ) : (
+    <StatusBar barStyle={`${contentColor}-content`} />
+  );
+}

@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { spacing } from '../constants/theme';
+import AppText from './AppText';
+import { fieldStyles } from './fieldStyles';
+import FormField, { type FormFieldProps } from './FormField';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+export type SelectFieldProps = FormFieldProps & {
+  placeholder?: string;
+  isDisabled?: boolean;
+};
+
+type Props = SelectFieldProps & {
+  valueLabel: string | undefined;
+  icon?: LucideIcon;
+  onPress: () => void;
+};
+
+/** A field that shows a chosen value and opens its picker. */
+export default function SelectField({
+  valueLabel,
+  placeholder,
+  icon = ChevronDown,
+  isDisabled = false,
+  onPress,
+  ...fieldProps
+}: Props) {
+  const { t } = useTranslation();
+  const { label, error, hint } = fieldProps;
+
+  function openPicker() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
+  return (
+    <FormField {...fieldProps}>
+      <Touchable
+        aria-label={
+          valueLabel
+            ? t('common.labelWithValue', { label, value: valueLabel })
+            : label
+        }
+        accessibilityHint={error ?? hint}
+        disabled={isDisabled}
+        onPress={openPicker}
+        style={[
+          fieldStyles.box,
+          Boolean(error) && fieldStyles.highlighted,
+          isDisabled && fieldStyles.disabled,
+        ]}
+      >
+        <AppText
+          variant="bodyLarge"
+          color={valueLabel && !isDisabled ? 'textPrimary' : 'textMuted'}
+          numberOfLines={3}
+          style={styles.value}
+        >
+          {valueLabel || placeholder || t('common.select')}
+        </AppText>
+        <Icon icon={icon} color="textMuted" />
+      </Touchable>
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, marginVertical: spacing.xs },
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../constants/theme';
+import AppText from './AppText';
+import BackButton from './BackButton';
+
+type Props = {
+  title?: string;
+  /** Replaces the title. */
+  leading?: ReactNode;
+  /** For a tab's screen that is pushed on a stack, as a guardian opens it. */
+  onBack?: () => void;
+  trailing?: ReactNode;
+};
+
+export default function TabHeader({ title, leading, onBack, trailing }: Props) {
+  return (
+    <View style={styles.header}>
+      {onBack && <BackButton onPress={onBack} />}
+      <View style={styles.leading}>
+        {leading ?? (
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 60,
+    paddingStart: spacing.lg,
+    paddingEnd: 13,
+  },
+  leading: { flex: 1, alignItems: 'flex-start' },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

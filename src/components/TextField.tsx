@@ -1,0 +1,97 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/theme';
+import { useIsRtl } from '../hooks/useIsRtl';
+import AppTextInput, { type AppTextInputProps } from './AppTextInput';
+import CharacterCounter from './CharacterCounter';
+import { fieldStyles } from './fieldStyles';
+import FormField, { type FormFieldProps } from './FormField';
+import Icon from './Icon';
+
+type Props = FormFieldProps &
+  Omit<AppTextInputProps, 'style' | 'maxLength'> & {
+    /** Shows a counter. Longer text is kept, for the form's validation to refuse. */
+    maxCodePoints?: number;
+    icon?: LucideIcon;
+    /** A control before the input box, such as a country picker. */
+    leading?: ReactNode;
+  };
+
+export default function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  style,
+  maxCodePoints,
+  icon,
+  leading,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: Props) {
+  const [isFocused, setIsFocused] = useState(false);
+  const isRowReversed = useIsRtl() && inputProps.isLeftToRight;
+
+  return (
+    <FormField
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={error}
+      style={style}
+      trailing={
+        maxCodePoints !== undefined && (
+          <CharacterCounter text={inputProps.value} maximum={maxCodePoints} />
+        )
+      }
+    >
+      <View style={[styles.row, isRowReversed && styles.reversedRow]}>
+        {leading}
+        <View
+          style={[
+            fieldStyles.box,
+            styles.box,
+            (isFocused || Boolean(error)) && fieldStyles.highlighted,
+            inputProps.editable === false && fieldStyles.disabled,
+          ]}
+        >
+          {icon && <Icon icon={icon} color="textMuted" />}
+          <AppTextInput
+            aria-label={label}
+            accessibilityHint={error ?? hint}
+            onFocus={event => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={event => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[styles.input, inputProps.multiline && styles.multiline]}
+            {...inputProps}
+          />
+        </View>
+      </View>
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  reversedRow: { flexDirection: 'row-reverse' },
+  box: { flex: 1 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+  },
+  multiline: {
+    minHeight: 120,
+    paddingVertical: spacing.md,
+    verticalAlign: 'top',
+  },
+});

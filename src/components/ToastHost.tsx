@@ -1,0 +1,53 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+import { colors, radii, shadows, spacing } from '../constants/theme';
+import AppText from './AppText';
+import IconCircle from './IconCircle';
+
+function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+  const isError = type === 'error';
+
+  // The library keeps a hidden toast mounted off screen, where a screen reader would still reach it.
+  return (
+    <View role="status" aria-hidden={!isVisible} style={styles.toast}>
+      <IconCircle
+        icon={isError ? CircleAlert : CircleCheck}
+        tone={isError ? 'error' : 'success'}
+        size={36}
+      />
+      <AppText weight="medium" style={styles.message}>
+        {text1}
+      </AppText>
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = { success: renderToast, error: renderToast };
+
+export default function ToastHost() {
+  const insets = useSafeAreaInsets();
+
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    width: '92%',
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.borderCard,
+    borderRadius: radii.section,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1 },
+});
