@@ -54,7 +54,7 @@ function startProcesses() {
       },
       {
         name: 'preview',
-        command: `vite --config dev/preview/vite.config.mts --port ${previewPort} --strictPort`,
+        command: `vite --config dev/preview/vite.config.mts --port ${previewPort}`,
         env: { VITE_API_URL: apiUrl },
       },
     ],
