@@ -1,3 +1,6 @@
+// A zone with an offset and daylight saving time exposes dates that are handled as UTC.
+process.env.TZ = 'America/Toronto';
+
 const untranspiledPackages = [
   '(jest-)?react-native',
   '@react-native',

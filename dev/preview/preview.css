@@ -29,7 +29,8 @@ body {
 }
 
 input,
-textarea {
+textarea,
+[tabindex='-1'] {
   outline: none;
 }
 

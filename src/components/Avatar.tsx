@@ -9,6 +9,8 @@ import {
   type SilhouetteGender,
 } from './placeholderArtwork';
 
+const BLUR_RADIUS_RATIO = 0.03;
+
 type Props = {
   photo: PhotoSource | null | undefined;
   /** Null when unknown, as for a deleted member. */
@@ -45,7 +47,11 @@ export default function Avatar({
       ]}
     >
       {gender ? (
-        <Image source={silhouettes[gender]} style={StyleSheet.absoluteFill} />
+        <Image
+          source={silhouettes[gender]}
+          blurRadius={size * BLUR_RADIUS_RATIO}
+          style={styles.silhouette}
+        />
       ) : (
         <Icon icon={UserRound} size={size / 2} color="borderControl" />
       )}
@@ -59,4 +65,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
+  // Overflows the frame, which crops the edge that the blur fades.
+  silhouette: { width: '112%', height: '112%' },
 });

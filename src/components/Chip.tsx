@@ -103,7 +103,7 @@ function TabChip({
       }
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={[styles.target, style]}
+      style={[styles.target, styles.tabTarget, style]}
     >
       <View style={[styles.chip, styles.tab, isSelected && styles.selectedTab]}>
         <AppText
@@ -164,7 +164,8 @@ const styles = StyleSheet.create({
     borderColor: colors.primaryTintBorder,
     backgroundColor: colors.primaryTint,
   },
-  tab: { minHeight: 40, paddingHorizontal: 10 },
+  tabTarget: { flexGrow: 1 },
+  tab: { gap: 5, minHeight: 40, paddingHorizontal: 7 },
   selectedTab: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 });

@@ -1,9 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, tones, type Tone } from '../constants/theme';
+import { colors, iconSizes, radii, tones, type Tone } from '../constants/theme';
 import Icon from './Icon';
 
-const ICON_SIZE_RATIO = 0.47;
+const MIN_ICON_RATIO = 0.42;
+const MAX_ICON_RATIO = 0.6;
+
+/** The icon has the standard size unless the circle is too large or too small for it. */
+function getIconSize(circleSize: number): number {
+  return Math.round(
+    Math.min(
+      Math.max(iconSizes.md, circleSize * MIN_ICON_RATIO),
+      circleSize * MAX_ICON_RATIO,
+    ),
+  );
+}
 
 type Props = { icon: LucideIcon; tone?: Tone; size?: number };
 
@@ -23,8 +34,8 @@ export default function IconCircle({
     >
       <Icon
         icon={icon}
-        size={Math.round(size * ICON_SIZE_RATIO)}
-        color={foreground}
+        size={getIconSize(size)}
+        color={tone === 'neutral' ? 'textBody' : foreground}
       />
     </View>
   );

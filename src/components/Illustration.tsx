@@ -2,16 +2,15 @@ import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 const ASPECT_RATIO = 720 / 768;
-const MAX_WINDOW_HEIGHT_RATIO = 0.33;
+/** The approximate height of the system bars, header and tab bar. */
+const RESERVED_HEIGHT = 270;
 
 type Props = { source: ImageProps['source']; maxHeight?: number };
 
 /** A decorative arch illustration that shrinks on short screens. */
 export default function Illustration({ source, maxHeight = 280 }: Props) {
-  const height = Math.min(
-    maxHeight,
-    useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO,
-  );
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const height = Math.min(maxHeight, Math.max(availableHeight / 2, 0));
 
   return (
     <View aria-hidden style={styles.container}>

@@ -11,7 +11,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   colors,
   COMPACT_MAX_FONT_SCALE,
-  iconSizes,
   radii,
   shadows,
   spacing,
@@ -25,7 +24,8 @@ import {
 } from './placeholderArtwork';
 import SilhouetteArch from './SilhouetteArch';
 
-const LOCK_SIZE = 48;
+const LOCK_SIZE = 46;
+const LOCK_TO_ARCH_RATIO = 0.3;
 const ARCH_ASPECT_RATIO = 0.86;
 /** The height at the bottom of a cover that its screen's caption occupies. */
 const COVER_CAPTION_HEIGHT = 92;
@@ -63,9 +63,13 @@ export default function PhotoPlaceholder({
       height={Math.floor(archWidth / ARCH_ASPECT_RATIO)}
     />
   );
+  const lockSize = Math.min(LOCK_SIZE, archWidth * LOCK_TO_ARCH_RATIO);
   const lock = (
-    <View aria-hidden style={styles.lock}>
-      <LockKeyhole size={iconSizes.lg} color={artwork.gradient[1]} />
+    <View
+      aria-hidden
+      style={[styles.lock, { width: lockSize, height: lockSize }]}
+    >
+      <LockKeyhole size={lockSize / 2} color={artwork.gradient[1]} />
     </View>
   );
   const caption = (
@@ -103,11 +107,9 @@ export default function PhotoPlaceholder({
         <View style={[styles.cover, { paddingTop: insets.top + spacing.lg }]}>
           <View onLayout={fitArch} style={styles.coverArch}>
             {arch}
+            <View style={styles.coverLock}>{lock}</View>
           </View>
-          <View style={styles.coverNotice}>
-            {lock}
-            <FrostedPanel>{caption}</FrostedPanel>
-          </View>
+          <FrostedPanel>{caption}</FrostedPanel>
         </View>
       )}
     </View>
@@ -121,8 +123,8 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     gap: spacing.md,
-    paddingTop: 36,
-    paddingBottom: 50,
+    paddingTop: 40,
+    paddingBottom: 48,
     paddingHorizontal: spacing.lg,
   },
   cardArch: { flex: 4, alignItems: 'center', justifyContent: 'center' },
@@ -137,6 +139,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 22,
     paddingBottom: COVER_CAPTION_HEIGHT,
     paddingHorizontal: spacing.lg,
   },
@@ -146,17 +149,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  coverNotice: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    maxWidth: '100%',
-    marginTop: -LOCK_SIZE * 0.6,
-  },
+  coverLock: { position: 'absolute', bottom: -14 },
   lock: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: LOCK_SIZE,
-    height: LOCK_SIZE,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

@@ -81,7 +81,7 @@ export default function Sheet({
       disableElevation
       defaultOverlayOpacity={1}
       overlayColor={colors.backdrop}
-      backdropProps={{ accessible: false }}
+      backdropProps={{ accessible: false, tabIndex: -1 }}
       indicatorStyle={styles.handle}
       containerStyle={StyleSheet.flatten([styles.sheet, isTall && styles.tall])}
       onRequestClose={requestClose}

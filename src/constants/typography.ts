@@ -59,6 +59,7 @@ export const typefaces: Record<Language, Typeface> = {
       bold: 'NotoNastaliqUrdu-Bold',
       accent: 'NotoNastaliqUrdu-Bold',
     },
-    lineHeightScale: 1.7,
+    // Nastaliq glyphs span about 2.5 em, and a shorter line clips them.
+    lineHeightScale: 1.9,
   },
 };

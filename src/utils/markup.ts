@@ -6,9 +6,9 @@ const ELEMENT_PATTERN = /(<highlight>[^<]*<\/highlight>|<bold>[^<]*<\/bold>)/;
 const TAG_PATTERN = /<\/?(?:highlight|bold)>/g;
 const MARKUP_TAGS: MarkupTag[] = ['highlight', 'bold'];
 
-/** Encodes the characters that parseMarkup or i18next would read as syntax. */
+/** Encodes the characters that parseMarkup would read as syntax. */
 export function escapeMarkup(text: string): string {
-  return text.replace(/[&<{$]/g, character => `&#${character.charCodeAt(0)};`);
+  return text.replace(/[&<]/g, character => `&#${character.charCodeAt(0)};`);
 }
 
 function unescapeMarkup(text: string): string {
