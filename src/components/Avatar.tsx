@@ -49,7 +49,7 @@ export default function Avatar({
       {gender ? (
         <Image
           source={silhouettes[gender]}
-          blurRadius={size * BLUR_RADIUS_RATIO}
+          blurRadius={Math.ceil(size * BLUR_RADIUS_RATIO)}
           style={styles.silhouette}
         />
       ) : (

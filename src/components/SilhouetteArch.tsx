@@ -10,7 +10,7 @@ import type {
 const FRAME_GAP = 7;
 const APEX_GAP = 10;
 const BORDER_WIDTH = 2.5;
-const BLUR_RADIUS_RATIO = 0.028;
+const BLUR_RADIUS_RATIO = 0.025;
 
 type Props = {
   artwork: PlaceholderArtwork;
@@ -40,7 +40,7 @@ export default function SilhouetteArch({
       <View style={styles.silhouetteFrame}>
         <Image
           source={artwork.silhouettes[gender]}
-          blurRadius={width * BLUR_RADIUS_RATIO}
+          blurRadius={Math.ceil(width * BLUR_RADIUS_RATIO)}
           contentFit="cover"
           contentPosition="top"
           style={styles.silhouette}
