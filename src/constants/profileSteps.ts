@@ -1,0 +1,3 @@
+export const PROFILE_STEPS = ['basics', 'faith', 'career', 'about'] as const;
+
+export type ProfileStep = (typeof PROFILE_STEPS)[number];

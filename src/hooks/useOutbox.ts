@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+import {
+  writeQueued,
+  writeRemoved,
+  writeRetried,
+  type OutboxItem,
+  type Write,
+} from '../store/outbox/outboxSlice';
+import type { WriteType } from '../store/outbox/queuedEndpoints';
+import { useAppDispatch, useAppSelector } from './useAppStore';
+
+type OutboxActions = {
+  /** Returns the id of the new outbox item. */
+  enqueueWrite(write: Write): string;
+  retryWrite(itemId: string): void;
+  discardWrite(itemId: string): void;
+};
+
+type ItemOfType<Type extends WriteType> = Extract<OutboxItem, { type: Type }>;
+
+export function useOutboxActions(): OutboxActions {
+  const dispatch = useAppDispatch();
+  return useMemo(
+    () => ({
+      enqueueWrite: write => dispatch(writeQueued(write)).payload.id,
+      retryWrite: itemId => dispatch(writeRetried(itemId)),
+      discardWrite: itemId => dispatch(writeRemoved(itemId)),
+    }),
+    [dispatch],
+  );
+}
+
+/** Returns the outbox items of `type`, oldest first. */
+export function useOutboxItems<Type extends WriteType>(
+  type: Type,
+): ItemOfType<Type>[] {
+  return useAppSelector(
+    state =>
+      state.outbox.items.filter(
+        (item): item is ItemOfType<Type> => item.type === type,
+      ),
+    shallowEqual,
+  );
+}

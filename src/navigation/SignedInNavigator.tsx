@@ -1,0 +1,35 @@
+import { useGetMeQuery } from '../api/meApi';
+import type { Account } from '../api/schema.generated';
+import QueryView from '../screens/shared/QueryView';
+import SplashScreen from '../screens/shared/SplashScreen';
+import BlockedAccountNavigator from './BlockedAccountNavigator';
+import CandidateNavigator from './CandidateNavigator';
+import GuardianNavigator from './GuardianNavigator';
+import RoleNavigator from './RoleNavigator';
+import StaffNavigator from './StaffNavigator';
+
+export default function SignedInNavigator() {
+  const meQuery = useGetMeQuery({});
+
+  return (
+    <QueryView query={meQuery} skeleton={<SplashScreen />}>
+      {({ user }) => renderNavigator(user)}
+    </QueryView>
+  );
+}
+
+function renderNavigator({ role, status }: Account) {
+  if (status === 'blocked') {
+    return <BlockedAccountNavigator />;
+  }
+  switch (role) {
+    case null:
+      return <RoleNavigator />;
+    case 'candidate':
+      return <CandidateNavigator />;
+    case 'guardian':
+      return <GuardianNavigator />;
+    case 'staff':
+      return <StaffNavigator />;
+  }
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const discoverFiltersSlice = createSlice({
+  name: 'discoverFilters',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,3 @@
+import type { ServerEventHandlers } from '../types';
+
+export const guardianEventHandlers = {} satisfies Partial<ServerEventHandlers>;

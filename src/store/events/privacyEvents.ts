@@ -1,0 +1,11 @@
+import { baseApi } from '../../api/baseApi';
+import { createProfileTag } from '../../api/cacheTags';
+import type { ServerEventHandlers } from '../types';
+
+export const privacyEventHandlers = {
+  'profile:access':
+    ({ otherProfileId }) =>
+    dispatch => {
+      dispatch(baseApi.util.invalidateTags([createProfileTag(otherProfileId)]));
+    },
+} satisfies Partial<ServerEventHandlers>;

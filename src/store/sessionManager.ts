@@ -1,0 +1,61 @@
+import type { Transports } from '../api/baseApi';
+import { createHttpClient } from '../api/httpClient';
+import { createSocketConnection } from '../services/socketConnection';
+import type { Services } from '../services/types';
+import { createStore, type AppStore } from './createStore';
+import { startSession, type Session } from './session';
+
+export type SessionState = { store: AppStore; isSignedIn: boolean };
+
+type SessionManager = {
+  restoreSession(): Promise<void>;
+  signIn(token: string): Promise<void>;
+  signOut(): Promise<void>;
+};
+
+export function createSessionManager(
+  { apiUrl, tokenStorage }: Services,
+  onChange: (state: SessionState | null) => void,
+): SessionManager {
+  let session: Session | null = null;
+
+  function createTransports(token: string | null): Transports {
+    return {
+      httpClient: createHttpClient(apiUrl, token),
+      socket: createSocketConnection(apiUrl, token),
+    };
+  }
+
+  async function restoreSession(): Promise<void> {
+    const token = await tokenStorage.getToken();
+    if (token === null) {
+      onChange({
+        store: createStore(createTransports(null)),
+        isSignedIn: false,
+      });
+    } else {
+      session = await startSession(createTransports(token), signOut);
+      onChange({ store: session.store, isSignedIn: true });
+    }
+  }
+
+  async function signIn(token: string): Promise<void> {
+    await tokenStorage.setToken(token);
+    await restoreSession();
+  }
+
+  async function signOut(): Promise<void> {
+    // Parallel requests can each report the same invalid session.
+    if (session === null) {
+      return;
+    }
+    const { stop } = session;
+    session = null;
+    onChange(null);
+    await stop();
+    await tokenStorage.deleteToken();
+    await restoreSession();
+  }
+
+  return { restoreSession, signIn, signOut };
+}

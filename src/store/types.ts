@@ -1,0 +1,28 @@
+import type {
+  ListenerEffectAPI,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Transports } from '../api/baseApi';
+import type { ServerEventPayloads } from '../api/schema.generated';
+import type { rootReducer } from './rootReducer';
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+export type AppDispatch = ThunkDispatch<RootState, Transports, UnknownAction>;
+
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  Transports,
+  UnknownAction
+>;
+
+export type AppListenerApi = ListenerEffectAPI<RootState, AppDispatch>;
+
+export type ServerEventHandlers = {
+  [Name in keyof ServerEventPayloads]: (
+    payload: ServerEventPayloads[Name],
+  ) => AppThunk;
+};
