@@ -43,7 +43,7 @@ function startProcesses() {
     [
       {
         name: 'api',
-        command: 'poetry -C server run python -m dev',
+        command: `poetry -C server run python -m dev --preview-port ${previewPort}`,
         env: { HOST: host, PORT: apiPort, PYTHONUNBUFFERED: '1' },
       },
       {
@@ -69,7 +69,7 @@ function startProcesses() {
 checkPrerequisites();
 
 console.log(`
-  Preview  http://localhost:${previewPort}
+  Preview  http://${LOOPBACK_HOST}:${previewPort}
   API      ${apiUrl}
   Metro    http://${host}:${metroPort}
 
