@@ -734,6 +734,12 @@ def upgrade() -> None:
         ["listed_profile_id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_shortlist_entries_profile_id_created_at"),
+        "shortlist_entries",
+        ["profile_id", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "socket_connections",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -982,6 +988,9 @@ def downgrade() -> None:
     op.drop_table("verification_submissions")
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(
+        op.f("ix_shortlist_entries_profile_id_created_at"), table_name="shortlist_entries"
+    )
     op.drop_index(op.f("ix_shortlist_entries_listed_profile_id"), table_name="shortlist_entries")
     op.drop_index(op.f("ix_shortlist_entries_added_by_user_id"), table_name="shortlist_entries")
     op.drop_table("shortlist_entries")

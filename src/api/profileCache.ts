@@ -1,0 +1,46 @@
+import type { AppThunk } from '../store/types';
+import type { VisibleProfileCard } from '../utils/profileCards';
+import type { ActorQuery } from './baseApi';
+import { profilesApi } from './profilesApi';
+import type { FullProfileCard } from './schema.generated';
+
+const { selectCachedArgsForQuery, updateQueryData } = profilesApi.util;
+
+/** Applies `changes` to the cached card of `profileId` in Discover, Shortlist and Profile Detail. */
+export function patchProfileCard(
+  actorQuery: ActorQuery,
+  profileId: string,
+  changes: Partial<FullProfileCard>,
+): AppThunk {
+  function patchCard(card: VisibleProfileCard) {
+    if (card.id === profileId) {
+      Object.assign(card, changes);
+    }
+  }
+
+  return (dispatch, getState) => {
+    const suggestionQueries = selectCachedArgsForQuery(
+      getState(),
+      'listSuggestions',
+    ).filter(query => query.actingProfileId === actorQuery.actingProfileId);
+    for (const query of suggestionQueries) {
+      dispatch(
+        updateQueryData('listSuggestions', query, ({ pages }) =>
+          pages.flatMap(page => page.items).forEach(patchCard),
+        ),
+      );
+    }
+    dispatch(
+      updateQueryData('listShortlist', actorQuery, ({ pages }) =>
+        pages
+          .flatMap(page => page.items)
+          .forEach(({ card }) => patchCard(card)),
+      ),
+    );
+    dispatch(
+      updateQueryData('getProfile', { ...actorQuery, profileId }, ({ card }) =>
+        patchCard(card),
+      ),
+    );
+  };
+}
