@@ -17,4 +17,6 @@ class Block(Model):
 
     blocker_profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
     blocked_profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
+    # The name or initial that the blocker could see at created_at; null if the profile was hidden.
+    blocked_name: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

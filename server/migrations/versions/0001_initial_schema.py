@@ -297,6 +297,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("blocker_profile_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_profile_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_name", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["blocked_profile_id"],

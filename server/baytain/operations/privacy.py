@@ -1,0 +1,40 @@
+"""A candidate's privacy settings."""
+
+from sqlalchemy import select
+
+from baytain.database import db
+from baytain.errors.privacy import GuardianRequiredError
+from baytain.models.profiles import Profile
+from baytain.operations.locks import lock_row
+from baytain.operations.profile_access_events import emit_profile_access_event
+from baytain.policies.actors import Actor, select_guardian_ids
+from baytain.realtime.publishing import emit_profile_event
+from baytain.schemas.me import AccountUpdateEvent
+from baytain.schemas.privacy import UpdatePrivacyRequest
+
+
+def update_privacy(actor: Actor, request: UpdatePrivacyRequest) -> Profile:
+    """Apply the fields of request. An unchanged value causes no notice and no viewer event."""
+    profile = lock_row(Profile, actor.profile.id)
+    previous_visibility = (profile.photo_visibility, profile.locked)
+
+    if request.photo_visibility is not None:
+        profile.photo_visibility = request.photo_visibility
+    if request.locked is not None:
+        profile.locked = request.locked
+    if request.guardian_chat_access is not None:
+        _set_guardian_chat_access(profile, is_allowed=request.guardian_chat_access)
+
+    if (profile.photo_visibility, profile.locked) != previous_visibility:
+        emit_profile_access_event(profile)
+    emit_profile_event(profile, AccountUpdateEvent())
+    return profile
+
+
+def _set_guardian_chat_access(profile: Profile, *, is_allowed: bool) -> None:
+    if is_allowed == profile.guardian_chat_access:
+        return
+    has_guardian = db.session.scalar(select(select_guardian_ids(profile.id).exists()))
+    if is_allowed and not has_guardian:
+        raise GuardianRequiredError
+    profile.guardian_chat_access = is_allowed
