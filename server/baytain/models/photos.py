@@ -21,5 +21,7 @@ class Photo(Model):
     profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
     storage_key: Mapped[str] = mapped_column(unique=True)
     card_storage_key: Mapped[str] = mapped_column(unique=True)
+    # The idempotency key of the upload.
+    client_id: Mapped[str | None]
     order: Mapped[int]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,6 +1,9 @@
 from datetime import date, datetime
 from uuid import UUID
 
+from pydantic import Field
+
+from baytain.models.photos import MAX_PHOTO_COUNT
 from baytain.models.profile_options import (
     Beard,
     Gender,
@@ -51,5 +54,5 @@ class OwnProfileAttributes(Schema):
 class OwnProfile(OwnProfileAttributes):
     """A profile as its candidate and their guardians receive it."""
 
-    photos: list[SignedPhoto]
+    photos: list[SignedPhoto] = Field(max_length=MAX_PHOTO_COUNT)
     updated_by_guardian_name: str | None

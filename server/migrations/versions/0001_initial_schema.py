@@ -674,6 +674,7 @@ def upgrade() -> None:
         sa.Column("profile_id", sa.Uuid(), nullable=False),
         sa.Column("storage_key", sa.Text(), nullable=False),
         sa.Column("card_storage_key", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=True),
         sa.Column("order", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint('"order" BETWEEN 0 AND 5', name=op.f("ck_photos_order_range")),

@@ -1,0 +1,31 @@
+"""The first and last step of every write to a candidate's own profile."""
+
+from collections.abc import Sequence
+
+from baytain.clock import get_current_time
+from baytain.errors.common import NotFoundError
+from baytain.models.guardians import GuardianAction
+from baytain.models.profiles import AccountStatus, Profile
+from baytain.operations.guardian_activity import record_guardian_activity
+from baytain.operations.locks import lock_row
+from baytain.policies.actors import Actor
+from baytain.realtime.publishing import emit_profile_event
+from baytain.schemas.me import AccountUpdateEvent
+
+
+def lock_own_profile(actor: Actor) -> Profile:
+    """Lock actor.profile, whose account can be blocked or deleted during a slow upload."""
+    profile = lock_row(Profile, actor.profile.id)
+    if profile.account_status is not AccountStatus.ACTIVE:
+        raise NotFoundError
+    return profile
+
+
+def record_profile_edit(
+    actor: Actor, action: GuardianAction, changed_fields: Sequence[str] = ()
+) -> None:
+    actor.profile.updated_by = actor.user.id
+    actor.profile.updated_by_user = actor.user
+    actor.profile.updated_at = get_current_time()
+    record_guardian_activity(actor, action, changed_fields=changed_fields)
+    emit_profile_event(actor.profile, AccountUpdateEvent())

@@ -1,0 +1,35 @@
+from baytain.models.profiles import Profile
+from baytain.models.verification import (
+    SubmissionStatus,
+    VerificationStatus,
+    VerificationSubmission,
+)
+from baytain.schemas.own_verification import OwnVerification, VerificationStage
+
+
+def serialize_own_verification(
+    profile: Profile, submission: VerificationSubmission | None
+) -> OwnVerification:
+    """Describe the verification of profile, whose latest submission is submission."""
+    stage = _get_stage(profile, submission)
+    return OwnVerification(
+        stage=stage,
+        submitted_at=submission.submitted_at if submission else None,
+        files_erased_at=submission.decided_at if submission else None,
+        reject_reason=profile.reject_reason,
+        reject_note=submission.note if submission and stage is VerificationStage.REJECTED else None,
+    )
+
+
+def _get_stage(profile: Profile, submission: VerificationSubmission | None) -> VerificationStage:
+    match profile.verification:
+        case VerificationStatus.NONE:
+            return VerificationStage.NOT_STARTED
+        case VerificationStatus.PENDING:
+            if submission is not None and submission.status is SubmissionStatus.PENDING:
+                return VerificationStage.IN_REVIEW
+            return VerificationStage.RESUBMISSION_REQUIRED
+        case VerificationStatus.VERIFIED:
+            return VerificationStage.VERIFIED
+        case VerificationStatus.REJECTED:
+            return VerificationStage.REJECTED
