@@ -9,6 +9,19 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("identifier_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_identifier_hash"), "sign_in_codes", ["identifier_hash"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_uid", sa.Text(), nullable=False),
@@ -1073,3 +1086,5 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'deleting'"),
     )
     op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_codes_identifier_hash"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")

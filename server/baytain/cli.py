@@ -1,0 +1,32 @@
+"""Operator commands: `python -m baytain.cli --help`."""
+
+import click
+
+from baytain.database import commit_transaction
+from baytain.errors.common import ApiError
+from baytain.operations.account_setup import create_staff_account
+from baytain.production import create_production_app
+from baytain.schemas.identifiers import normalize_identifier
+
+
+@click.group()
+def run_cli() -> None:
+    """Administer a Baytain server. Commands read the production environment variables."""
+
+
+@run_cli.command("create-staff")
+@click.argument("phone_or_email")
+@click.option("--name", help="The display name of the staff member.")
+def create_staff(phone_or_email: str, name: str | None) -> None:
+    """Create a staff account for an e-mail address or an international phone number."""
+    with create_production_app().app_context():
+        try:
+            user = create_staff_account(normalize_identifier(phone_or_email), name)
+        except ApiError as error:
+            raise click.ClickException(f"{phone_or_email}: {error}") from error
+        commit_transaction()
+        click.echo(f"{user.phone_or_email} can sign in as staff.")
+
+
+if __name__ == "__main__":
+    run_cli()
