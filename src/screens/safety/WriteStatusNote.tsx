@@ -1,0 +1,53 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { getErrorMessage } from '../../api/errors';
+import Banner from '../../components/Banner';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useOutboxActions } from '../../hooks/useOutbox';
+import type { OutboxItem } from '../../store/outbox/outboxSlice';
+import { useIsWriteDelayed } from './useIsWriteDelayed';
+
+type Props = {
+  write?: OutboxItem;
+  isFullBleed?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** States that the server has not confirmed a protective `write`, or why it refused it. */
+export default function WriteStatusNote({
+  write,
+  isFullBleed = true,
+  style,
+}: Props) {
+  const { t } = useTranslation();
+  const { discardWrite } = useOutboxActions();
+  const isDelayed = useIsWriteDelayed(write);
+  useAnnouncement(isDelayed ? t('safety.write.waitingTitle') : undefined);
+
+  if (write?.error !== undefined) {
+    return (
+      <Banner
+        tone="error"
+        title={t('safety.write.failedTitle')}
+        message={getErrorMessage(write.error)}
+        action={{
+          label: t('safety.write.dismiss'),
+          onPress: () => discardWrite(write.id),
+        }}
+        isFullBleed={isFullBleed}
+        style={style}
+      />
+    );
+  }
+  return isDelayed ? (
+    <Banner
+      tone="warning"
+      icon={Clock}
+      title={t('safety.write.waitingTitle')}
+      message={t('safety.write.waitingMessage')}
+      isFullBleed={isFullBleed}
+      style={style}
+    />
+  ) : null;
+}

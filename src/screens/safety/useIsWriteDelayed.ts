@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import { useAppSelector } from '../../hooks/useAppStore';
+import type { OutboxItem } from '../../store/outbox/outboxSlice';
+
+const DELAY_THRESHOLD_MS = 800;
+
+/** True while `write` is waiting, except for the moment that a fast network needs to confirm it. */
+export function useIsWriteDelayed(write?: OutboxItem): boolean {
+  const isOffline = useAppSelector(state => state.connection.isOffline);
+  const [delayedWriteId, setDelayedWriteId] = useState<string>();
+  const waitingWriteId = write?.status === 'waiting' ? write.id : undefined;
+
+  useEffect(() => {
+    if (waitingWriteId === undefined) {
+      return;
+    }
+    const timeoutId = setTimeout(
+      () => setDelayedWriteId(waitingWriteId),
+      DELAY_THRESHOLD_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [waitingWriteId]);
+
+  return (
+    waitingWriteId !== undefined &&
+    (isOffline || delayedWriteId === waitingWriteId)
+  );
+}
