@@ -1,10 +1,11 @@
-import './src/i18n/i18n';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ToastHost from './src/components/ToastHost';
 import { colors } from './src/constants/theme';
+import LanguageLoader from './src/i18n/LanguageLoader';
 import RootNavigator from './src/navigation/RootNavigator';
+import ErrorBoundary from './src/screens/recovery/ErrorBoundary';
 import SplashScreen from './src/screens/shared/SplashScreen';
 import { ServicesContext } from './src/services/ServicesContext';
 import type { Services } from './src/services/types';
@@ -17,9 +18,13 @@ export default function App({ services }: Props) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ServicesContext value={services}>
-          <SessionProvider fallback={<SplashScreen />}>
-            <RootNavigator />
-          </SessionProvider>
+          <ErrorBoundary>
+            <LanguageLoader fallback={<SplashScreen />}>
+              <SessionProvider fallback={<SplashScreen />}>
+                <RootNavigator />
+              </SessionProvider>
+            </LanguageLoader>
+          </ErrorBoundary>
           <ToastHost />
         </ServicesContext>
       </SafeAreaProvider>

@@ -52,7 +52,7 @@ export function createFakeTransports(routes = {}) {
         .map(entry => entry.request),
     emitServerEvent: (eventName, payload) =>
       listeners.event(eventName, payload),
-    emitConnect: () => listeners.connect(),
+    emitConnect: (isReconnection = true) => listeners.connect(isReconnection),
     emitRejection: () => listeners.rejection(),
   };
 }

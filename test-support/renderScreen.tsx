@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   createNavigationContainerRef,
   NavigationContainer,
@@ -24,6 +25,7 @@ afterEach(async () => {
     await stop();
     store.dispatch(baseApi.util.resetApiState());
   }
+  await AsyncStorage.clear();
 });
 
 /** Starts a signed-in session, with its store and outbox, on fake transports. */

@@ -34,6 +34,8 @@ const sendRequest: BaseQueryFn<
 export const baseApi = createApi({
   baseQuery: sendRequest,
   endpoints: () => ({}),
+  // The default, 60 seconds, would erase the offline cache. cachePersistence.ts bounds its size.
+  keepUnusedDataFor: Infinity,
   // A screen shows its cached data at once and refreshes it with one request.
   refetchOnMountOrArgChange: true,
   tagTypes: [

@@ -1,5 +1,6 @@
 import { useGetMeQuery } from '../api/meApi';
 import type { Account } from '../api/schema.generated';
+import { useLanguageSync } from '../hooks/useLanguageSync';
 import QueryView from '../screens/shared/QueryView';
 import SplashScreen from '../screens/shared/SplashScreen';
 import BlockedAccountNavigator from './BlockedAccountNavigator';
@@ -13,16 +14,18 @@ export default function SignedInNavigator() {
 
   return (
     <QueryView query={meQuery} skeleton={<SplashScreen />}>
-      {({ user }) => renderNavigator(user)}
+      {({ user }) => <AccountNavigator account={user} />}
     </QueryView>
   );
 }
 
-function renderNavigator({ role, status }: Account) {
-  if (status === 'blocked') {
+function AccountNavigator({ account }: { account: Account }) {
+  useLanguageSync(account);
+
+  if (account.status === 'blocked') {
     return <BlockedAccountNavigator />;
   }
-  switch (role) {
+  switch (account.role) {
     case null:
       return <RoleNavigator />;
     case 'candidate':

@@ -24,7 +24,8 @@ export type SocketConnection = {
   disconnect(): void;
   sendRequest(request: SocketRequest): Promise<RequestResult>;
   onEvent(listener: ServerEventListener): void;
-  onConnect(listener: () => void): void;
+  /** `isReconnection` is true after a lost connection or a failed attempt: events may be missing. */
+  onConnect(listener: (isReconnection: boolean) => void): void;
   /** The server refused or closed the connection. Socket.IO does not reconnect after either. */
   onRejection(listener: () => void): void;
 };
@@ -64,6 +65,13 @@ export function createSocketConnection(
     }
   }
 
+  function onConnect(listener: (isReconnection: boolean) => void): void {
+    let isReconnection = false;
+    socket.on('connect_error', () => (isReconnection = true));
+    socket.on('disconnect', () => (isReconnection = true));
+    socket.on('connect', () => listener(isReconnection));
+  }
+
   function onRejection(listener: () => void): void {
     const notifyIfInactive = () => !socket.active && listener();
     socket.on('connect_error', notifyIfInactive);
@@ -75,7 +83,7 @@ export function createSocketConnection(
     disconnect: () => socket.off().disconnect(),
     sendRequest,
     onEvent: listener => socket.onAny(listener),
-    onConnect: listener => socket.on('connect', listener),
+    onConnect,
     onRejection,
   };
 }

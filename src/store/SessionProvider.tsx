@@ -15,6 +15,7 @@ type Props = PropsWithChildren<{ fallback: ReactNode }>;
 export default function SessionProvider({ fallback, children }: Props) {
   const services = useServices();
   const [state, setState] = useState<SessionState | null>(null);
+  const [startupError, setStartupError] = useState<Error | null>(null);
   const [manager] = useState(() => createSessionManager(services, setState));
   const isSignedIn = state?.isSignedIn ?? false;
   const controls = useMemo(
@@ -23,9 +24,15 @@ export default function SessionProvider({ fallback, children }: Props) {
   );
 
   useEffect(() => {
-    manager.restoreSession();
+    manager.restoreSession().catch(setStartupError);
+    return () => {
+      manager.stopSession();
+    };
   }, [manager]);
 
+  if (startupError !== null) {
+    throw startupError;
+  }
   if (state === null) {
     return fallback;
   }

@@ -1,21 +1,23 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
-import { httpRequestSettled } from '../api/baseApi';
-
-/** The server may be reachable again: the outbox ends its backoff delay. */
-export const retryRequested = createAction('connection/retryRequested');
+import { createSlice } from '@reduxjs/toolkit';
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: { isOffline: false },
+  initialState: { isOffline: false, reconnectionCount: 0 },
   reducers: {
-    networkLost(state) {
+    connectionLost(state) {
       state.isOffline = true;
     },
+    /** Events may have been missed: mounted queries refetch, and the outbox ends its backoff. */
+    connectionRestored(state) {
+      state.isOffline = false;
+      state.reconnectionCount += 1;
+    },
+    /** The outbox ends its backoff. No query refetches, because a response would trigger this again. */
+    serverResponded(state) {
+      state.isOffline = false;
+    },
   },
-  extraReducers: builder =>
-    builder.addCase(httpRequestSettled, (state, { payload }) => {
-      state.isOffline = payload.error?.kind === 'network';
-    }),
 });
 
-export const { networkLost } = connectionSlice.actions;
+export const { connectionLost, connectionRestored, serverResponded } =
+  connectionSlice.actions;

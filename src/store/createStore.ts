@@ -1,12 +1,16 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import type { PersistedState } from 'redux-persist';
 import { baseApi, type Transports } from '../api/baseApi';
-import { rootReducer } from './rootReducer';
+import { createRootReducer } from './rootReducer';
 
 export type AppStore = ReturnType<typeof createStore>;
 
-export function createStore(transports: Transports) {
+export function createStore(
+  transports: Transports,
+  storedOutbox?: PersistedState,
+) {
   return configureStore({
-    reducer: rootReducer,
+    reducer: createRootReducer(storedOutbox),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: transports },

@@ -1,12 +1,21 @@
 import { combineReducers } from '@reduxjs/toolkit';
-import { baseApi } from '../api/baseApi';
+import { persistReducer, type PersistedState } from 'redux-persist';
+import { cachePersistConfig } from './cache/cachePersistence';
+import { reduceCache } from './cache/cacheReducer';
 import { connectionSlice } from './connectionSlice';
 import { discoverFiltersSlice } from './discoverFiltersSlice';
+import { outboxPersistConfig } from './outbox/outboxPersistence';
 import { outboxSlice } from './outbox/outboxSlice';
 
-export const rootReducer = combineReducers({
-  api: baseApi.reducer,
-  connection: connectionSlice.reducer,
-  discoverFilters: discoverFiltersSlice.reducer,
-  outbox: outboxSlice.reducer,
-});
+/** `api` and `outbox` are stored on the phone; the other keys are discarded at exit. */
+export function createRootReducer(storedOutbox: PersistedState) {
+  return combineReducers({
+    api: persistReducer(cachePersistConfig, reduceCache),
+    connection: connectionSlice.reducer,
+    discoverFilters: discoverFiltersSlice.reducer,
+    outbox: persistReducer(
+      { ...outboxPersistConfig, getStoredState: async () => storedOutbox },
+      outboxSlice.reducer,
+    ),
+  });
+}

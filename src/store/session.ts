@@ -1,14 +1,18 @@
-import { addListener, clearAllListeners, createAction } from '@reduxjs/toolkit';
+import { clearAllListeners } from '@reduxjs/toolkit';
+import { Image } from 'expo-image';
+import { persistStore, purgeStoredState, type Persistor } from 'redux-persist';
 import { httpRequestSettled, type Transports } from '../api/baseApi';
 import { hasErrorCode } from '../api/errors';
-import { retryRequested } from './connectionSlice';
+import { cachePersistConfig } from './cache/cachePersistence';
 import { createStore, type AppStore } from './createStore';
 import { subscribeToServerEvents } from './events/subscribeToServerEvents';
-import { processOutbox } from './outbox/processOutbox';
-import type { AppDispatch, RootState } from './types';
-
-const addAppListener = addListener.withTypes<RootState, AppDispatch>();
-const sessionStarted = createAction('session/started');
+import { addAppListener } from './listeners';
+import { monitorConnection } from './monitorConnection';
+import {
+  outboxPersistConfig,
+  readStoredOutbox,
+} from './outbox/outboxPersistence';
+import { startOutbox } from './outbox/startOutbox';
 
 /** One sign-in. Each has its own store, so that no state or late response reaches the next account. */
 export type Session = {
@@ -20,34 +24,46 @@ export async function startSession(
   transports: Transports,
   onInvalidSession: () => void,
 ): Promise<Session> {
-  const store = createStore(transports);
-  const { socket } = transports;
+  const store = createStore(transports, await readStoredOutbox());
+  const persistor = await rehydrateStore(store);
+  const { dispatch } = store;
 
-  store.dispatch(
+  dispatch(
     addAppListener({
       actionCreator: httpRequestSettled,
-      effect: ({ payload }) => {
+      effect({ payload }) {
         if (hasErrorCode(payload.error, 'invalid_session')) {
           onInvalidSession();
         }
       },
     }),
   );
-  store.dispatch(
-    addAppListener({
-      actionCreator: sessionStarted,
-      effect: (_, listenerApi) => processOutbox(listenerApi, async () => {}),
-    }),
-  );
-  subscribeToServerEvents(socket, store.dispatch);
-  socket.onConnect(() => store.dispatch(retryRequested()));
-  socket.connect();
-  store.dispatch(sessionStarted());
+  subscribeToServerEvents(transports.socket, dispatch);
+  const stopMonitoring = dispatch(monitorConnection());
+  dispatch(startOutbox(persistor.flush));
 
   async function stop(): Promise<void> {
-    socket.disconnect();
-    store.dispatch(clearAllListeners());
+    stopMonitoring();
+    dispatch(clearAllListeners());
+    persistor.pause();
+    await persistor.flush();
   }
 
   return { store, stop };
+}
+
+/** Erases the cached responses, the outbox and the cached images from the phone. */
+export async function eraseAccountData(): Promise<void> {
+  await Promise.all([
+    purgeStoredState(cachePersistConfig),
+    purgeStoredState(outboxPersistConfig),
+    Image.clearDiskCache(),
+    Image.clearMemoryCache(),
+  ]);
+}
+
+function rehydrateStore(store: AppStore): Promise<Persistor> {
+  return new Promise(resolve => {
+    const persistor = persistStore(store, null, () => resolve(persistor));
+  });
 }

@@ -3,12 +3,13 @@ import { createHttpClient } from '../api/httpClient';
 import { createSocketConnection } from '../services/socketConnection';
 import type { Services } from '../services/types';
 import { createStore, type AppStore } from './createStore';
-import { startSession, type Session } from './session';
+import { eraseAccountData, startSession, type Session } from './session';
 
 export type SessionState = { store: AppStore; isSignedIn: boolean };
 
 type SessionManager = {
   restoreSession(): Promise<void>;
+  stopSession(): Promise<void>;
   signIn(token: string): Promise<void>;
   signOut(): Promise<void>;
 };
@@ -29,6 +30,8 @@ export function createSessionManager(
   async function restoreSession(): Promise<void> {
     const token = await tokenStorage.getToken();
     if (token === null) {
+      // Erasing here also completes a sign-out that was interrupted after the token's deletion.
+      await eraseAccountData();
       onChange({
         store: createStore(createTransports(null)),
         isSignedIn: false,
@@ -39,23 +42,22 @@ export function createSessionManager(
     }
   }
 
+  async function stopSession(): Promise<void> {
+    await session?.stop();
+    session = null;
+  }
+
   async function signIn(token: string): Promise<void> {
     await tokenStorage.setToken(token);
     await restoreSession();
   }
 
   async function signOut(): Promise<void> {
-    // Parallel requests can each report the same invalid session.
-    if (session === null) {
-      return;
-    }
-    const { stop } = session;
-    session = null;
     onChange(null);
-    await stop();
+    await stopSession();
     await tokenStorage.deleteToken();
     await restoreSession();
   }
 
-  return { restoreSession, signIn, signOut };
+  return { restoreSession, stopSession, signIn, signOut };
 }

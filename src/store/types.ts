@@ -6,9 +6,9 @@ import type {
 } from '@reduxjs/toolkit';
 import type { Transports } from '../api/baseApi';
 import type { ServerEventPayloads } from '../api/schema.generated';
-import type { rootReducer } from './rootReducer';
+import type { createRootReducer } from './rootReducer';
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 
 export type AppDispatch = ThunkDispatch<RootState, Transports, UnknownAction>;
 

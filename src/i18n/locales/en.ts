@@ -6,6 +6,7 @@ import discover from './en/discover.json';
 import errors from './en/errors.json';
 import guardian from './en/guardian.json';
 import interests from './en/interests.json';
+import language from './en/language.json';
 import legal from './en/legal.json';
 import notifications from './en/notifications.json';
 import offline from './en/offline.json';
@@ -31,6 +32,7 @@ export default {
   errors,
   guardian,
   interests,
+  language,
   legal,
   notifications,
   offline,

@@ -6,6 +6,7 @@ import {
 } from '../../api/errors';
 import ErrorView from '../../components/ErrorView';
 import OfflineView from '../../components/OfflineView';
+import { useRefetchOnReconnect } from '../../hooks/useRefetchOnReconnect';
 
 export type QueryResult<Data> = {
   currentData?: Data;
@@ -26,6 +27,8 @@ export default function QueryView<Data>({
   skeleton,
   children,
 }: Props<Data>) {
+  useRefetchOnReconnect(refetch);
+
   if (currentData !== undefined) {
     return children(currentData);
   }

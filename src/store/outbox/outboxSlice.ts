@@ -1,5 +1,9 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import type { QueryError } from '../../api/errors';
+import {
+  isForUnlinkedCandidate,
+  linkedCandidatesLoaded,
+} from '../cache/cacheReducer';
 import type { WriteArguments, WriteType } from './queuedEndpoints';
 
 export type Write<Type extends WriteType = WriteType> = {
@@ -59,6 +63,12 @@ export const outboxSlice = createSlice({
       state.items = state.items.filter(item => item.id !== action.payload);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(linkedCandidatesLoaded, (state, action) => {
+      state.items = state.items.filter(
+        item => !isForUnlinkedCandidate(item.args, action.payload),
+      );
+    }),
 });
 
 function updateItem(

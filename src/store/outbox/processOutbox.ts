@@ -1,13 +1,15 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { baseApi } from '../../api/baseApi';
 import {
   hasErrorCode,
   isTransportError,
   type QueryError,
 } from '../../api/errors';
-import { retryRequested } from '../connectionSlice';
+import { connectionRestored, serverResponded } from '../connectionSlice';
 import type { AppListenerApi, AppThunk, RootState } from '../types';
 import {
   writeFailed,
+  writeQueued,
   writeRemoved,
   writeSent,
   type OutboxItem,
@@ -23,6 +25,12 @@ import {
 const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
 const MAX_SERVER_ERROR_RETRIES = 4;
+
+const shouldEndBackoff = isAnyOf(
+  connectionRestored,
+  serverResponded,
+  writeQueued,
+);
 
 type WriteResult = Promise<{ error?: QueryError }>;
 
@@ -57,7 +65,7 @@ export async function processOutbox(
       dispatch(removeAfterRefetch(item.id));
       retryErrors = [];
     } else if (shouldRetry(error, retryErrors)) {
-      await condition(retryRequested.match, getBackoffMs(retryErrors.length));
+      await condition(shouldEndBackoff, getBackoffMs(retryErrors.length));
       retryErrors.push(error);
     } else {
       dispatch(writeFailed({ id: item.id, error }));

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { purgeStoredState } from 'redux-persist';
+import errorIllustration from '../../assets/images/illustrations/error.webp';
+import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import StatusView from '../../components/StatusView';
+import { useServices } from '../../services/ServicesContext';
+import { cachePersistConfig } from '../../store/cache/cachePersistence';
+
+type Props = { onRestart: () => void };
+
+export default function RecoveryScreen({ onRestart }: Props) {
+  const { t } = useTranslation();
+  const { tokenStorage } = useServices();
+  const [isSignOutDialogOpen, setIsSignOutDialogOpen] = useState(false);
+
+  // A cached response can be the cause of the error. The outbox is kept.
+  function restartWithoutCache() {
+    purgeStoredState(cachePersistConfig).finally(onRestart);
+  }
+
+  function restartSignedOut() {
+    tokenStorage.deleteToken().finally(onRestart);
+  }
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <StatusView
+        illustration={errorIllustration}
+        title={t('errors.recovery.title')}
+        message={t('errors.recovery.message')}
+        action={{
+          label: t('errors.recovery.restart'),
+          onPress: restartWithoutCache,
+        }}
+      >
+        <Button
+          variant="text"
+          label={t('errors.recovery.signOut')}
+          onPress={() => setIsSignOutDialogOpen(true)}
+        />
+      </StatusView>
+      <ConfirmDialog
+        isOpen={isSignOutDialogOpen}
+        isDestructive
+        title={t('errors.recovery.signOutTitle')}
+        message={t('errors.recovery.signOutMessage')}
+        confirmLabel={t('errors.recovery.signOut')}
+        onConfirm={restartSignedOut}
+        onClose={() => setIsSignOutDialogOpen(false)}
+      />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -1,0 +1,4 @@
+import { addListener } from '@reduxjs/toolkit';
+import type { AppDispatch, RootState } from './types';
+
+export const addAppListener = addListener.withTypes<RootState, AppDispatch>();
