@@ -33,6 +33,9 @@ class Conversation(Model):
     last_sequence_number: Mapped[int] = mapped_column(default=0)
     last_activity_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
+    def get_other_profile_id(self, profile_id: UUID) -> UUID:
+        return self.profile_b_id if profile_id == self.profile_a_id else self.profile_a_id
+
 
 class Message(Model):
     """A member's text, or a notice that the sender's guardian chat access changed."""
@@ -45,7 +48,15 @@ class Message(Model):
             "ix_messages_unread",
             "conversation_id",
             "sender_user_id",
+            "sequence_number",
             postgresql_where=text("read_at IS NULL AND body IS NOT NULL"),
+        ),
+        Index(
+            "ix_messages_undelivered",
+            "conversation_id",
+            "sender_user_id",
+            "sequence_number",
+            postgresql_where=text("delivered_at IS NULL AND body IS NOT NULL"),
         ),
     )
 

@@ -11,10 +11,11 @@ from socketio.exceptions import ConnectionRefusedError
 
 from baytain.database import commit_transaction
 from baytain.errors.common import ApiError, InternalError, InvalidSessionError
-from baytain.models.accounts import User
 from baytain.operations import sessions
+from baytain.operations.message_receipts import mark_all_messages_delivered
+from baytain.policies.actors import Actor, resolve_actor
 from baytain.realtime.publishing import get_room_name, socketio
-from baytain.schemas.common import ClientEvent, Schema
+from baytain.schemas.common import ClientEvent, EmptyResponse, Schema
 from baytain.serializers.errors import serialize_api_error, serialize_validation_error
 
 logger = logging.getLogger(__name__)
@@ -33,15 +34,19 @@ def register_connection_handlers() -> None:
 
 
 def register_event_handler(
-    event_type: type[EventType], handler: Callable[[User, EventType], Schema]
+    event_type: type[EventType], handler: Callable[[Actor, EventType], Schema | None]
 ) -> None:
-    """Acknowledge each event_type with {"data": handler's result} or {"error": ErrorResponse}."""
+    """Acknowledge each event_type with {"data": handler's result} or {"error": ErrorResponse}.
+
+    The actor is always a candidate: a guardian's socket only receives.
+    """
 
     def handle_event(payload: object = None, *_extra_arguments: object) -> Acknowledgement:
         try:
             user = sessions.authenticate_socket(_get_socket_id()).user
             sessions.require_active_account(user)
-            result = handler(user, event_type.model_validate(payload))
+            actor = resolve_actor(user, acting_profile_id=None)
+            result = handler(actor, event_type.model_validate(payload)) or EmptyResponse()
             commit_transaction()
             return {"data": result.model_dump(mode="json")}
         except ApiError as error:
@@ -66,6 +71,9 @@ def handle_connect(credentials: object) -> None:
     sessions.add_socket_connection(auth_session, _get_socket_id())
     commit_transaction()
     join_room(get_room_name(auth_session.user_id))
+    # After joining, so that each message is either acknowledged here or emitted to the socket.
+    mark_all_messages_delivered(auth_session.user)
+    commit_transaction()
 
 
 def handle_disconnect(_reason: str) -> None:

@@ -2,8 +2,11 @@ from typing import Any
 
 from flask import Flask
 
-from baytain.realtime.handlers import register_connection_handlers
+from baytain.operations.message_receipts import mark_messages_delivered, mark_messages_read
+from baytain.operations.messages import send_message
+from baytain.realtime.handlers import register_connection_handlers, register_event_handler
 from baytain.realtime.publishing import socketio
+from baytain.schemas.chat import MarkDeliveredRequest, MarkReadRequest, SendMessageRequest
 from baytain.settings import Settings
 
 MAX_PACKET_BYTES = 64 * 1024
@@ -23,3 +26,6 @@ def attach_socket_server(app: Flask, settings: Settings) -> None:
     }
     socketio.init_app(app, **options)
     register_connection_handlers()
+    register_event_handler(SendMessageRequest, send_message)
+    register_event_handler(MarkDeliveredRequest, mark_messages_delivered)
+    register_event_handler(MarkReadRequest, mark_messages_read)

@@ -1,0 +1,121 @@
+"""Delivered and read receipts. Each covers every earlier message and is idempotent."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import func, update
+
+from baytain.clock import get_current_time
+from baytain.database import db
+from baytain.errors.common import NotFoundError
+from baytain.models.accounts import User
+from baytain.models.chat import Conversation, Message
+from baytain.models.profiles import AccountStatus, Profile
+from baytain.operations.conversation_state import lock_conversations
+from baytain.operations.unread_messages import (
+    ReceiptColumn,
+    build_missing_receipt_condition,
+    count_unread_messages,
+)
+from baytain.policies.actors import Actor
+from baytain.policies.chat_access import Participant, load_participants
+from baytain.realtime.publishing import emit_event
+from baytain.schemas.chat import MessageDeliveredEvent, MessageReadEvent, ReceiptRequest
+
+
+@dataclass(frozen=True)
+class Receipt:
+    """Acknowledges the messages of sender up to and including sequence_number."""
+
+    conversation: Conversation
+    sender: Participant
+    sequence_number: int
+
+    @property
+    def notified_user_ids(self) -> list[UUID]:
+        return [] if self.conversation.closed else self.sender.reader_ids
+
+
+def mark_messages_delivered(actor: Actor, request: ReceiptRequest) -> None:
+    conversation = _lock_conversation(actor, request)
+    _record_delivery(_load_receipt(actor.profile, conversation, request.sequence_number))
+
+
+def mark_all_messages_delivered(user: User) -> None:
+    """Acknowledge the messages that arrived while user had no socket."""
+    if user.profile is None or user.status is not AccountStatus.ACTIVE:
+        return
+    conversations = lock_conversations(
+        user.profile,
+        # A blocked member must not learn when the other one connects.
+        ~Conversation.closed,
+        build_missing_receipt_condition(user.profile, Message.delivered_at),
+    )
+    for conversation in conversations:
+        _record_delivery(
+            _load_receipt(user.profile, conversation, conversation.last_sequence_number)
+        )
+
+
+def mark_messages_read(actor: Actor, request: ReceiptRequest) -> MessageReadEvent:
+    conversation = _lock_conversation(actor, request)
+    receipt = _load_receipt(actor.profile, conversation, request.sequence_number)
+    is_changed = _store_receipt(receipt, Message.read_at)
+    event = MessageReadEvent(
+        **dict(_build_delivered_event(receipt)),
+        unread_count=count_unread_messages(actor, [conversation.id])[conversation.id],
+    )
+    if is_changed:
+        # The recipient's other devices clear their unread badges.
+        emit_event([actor.user.id, *receipt.notified_user_ids], event)
+    return event
+
+
+def _lock_conversation(actor: Actor, request: ReceiptRequest) -> Conversation:
+    conversations = lock_conversations(
+        actor.profile, Conversation.interest_id == request.interest_id
+    )
+    if not conversations:
+        raise NotFoundError
+    return conversations[0]
+
+
+def _load_receipt(recipient: Profile, conversation: Conversation, sequence_number: int) -> Receipt:
+    sender_id = conversation.get_other_profile_id(recipient.id)
+    return Receipt(
+        conversation,
+        sender=load_participants([sender_id])[sender_id],
+        # A larger number would make the sender's app show future messages as acknowledged.
+        sequence_number=min(sequence_number, conversation.last_sequence_number),
+    )
+
+
+def _record_delivery(receipt: Receipt) -> None:
+    if _store_receipt(receipt, Message.delivered_at):
+        emit_event(receipt.notified_user_ids, _build_delivered_event(receipt))
+
+
+def _store_receipt(receipt: Receipt, receipt_column: ReceiptColumn) -> bool:
+    """Set receipt_column, and delivered_at if it is null. Return whether any row changed."""
+    now = get_current_time()
+    result = db.session.connection().execute(
+        update(Message)
+        .where(
+            Message.conversation_id == receipt.conversation.id,
+            Message.sender_user_id == receipt.sender.user.id,
+            Message.sequence_number <= receipt.sequence_number,
+            Message.body.is_not(None),
+            receipt_column.is_(None),
+        )
+        .values({"delivered_at": func.coalesce(Message.delivered_at, now), receipt_column.key: now})
+    )
+    return result.rowcount > 0
+
+
+def _build_delivered_event(receipt: Receipt) -> MessageDeliveredEvent:
+    return MessageDeliveredEvent(
+        interest_id=receipt.conversation.interest_id,
+        conversation_id=receipt.conversation.id,
+        sender_user_id=receipt.sender.user.id,
+        sequence_number=receipt.sequence_number,
+    )

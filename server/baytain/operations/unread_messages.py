@@ -1,0 +1,100 @@
+"""Queries on the partial indexes of unread and undelivered messages.
+
+Their cost does not depend on the length of a thread.
+"""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, ScalarSelect, Select, SQLColumnExpression, case, func, select
+from sqlalchemy.orm import InstrumentedAttribute
+
+from baytain.database import db
+from baytain.models.chat import Conversation, Message
+from baytain.models.profiles import Profile
+from baytain.policies.actors import Actor
+from baytain.policies.chat_access import build_participation_condition
+from baytain.policies.pairs import Pair
+from baytain.schemas.chat import MAX_UNREAD_COUNT, ChatReceipts
+
+ReceiptColumn = InstrumentedAttribute[datetime | None]
+
+
+def list_unread_conversation_ids(actor: Actor) -> list[UUID]:
+    """A guardian has none, because a guardian's reading could never clear them."""
+    if actor.is_guardian:
+        return []
+    statement = select(Conversation.id).where(
+        build_participation_condition(actor.profile.id),
+        build_missing_receipt_condition(actor.profile, Message.read_at),
+    )
+    return list(db.session.scalars(statement))
+
+
+def count_unread_messages(actor: Actor, conversation_ids: list[UUID]) -> dict[UUID, int]:
+    """Count the incoming unread messages of each conversation, up to MAX_UNREAD_COUNT."""
+    if actor.is_guardian:
+        return dict.fromkeys(conversation_ids, 0)
+    unread_messages = _select_unacknowledged(Message.read_at, _select_other_user_id(actor.profile))
+    unread_count = func.cardinality(
+        func.array(unread_messages.limit(MAX_UNREAD_COUNT).scalar_subquery())
+    )
+    statement = select(Conversation.id, unread_count).where(Conversation.id.in_(conversation_ids))
+    return dict(db.session.execute(statement).all())
+
+
+def get_receipts(pair: Pair, conversation: Conversation) -> ChatReceipts:
+    own_user_id, other_user_id = pair.actor.profile.user_id, pair.target.user_id
+    outgoing_delivered, outgoing_read, incoming_read = db.session.execute(
+        select(
+            _build_last_acknowledged(Message.delivered_at, own_user_id),
+            _build_last_acknowledged(Message.read_at, own_user_id),
+            _build_last_acknowledged(Message.read_at, other_user_id),
+        ).where(Conversation.id == conversation.id)
+    ).one()
+    return ChatReceipts(
+        outgoing_delivered_sequence_number=outgoing_delivered,
+        outgoing_read_sequence_number=outgoing_read,
+        incoming_read_sequence_number=incoming_read,
+    )
+
+
+def build_missing_receipt_condition(
+    recipient: Profile, receipt_column: ReceiptColumn
+) -> ColumnElement[bool]:
+    """Match the Conversation rows in which a message to recipient has a null receipt_column."""
+    messages = _select_unacknowledged(receipt_column, _select_other_user_id(recipient))
+    return messages.limit(1).scalar_subquery().is_not(None)
+
+
+def _build_last_acknowledged(
+    receipt_column: ReceiptColumn, sender_user_id: UUID
+) -> ColumnElement[int]:
+    first_missing = _select_unacknowledged(receipt_column, sender_user_id).limit(1)
+    return func.coalesce(first_missing.scalar_subquery() - 1, Conversation.last_sequence_number)
+
+
+def _select_unacknowledged(
+    receipt_column: ReceiptColumn, sender_user_id: UUID | SQLColumnExpression[UUID]
+) -> Select[int]:
+    """Select the sequence numbers with a null receipt_column in the enclosing Conversation."""
+    return (
+        select(Message.sequence_number)
+        .where(
+            Message.conversation_id == Conversation.id,
+            Message.sender_user_id == sender_user_id,
+            Message.body.is_not(None),
+            receipt_column.is_(None),
+        )
+        .order_by(Message.sequence_number)
+        .correlate(Conversation)
+    )
+
+
+def _select_other_user_id(profile: Profile) -> ScalarSelect[UUID]:
+    other_profile_id = case(
+        (Conversation.profile_a_id == profile.id, Conversation.profile_b_id),
+        else_=Conversation.profile_a_id,
+    )
+    statement = select(Profile.user_id).where(Profile.id == other_profile_id)
+    return statement.correlate(Conversation).scalar_subquery()
