@@ -82,7 +82,9 @@ def open_chat(actor: Actor, interest_id: UUID) -> ChatResponse:
     )
 
 
-def list_messages(actor: Actor, interest_id: UUID, query: MessageListQuery) -> list[MessageResponse]:
+def list_messages(
+    actor: Actor, interest_id: UUID, query: MessageListQuery
+) -> list[MessageResponse]:
     return _read_message_page(load_readable_thread(actor, interest_id), query)
 
 

@@ -81,7 +81,9 @@ def add_guardian_access_notices(profile: Profile, is_started: bool) -> None:
 
 def lock_conversations(profile: Profile, *conditions: ColumnElement[bool]) -> list[Conversation]:
     """Lock the conversations of profile that match conditions."""
-    statement = select(Conversation.id).where(build_participation_condition(profile.id), *conditions)
+    statement = select(Conversation.id).where(
+        build_participation_condition(profile.id), *conditions
+    )
     conversation_ids = list(db.session.scalars(statement))
     return lock_rows(Conversation, conversation_ids) if conversation_ids else []
 

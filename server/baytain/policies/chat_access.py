@@ -5,7 +5,16 @@ from dataclasses import dataclass
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, bindparam, func, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    select,
+)
 
 from baytain.database import db
 from baytain.errors.chat import (

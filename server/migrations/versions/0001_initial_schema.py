@@ -937,9 +937,16 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_messages_undelivered",
+        "messages",
+        ["conversation_id", "sender_user_id", "sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("delivered_at IS NULL AND body IS NOT NULL"),
+    )
+    op.create_index(
         "ix_messages_unread",
         "messages",
-        ["conversation_id", "sender_user_id"],
+        ["conversation_id", "sender_user_id", "sequence_number"],
         unique=False,
         postgresql_where=sa.text("read_at IS NULL AND body IS NOT NULL"),
     )
@@ -978,6 +985,11 @@ def downgrade() -> None:
         "ix_messages_unread",
         table_name="messages",
         postgresql_where=sa.text("read_at IS NULL AND body IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_messages_undelivered",
+        table_name="messages",
+        postgresql_where=sa.text("delivered_at IS NULL AND body IS NOT NULL"),
     )
     op.drop_table("messages")
     op.drop_index(op.f("ix_conversations_profile_b_id"), table_name="conversations")
