@@ -1,18 +1,82 @@
+import i18n from '../i18n/i18n';
+import type { AppThunk } from '../store/types';
+import { showSuccessToast } from '../utils/toast';
 import { baseApi, type ActorQuery } from './baseApi';
+import { createProfileTag } from './cacheTags';
+import { isTransportError, type RequestError } from './errors';
 import { cursorPagination, type Cursor } from './pagination';
+import { patchProfileCard } from './profileCache';
 import type {
+  EmptyResponse,
   InterestCategory,
   InterestPage,
   InterestResponse,
+  InterestStatus,
+  InterestSummary,
+  MarkInterestsReadRequest,
   SendInterestRequest,
 } from './schema.generated';
+
+export type InterestAction = 'accept' | 'decline' | 'withdraw';
 
 type InterestListQuery = ActorQuery & { category: InterestCategory };
 
 type ResolveInterestArguments = ActorQuery & {
+  action: InterestAction;
   interestId: string;
-  action: 'accept' | 'decline' | 'withdraw';
+  otherProfileId: string;
 };
+
+/** Returns the tags of the responses that change when an interest reaches `status`. */
+export function listInterestChangeTags(
+  otherProfileId: string,
+  status: InterestStatus,
+) {
+  const tags = [
+    'Interests',
+    'Chat',
+    'GuardianActivity',
+    'LinkedCandidates',
+    'Me',
+  ] as const;
+  switch (status) {
+    // An acceptance changes photo access and a decline starts a cooldown, which the server computes.
+    case 'accepted':
+    case 'declined':
+      return [...tags, 'Chats', createProfileTag(otherProfileId)] as const;
+    case 'withdrawn':
+      return [...tags, 'Notifications'] as const;
+    default:
+      return tags;
+  }
+}
+
+/** Updates the cached cards of `otherProfileId`. A card holds only a pending or accepted interest. */
+export function patchCardInterest(
+  actorQuery: ActorQuery,
+  otherProfileId: string,
+  interest: InterestSummary,
+): AppThunk {
+  const isActive =
+    interest.status === 'pending' || interest.status === 'accepted';
+  return patchProfileCard(actorQuery, otherProfileId, {
+    interest: isActive ? interest : null,
+  });
+}
+
+function listMutationTags(
+  otherProfileId: string,
+  interest?: InterestResponse,
+  error?: RequestError,
+) {
+  if (interest) {
+    return listInterestChangeTags(otherProfileId, interest.status);
+  }
+  // A refusal implies that the cached quota, list or card is out of date.
+  return isTransportError(error)
+    ? []
+    : (['Interests', 'Me', createProfileTag(otherProfileId)] as const);
+}
 
 export const interestsApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -23,7 +87,12 @@ export const interestsApi = baseApi.injectEndpoints({
           url: '/interests',
           params: { ...queryArg, cursor: pageParam },
         }),
-        providesTags: ['Interests'],
+        providesTags: data => [
+          'Interests',
+          ...(data?.pages ?? [])
+            .flatMap(page => page.items)
+            .map(interest => createProfileTag(interest.otherProfile.id)),
+        ],
       },
     ),
     sendInterest: build.mutation<
@@ -36,7 +105,20 @@ export const interestsApi = baseApi.injectEndpoints({
         params: { actingProfileId },
         data,
       }),
-      invalidatesTags: result => (result ? ['Interests', 'Me'] : []),
+      invalidatesTags: (interest, error, { toProfileId }) =>
+        listMutationTags(toProfileId, interest, error),
+      async onQueryStarted(
+        { actingProfileId, toProfileId },
+        { dispatch, queryFulfilled },
+      ) {
+        // The outbox handles a rejection.
+        const result = await queryFulfilled.catch(() => null);
+        if (result) {
+          dispatch(
+            patchCardInterest({ actingProfileId }, toProfileId, result.data),
+          );
+        }
+      },
     }),
     resolveInterest: build.mutation<InterestResponse, ResolveInterestArguments>(
       {
@@ -45,10 +127,31 @@ export const interestsApi = baseApi.injectEndpoints({
           url: `/interests/${interestId}/${action}`,
           params: { actingProfileId },
         }),
-        invalidatesTags: result => (result ? ['Interests', 'Chats', 'Me'] : []),
+        invalidatesTags: (interest, error, { otherProfileId }) =>
+          listMutationTags(otherProfileId, interest, error),
+        async onQueryStarted(
+          { actingProfileId, action, otherProfileId },
+          { dispatch, queryFulfilled },
+        ) {
+          const result = await queryFulfilled.catch(() => null);
+          if (result) {
+            dispatch(
+              patchCardInterest(
+                { actingProfileId },
+                otherProfileId,
+                result.data,
+              ),
+            );
+            showSuccessToast(i18n.t(`interests.resolved.${action}`));
+          }
+        },
       },
     ),
+    markInterestsRead: build.mutation<EmptyResponse, MarkInterestsReadRequest>({
+      query: data => ({ method: 'POST', url: '/interests/read', data }),
+    }),
   }),
 });
 
-export const { useListInterestsInfiniteQuery } = interestsApi;
+export const { useListInterestsInfiniteQuery, useMarkInterestsReadMutation } =
+  interestsApi;

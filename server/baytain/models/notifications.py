@@ -2,11 +2,13 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from baytain.clock import get_current_time
+from baytain.models.accounts import User
 from baytain.models.base import Model
+from baytain.models.profiles import Profile
 
 
 class NotificationKind(StrEnum):
@@ -22,6 +24,14 @@ class NotificationKind(StrEnum):
     GUARDIAN_EDITED_PROFILE = auto()
     GUARDIAN_CHANGED_IDENTITY = auto()
     GUARDIAN_MANAGED_INTEREST = auto()
+
+
+class NotificationCategory(StrEnum):
+    INTERESTS = auto()
+    MESSAGES = auto()
+    PHOTO_REQUESTS = auto()
+    VERIFICATION = auto()
+    GUARDIANS = auto()
 
 
 class Notification(Model):
@@ -47,3 +57,17 @@ class Notification(Model):
     )
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     read_at: Mapped[datetime | None]
+
+    profile: Mapped[Profile] = relationship(foreign_keys=profile_id)
+    guardian: Mapped[User | None] = relationship(foreign_keys=guardian_id)
+
+
+class NotificationPreference(Model):
+    """A user's choice for one category. A category without a row is enabled."""
+
+    __tablename__ = "notification_preferences"
+    __table_args__ = (UniqueConstraint("user_id", "category"),)
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    category: Mapped[NotificationCategory]
+    is_enabled: Mapped[bool]

@@ -1,12 +1,25 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy.orm import joinedload
 
+from baytain.clock import get_current_time
 from baytain.database import db
 from baytain.models.accounts import User
-from baytain.models.notifications import Notification, NotificationKind
+from baytain.models.notifications import Notification, NotificationCategory, NotificationKind
 from baytain.models.profiles import Profile
+from baytain.operations.notification_preferences import get_disabled_categories
+from baytain.operations.push import send_push
+from baytain.pagination import Page, fetch_page
+from baytain.policies.actors import list_acting_user_ids
+from baytain.policies.notification_delivery import (
+    CATEGORY_BY_KIND,
+    KINDS_SHARED_WITH_GUARDIANS,
+    MANDATORY_KINDS,
+    build_notification_condition,
+)
 from baytain.realtime.publishing import emit_event
+from baytain.schemas.common import PageQuery
 from baytain.schemas.notifications import NewNotificationEvent
 
 
@@ -17,19 +30,70 @@ def send_notification(
     other_profile_id: UUID | None = None,
     guardian_id: UUID | None = None,
 ) -> None:
-    db.session.add(
-        Notification(
-            user_id=profile.user_id,
+    """Notify the candidate of profile and, if kind is shared with them, the guardians."""
+    category = CATEGORY_BY_KIND[kind]
+    is_shared = kind in KINDS_SHARED_WITH_GUARDIANS
+    recipient_ids = list_acting_user_ids(profile) if is_shared else [profile.user_id]
+    for user_id in recipient_ids:
+        is_enabled = category not in get_disabled_categories(user_id)
+        if not is_enabled and kind not in MANDATORY_KINDS:
+            continue
+        notification = Notification(
+            user_id=user_id,
             kind=kind,
             profile_id=profile.id,
             other_profile_id=other_profile_id,
             guardian_id=guardian_id,
         )
+        db.session.add(notification)
+        db.session.flush()
+        emit_event([user_id], NewNotificationEvent())
+        if is_enabled:
+            send_push(db.session.get_one(User, user_id), category, notification.id)
+
+
+def send_message_push(user: User) -> None:
+    """Announce a chat message by push only: the Chats tab has its own unread badge."""
+    if NotificationCategory.MESSAGES not in get_disabled_categories(user.id):
+        send_push(user, NotificationCategory.MESSAGES, notification_id=None)
+
+
+def delete_notifications(
+    profile: Profile, kind: NotificationKind, *, other_profile_id: UUID
+) -> None:
+    """Delete the matching notifications of the candidate of profile and of the guardians."""
+    db.session.execute(
+        delete(Notification).filter_by(
+            profile_id=profile.id, kind=kind, other_profile_id=other_profile_id
+        )
     )
-    emit_event([profile.user_id], NewNotificationEvent())
+
+
+def list_notifications(user: User, query: PageQuery) -> Page[Notification]:
+    statement = (
+        select(Notification)
+        .where(build_notification_condition(user))
+        .options(joinedload(Notification.profile), joinedload(Notification.guardian))
+    )
+    return fetch_page(statement, Notification.created_at, Notification.id, query)
 
 
 def count_unread_notifications(user: User) -> int:
-    return db.session.execute(
-        select(func.count()).where(Notification.user_id == user.id, Notification.read_at.is_(None))
-    ).scalar_one()
+    statement = select(func.count(Notification.id)).where(_build_unread_condition(user))
+    return db.session.execute(statement).scalar_one()
+
+
+def mark_notification_read(user: User, notification_id: UUID) -> None:
+    _set_read_time(_build_unread_condition(user) & (Notification.id == notification_id))
+
+
+def mark_all_notifications_read(user: User) -> None:
+    _set_read_time(_build_unread_condition(user))
+
+
+def _build_unread_condition(user: User) -> ColumnElement[bool]:
+    return build_notification_condition(user) & Notification.read_at.is_(None)
+
+
+def _set_read_time(condition: ColumnElement[bool]) -> None:
+    db.session.execute(update(Notification).where(condition).values(read_at=get_current_time()))

@@ -2,6 +2,7 @@ from baytain.models.interests import Interest
 from baytain.policies.actors import Actor
 from baytain.policies.pairs import Pair, load_pairs
 from baytain.schemas.interests import InterestResponse
+from baytain.serializers.guardian_names import get_guardian_name
 from baytain.serializers.profile_cards import serialize_interest_summary, serialize_profile_card
 
 
@@ -27,6 +28,6 @@ def _build_response(interest: Interest, pair: Pair) -> InterestResponse:
         **dict(serialize_interest_summary(interest, viewer)),
         other_profile=serialize_profile_card(pair),
         sent_by_user_id=sender.id if sender else None,
-        sent_by_guardian_name=sender.display_name if sender else None,
+        sent_by_guardian_name=get_guardian_name(sender),
         read_at=interest.read_at if can_view_read_time else None,
     )

@@ -1,0 +1,104 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useEffect, useState } from 'react';
+import { baseApi } from '../../api/baseApi';
+import { hasErrorCode } from '../../api/errors';
+import { useActor } from '../../hooks/useActor';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useOutboxActions } from '../../hooks/useOutbox';
+import { useQueuedSend } from './useInterestWrites';
+
+const SPINNER_TIMEOUT_MS = 4000;
+
+export type SendOutcome = 'sent' | 'waiting' | 'crossed' | 'limit';
+
+/** The state of the Send interest sheet. `outcome` is null while the form is shown. */
+export function useSendInterest(
+  profileId: string,
+  memberName: string,
+  isOpen: boolean,
+) {
+  const dispatch = useAppDispatch();
+  const { actorQuery, interestQuota } = useActor();
+  const { discardWrite, enqueueWrite } = useOutboxActions();
+  const isOffline = useAppSelector(state => state.connection.isOffline);
+  const write = useQueuedSend(profileId);
+  const [drafts, setDrafts] = useState<Partial<Record<string, string>>>({});
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [slowWriteId, setSlowWriteId] = useState<string>();
+  const note = drafts[profileId] ?? write?.args.note ?? '';
+  const writeId = write?.id;
+  // Offline, the cached quota can be from an earlier day, so the server decides later.
+  const isAtLimit = interestQuota.remainingInterestCount === 0 && !isOffline;
+  const shouldRefreshQuota = isOpen && isAtLimit && !isSubmitted;
+
+  useEffect(() => {
+    if (shouldRefreshQuota) {
+      dispatch(baseApi.util.invalidateTags(['Me']));
+    }
+  }, [dispatch, shouldRefreshQuota]);
+
+  useEffect(() => {
+    if (writeId !== undefined) {
+      const timer = setTimeout(
+        () => setSlowWriteId(writeId),
+        SPINNER_TIMEOUT_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [writeId]);
+
+  function getOutcome(): SendOutcome | null {
+    if (write && !write.error) {
+      return isOffline || write.id === slowWriteId ? 'waiting' : null;
+    }
+    if (isSubmitted && !write) {
+      return 'sent';
+    }
+    if (
+      isSubmitted &&
+      hasErrorCode(write?.error, 'interest_already_received')
+    ) {
+      return 'crossed';
+    }
+    return isAtLimit ? 'limit' : null;
+  }
+
+  const outcome = getOutcome();
+
+  function setNote(text: string | undefined) {
+    setDrafts(previousDrafts => ({ ...previousDrafts, [profileId]: text }));
+  }
+
+  function submitInterest() {
+    if (write) {
+      discardWrite(write.id);
+    }
+    enqueueWrite({
+      type: 'sendInterest',
+      args: { ...actorQuery, clientId: nanoid(), toProfileId: profileId, note },
+      memberName,
+    });
+    setIsSubmitted(true);
+  }
+
+  /** Keeps an unsent note, so that it is still there when the sheet opens again. */
+  function resetSheet() {
+    if (outcome === 'sent') {
+      setNote(undefined);
+    }
+    if (outcome === 'crossed' && write) {
+      discardWrite(write.id);
+    }
+    setIsSubmitted(false);
+  }
+
+  return {
+    outcome,
+    note,
+    error: write?.error,
+    isSending: write !== undefined && !write.error,
+    setNote,
+    submitInterest,
+    resetSheet,
+  };
+}
