@@ -12,7 +12,9 @@ def normalize_database_url(database_url: str) -> str:
     return url.render_as_string(hide_password=False)
 
 
-DatabaseUrl = Annotated[str, AfterValidator(normalize_database_url)]
+DatabaseUrl = Annotated[
+    str, Field(pattern=r"^postgres(ql)?(\+psycopg)?://"), AfterValidator(normalize_database_url)
+]
 BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
 
 

@@ -1,5 +1,5 @@
 import { baseApi, type ActorQuery } from './baseApi';
-import type { Language, MeResponse } from './schema.generated';
+import type { MeResponse } from './schema.generated';
 
 export const meApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -7,15 +7,7 @@ export const meApi = baseApi.injectEndpoints({
       query: params => ({ url: '/me', params }),
       providesTags: ['Me'],
     }),
-    setLanguage: build.mutation<unknown, Language>({
-      query: language => ({
-        method: 'PUT',
-        url: '/me/language',
-        data: { language },
-      }),
-      invalidatesTags: result => (result ? ['Me'] : []),
-    }),
   }),
 });
 
-export const { useGetMeQuery, useSetLanguageMutation } = meApi;
+export const { useGetMeQuery } = meApi;

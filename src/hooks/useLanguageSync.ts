@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useSetLanguageMutation } from '../api/meApi';
+import { useSetLanguageMutation } from '../api/authApi';
 import type { Account } from '../api/schema.generated';
 import { useLanguage } from './useLanguage';
 
@@ -12,7 +12,7 @@ export function useLanguageSync(account: Account): void {
 
   useEffect(() => {
     if (isOutOfSync) {
-      setLanguage(language);
+      setLanguage({ language });
     }
   }, [isOutOfSync, language, setLanguage]);
 }

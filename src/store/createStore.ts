@@ -20,5 +20,8 @@ export function createStore(
       })
         .prepend(createListenerMiddleware().middleware)
         .concat(baseApi.middleware),
+    // The default batches updates by animation frame, and no frame runs in the background.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }

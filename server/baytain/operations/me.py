@@ -7,6 +7,7 @@ from baytain.models.accounts import User
 from baytain.models.profiles import AccountStatus
 from baytain.operations.interest_lists import count_interests
 from baytain.operations.notifications import count_unread_notifications
+from baytain.operations.photo_requests import count_pending_photo_requests
 from baytain.policies.actors import Actor, resolve_actor
 from baytain.policies.interest_limits import get_interest_quota
 from baytain.schemas.interests import InterestCategory
@@ -43,4 +44,6 @@ def _get_badge_counts(user: User, actor: Actor | None) -> BadgeCounts:
         badge_counts.pending_interest_count = count_interests(
             actor.profile, InterestCategory.RECEIVED
         )
+    if actor is not None and not actor.is_guardian:
+        badge_counts.pending_photo_request_count = count_pending_photo_requests(actor.profile)
     return badge_counts

@@ -66,6 +66,7 @@ class UnavailableProfileCard(Schema):
     access: Literal["unavailable"] = "unavailable"
     id: UUID
     display_name: str | None = Field(description="Null if the member deleted their account.")
+    is_blocked: bool = Field(description="True if the viewer blocked this member, not the reverse.")
 
 
 ProfileCard = FullProfileCard | LockedProfileCard | UnavailableProfileCard

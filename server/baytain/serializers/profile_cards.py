@@ -39,7 +39,11 @@ def serialize_profile_card(pair: Pair) -> ProfileCard:
                 interest=_serialize_pair_interest(pair),
             )
         case ProfileAccess.NONE:
-            return UnavailableProfileCard(id=pair.target.id, display_name=get_visible_name(pair))
+            return UnavailableProfileCard(
+                id=pair.target.id,
+                display_name=get_visible_name(pair),
+                is_blocked=pair.is_blocked_by_actor,
+            )
 
 
 def get_visible_name(pair: Pair) -> str | None:

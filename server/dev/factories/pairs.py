@@ -57,7 +57,13 @@ def create_message(
 
 
 def create_block(blocker: Profile, blocked: Profile) -> Block:
-    return insert_row(Block(blocker_profile_id=blocker.id, blocked_profile_id=blocked.id))
+    return insert_row(
+        Block(
+            blocker_profile_id=blocker.id,
+            blocked_profile_id=blocked.id,
+            blocked_name=blocked.display_name,
+        )
+    )
 
 
 def create_photo_request(

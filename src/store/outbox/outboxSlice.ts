@@ -1,4 +1,9 @@
-import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  nanoid,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { QueryError } from '../../api/errors';
 import {
   isForUnlinkedCandidate,
@@ -89,3 +94,8 @@ export const {
   writeRetried,
   writeSent,
 } = outboxSlice.actions;
+
+export const selectUnsentItems = createSelector(
+  (state: { outbox: OutboxState }) => state.outbox.items,
+  items => items.filter(item => item.status !== 'sent'),
+);

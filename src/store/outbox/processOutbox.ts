@@ -52,13 +52,13 @@ export async function processOutbox(
   let retryErrors: QueryError[] = [];
 
   while (true) {
-    await pause(flushStorage());
     const item = selectNextItem(getState());
     if (item === undefined) {
       await condition((_, state) => selectNextItem(state) !== undefined);
       continue;
     }
 
+    await pause(flushStorage());
     const { error } = await pause(dispatch(sendWrite(item)));
     if (error === undefined) {
       dispatch(writeSent(item.id));
