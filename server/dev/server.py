@@ -11,6 +11,7 @@ from dev.configuration import create_dev_settings, create_fake_adapters
 from dev.database import SERVER_DIRECTORY, drop_database, get_database_url, migrate_database
 from dev.fakes.message_sender import FakeMessageSender
 from dev.routes import register_dev_routes
+from dev.seed.loading import TEST_LOGINS, seed_database_if_empty
 
 
 @click.command()
@@ -45,4 +46,13 @@ def run_dev_server(host: str, port: int, preview_port: int, scratch_database: st
     message_sender = FakeMessageSender()
     app = create_app(settings, create_fake_adapters(settings, message_sender))
     register_dev_routes(app, message_sender)
+    with app.app_context():
+        seed_database_if_empty()
+    _print_test_logins()
     socketio.run(app, host, port)
+
+
+def _print_test_logins() -> None:
+    click.echo("Test logins (fictional members). Each sign-in code is printed here.")
+    for email, description in TEST_LOGINS.items():
+        click.echo(f"  {email:<22}{description}")
