@@ -1,9 +1,11 @@
 import GuardianHomeScreen from '../screens/guardian/GuardianHomeScreen';
 import { accountScreens } from './accountScreens';
 import { screenOptions, Stack } from './Stack';
+import type { SearchScreenParams } from './types';
 
 export type GuardianParamList = {
   GuardianTabs: undefined;
+  CandidateArea: { profileId: string } & SearchScreenParams;
 };
 
 export default function GuardianNavigator() {
