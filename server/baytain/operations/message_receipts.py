@@ -57,7 +57,7 @@ def mark_all_messages_delivered(user: User) -> None:
         )
 
 
-def mark_messages_read(actor: Actor, request: ReceiptRequest) -> MessageReadEvent:
+def mark_messages_read(actor: Actor, request: ReceiptRequest) -> None:
     conversation = _lock_conversation(actor, request)
     receipt = _load_receipt(actor.profile, conversation, request.sequence_number)
     is_changed = _store_receipt(receipt, Message.read_at)
@@ -65,10 +65,8 @@ def mark_messages_read(actor: Actor, request: ReceiptRequest) -> MessageReadEven
         **dict(_build_delivered_event(receipt)),
         unread_count=count_unread_messages(actor, [conversation.id])[conversation.id],
     )
-    if is_changed:
-        # The recipient's other devices clear their unread badges.
-        emit_event([actor.user.id, *receipt.notified_user_ids], event)
-    return event
+    # Each device of the reader clears its unread badges on this event.
+    emit_event([actor.user.id, *(receipt.notified_user_ids if is_changed else [])], event)
 
 
 def _lock_conversation(actor: Actor, request: ReceiptRequest) -> Conversation:
