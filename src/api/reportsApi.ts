@@ -1,12 +1,18 @@
-import { baseApi } from './baseApi';
+import { baseApi, type ActorQuery } from './baseApi';
+import type { EmptyResponse, SubmitReportRequest } from './schema.generated';
 
 export const reportsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     submitReport: build.mutation<
-      unknown,
-      { clientId: string; targetProfileId: string }
+      EmptyResponse,
+      ActorQuery & SubmitReportRequest
     >({
-      query: data => ({ method: 'POST', url: '/reports', data }),
+      query: ({ actingProfileId, ...data }) => ({
+        method: 'POST',
+        url: '/reports',
+        params: { actingProfileId },
+        data,
+      }),
     }),
   }),
 });

@@ -10,6 +10,7 @@ import { useIsWriteDelayed } from './useIsWriteDelayed';
 
 type Props = {
   write?: OutboxItem;
+  waitingMessage?: string;
   isFullBleed?: boolean;
   style?: StyleProp<ViewStyle>;
 };
@@ -17,6 +18,7 @@ type Props = {
 /** States that the server has not confirmed a protective `write`, or why it refused it. */
 export default function WriteStatusNote({
   write,
+  waitingMessage,
   isFullBleed = true,
   style,
 }: Props) {
@@ -45,7 +47,7 @@ export default function WriteStatusNote({
       tone="warning"
       icon={Clock}
       title={t('safety.write.waitingTitle')}
-      message={t('safety.write.waitingMessage')}
+      message={waitingMessage ?? t('safety.write.waitingMessage')}
       isFullBleed={isFullBleed}
       style={style}
     />

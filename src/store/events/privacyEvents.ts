@@ -3,6 +3,9 @@ import { createProfileTag } from '../../api/cacheTags';
 import type { ServerEventHandlers } from '../types';
 
 export const privacyEventHandlers = {
+  'photo-request:update': () => dispatch => {
+    dispatch(baseApi.util.invalidateTags(['PhotoRequests', 'Me']));
+  },
   'profile:access':
     ({ otherProfileId }) =>
     dispatch => {

@@ -1,0 +1,88 @@
+import Images from 'lucide-react-native/icons/images';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../api/errors';
+import { useListPhotoRequestsInfiniteQuery } from '../../api/photoRequestsApi';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Divider from '../../components/Divider';
+import IconCircle from '../../components/IconCircle';
+import { rowStyles } from '../../components/rowStyles';
+import RowText from '../../components/RowText';
+import SkeletonRows from '../../components/SkeletonRows';
+import { spacing } from '../../constants/theme';
+import StaleDataNote from '../shared/StaleDataNote';
+import PhotoRequestRow from './PhotoRequestRow';
+import { usePrivacySetting } from './usePrivacySetting';
+
+/** The rows of the photo requests card, in each of its states. */
+export default function PhotoRequestList() {
+  const { t } = useTranslation();
+  const isEnabled = usePrivacySetting('photoVisibility').value === 'request';
+  const query = useListPhotoRequestsInfiniteQuery(undefined, {
+    skip: !isEnabled,
+  });
+  const photoRequests = query.currentData?.pages.flatMap(page => page.items);
+
+  if (!isEnabled) {
+    return <EmptyRow reason="disabled" />;
+  }
+  if (photoRequests === undefined) {
+    return query.error === undefined || query.isFetching ? (
+      <SkeletonRows rowCount={1} />
+    ) : (
+      <Banner
+        tone="warning"
+        isFullBleed
+        message={getErrorMessage(query.error)}
+        action={{ label: t('common.retry'), onPress: query.refetch }}
+      />
+    );
+  }
+  return (
+    <>
+      <StaleDataNote query={query} isFullBleed />
+      {photoRequests.length === 0 && <EmptyRow reason="empty" />}
+      {photoRequests.map((photoRequest, index) => (
+        <Fragment key={photoRequest.id}>
+          {index > 0 && (
+            <View style={styles.inset}>
+              <Divider />
+            </View>
+          )}
+          <PhotoRequestRow photoRequest={photoRequest} />
+        </Fragment>
+      ))}
+      {query.hasNextPage && (
+        <>
+          <Divider />
+          <Button
+            label={t('privacy.photoRequests.showMore')}
+            variant="text"
+            isBusy={query.isFetchingNextPage}
+            onPress={query.fetchNextPage}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function EmptyRow({ reason }: { reason: 'disabled' | 'empty' }) {
+  const { t } = useTranslation();
+
+  return (
+    <View style={rowStyles.row}>
+      <IconCircle icon={Images} tone="neutral" />
+      <RowText
+        title={t(`privacy.photoRequests.${reason}Title`)}
+        description={t(`privacy.photoRequests.${reason}Message`)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,63 @@
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  reportReasonValues,
+  type ReportReason,
+} from '../../api/schema.generated';
+import FieldError from '../../components/FieldError';
+import RadioRow from '../../components/RadioRow';
+import SettingsGroup from '../../components/SettingsGroup';
+import TextField from '../../components/TextField';
+import { limits } from '../../constants/limits.generated';
+import { countCodePoints } from '../../utils/text';
+
+const MAX_TEXT_LENGTH = limits.SubmitReportRequest.text.maxLength;
+
+export type ReportValues = { reason: ReportReason; text: string };
+
+type Props = { control: Control<ReportValues> };
+
+export default function ReportFields({ control }: Props) {
+  const { t } = useTranslation();
+  const reason = useController({
+    control,
+    name: 'reason',
+    rules: { required: t('safety.report.reasonRequired') },
+  });
+  const text = useController({
+    control,
+    name: 'text',
+    rules: {
+      validate: value =>
+        countCodePoints(value) <= MAX_TEXT_LENGTH ||
+        t('safety.report.noteTooLong', { limit: MAX_TEXT_LENGTH }),
+    },
+  });
+
+  return (
+    <>
+      <FieldError message={reason.fieldState.error?.message} />
+      <SettingsGroup title={t('safety.report.reasonLabel')} role="radiogroup">
+        {reportReasonValues.map(value => (
+          <RadioRow
+            key={value}
+            title={t(`options.reportReason.${value}`)}
+            description={t(`safety.report.reasonDescriptions.${value}`)}
+            isSelected={reason.field.value === value}
+            onPress={() => reason.field.onChange(value)}
+          />
+        ))}
+      </SettingsGroup>
+      <TextField
+        ref={text.field.ref}
+        label={t('safety.report.noteLabel')}
+        placeholder={t('safety.report.notePlaceholder')}
+        multiline
+        maxCodePoints={MAX_TEXT_LENGTH}
+        value={text.field.value}
+        error={text.fieldState.error?.message}
+        onChangeText={text.field.onChange}
+      />
+    </>
+  );
+}

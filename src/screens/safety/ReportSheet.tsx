@@ -1,0 +1,111 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Sheet from '../../components/Sheet';
+import { useActor } from '../../hooks/useActor';
+import ReportConfirmation from './ReportConfirmation';
+import ReportFields, { type ReportValues } from './ReportFields';
+import { useTrackedWrite } from './useTrackedWrite';
+
+type Props = {
+  profileId: string;
+  name: string;
+  interestId?: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** If set, the confirmation offers Block. Called after the sheet has closed. */
+  onBlock?: () => void;
+};
+
+/** Closing the sheet keeps an unsubmitted draft. */
+export default function ReportSheet({
+  profileId,
+  name,
+  interestId,
+  isOpen,
+  onClose,
+  onBlock,
+}: Props) {
+  const { t } = useTranslation();
+  const { actorQuery } = useActor();
+  const { status, errorMessage, submitWrite, stopTracking } = useTrackedWrite();
+  const form = useForm<ReportValues>({
+    defaultValues: { text: '' },
+    mode: 'onChange',
+  });
+  const isBlockChosenRef = useRef(false);
+  const isSubmitted = status === 'applied' || status === 'delayed';
+
+  function submitReport(values: ReportValues) {
+    submitWrite({
+      type: 'submitReport',
+      args: {
+        ...actorQuery,
+        ...values,
+        clientId: nanoid(),
+        targetProfileId: profileId,
+        interestId,
+      },
+      memberName: name,
+    });
+  }
+
+  function chooseBlock() {
+    isBlockChosenRef.current = true;
+    onClose();
+  }
+
+  function handleClosed() {
+    stopTracking();
+    if (status !== 'idle' && status !== 'failed') {
+      form.reset();
+    }
+    if (isBlockChosenRef.current) {
+      isBlockChosenRef.current = false;
+      onBlock?.();
+    }
+  }
+
+  const sheetProps = { isOpen, onClose, onClosed: handleClosed };
+
+  if (isSubmitted) {
+    return (
+      <Sheet {...sheetProps}>
+        <ReportConfirmation
+          name={name}
+          isSent={status === 'applied'}
+          onBlock={onBlock && chooseBlock}
+          onDone={onClose}
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t('safety.report.title', { name })}
+      message={t('safety.report.message')}
+      footer={
+        <>
+          {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+          {interestId !== undefined && (
+            <AppText variant="secondary" color="textMuted" isCentered>
+              {t('safety.report.messagesAttached')}
+            </AppText>
+          )}
+          <Button
+            label={t('safety.report.submit')}
+            isBusy={status === 'sending'}
+            onPress={form.handleSubmit(submitReport)}
+          />
+        </>
+      }
+    >
+      <ReportFields control={form.control} />
+    </Sheet>
+  );
+}
