@@ -5,6 +5,7 @@ from sqlalchemy import select
 from baytain.database import db
 from baytain.errors.privacy import GuardianRequiredError
 from baytain.models.profiles import Profile
+from baytain.operations.conversation_state import add_guardian_access_notices
 from baytain.operations.locks import lock_row
 from baytain.operations.profile_access_events import emit_profile_access_event
 from baytain.policies.actors import Actor, select_guardian_ids
@@ -38,3 +39,6 @@ def _set_guardian_chat_access(profile: Profile, *, is_allowed: bool) -> None:
     if is_allowed and not has_guardian:
         raise GuardianRequiredError
     profile.guardian_chat_access = is_allowed
+    # While every guardian is staff-blocked, nobody can read, so the effective access is unchanged.
+    if has_guardian:
+        add_guardian_access_notices(profile, is_started=is_allowed)

@@ -81,3 +81,7 @@ function isRequestAccess(
 ): photoAccess is keyof typeof iconPropsByAccess {
   return photoAccess in iconPropsByAccess;
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});
