@@ -29,7 +29,10 @@ def answer_request(test_client, member, photo_request, action, **options):
 
 
 def create_requests(owner, statuses):
-    return [create_photo_request(create_candidate(Gender.MALE), owner, PhotoRequestStatus(status)) for status in statuses]
+    return [
+        create_photo_request(create_candidate(Gender.MALE), owner, PhotoRequestStatus(status))
+        for status in statuses
+    ]
 
 
 def list_notifications():
@@ -55,7 +58,9 @@ def test_answers_set_status(test_client, owner, photo_request, actions, expected
 def test_denial_prevails_over_parallel_grant(test_client, owner, photo_request):
     run_concurrently(
         [
-            test_client.prepare_request("POST", f"/photo-requests/{photo_request.id}/{action}", owner)
+            test_client.prepare_request(
+                "POST", f"/photo-requests/{photo_request.id}/{action}", owner
+            )
             for action in ("grant", "deny", "grant")
         ]
     )
@@ -69,7 +74,9 @@ def test_replayed_grant_notifies_requester_once(test_client, owner, male_candida
     response = answer_request(test_client, owner, photo_request, "grant")
 
     assert response.status_code == 200
-    assert list_notifications() == [(male_candidate.user_id, NotificationKind.PHOTO_REQUEST_GRANTED)]
+    assert list_notifications() == [
+        (male_candidate.user_id, NotificationKind.PHOTO_REQUEST_GRANTED)
+    ]
 
 
 def test_denial_sends_no_notification(test_client, owner, photo_request):
@@ -89,7 +96,9 @@ def test_replayed_denial_does_not_extend_cooldown(test_client, clock, owner, pho
 
 
 @pytest.mark.parametrize("action", ["grant", "deny"])
-def test_requester_socket_receives_answer(test_client, owner, male_candidate, photo_request, action):
+def test_requester_socket_receives_answer(
+    test_client, owner, male_candidate, photo_request, action
+):
     socket = test_client.connect_socket(male_candidate)
 
     answer_request(test_client, owner, photo_request, action)
@@ -104,13 +113,17 @@ def test_requester_cannot_answer(test_client, male_candidate, photo_request, act
 
 @pytest.mark.parametrize("action", ["grant", "deny"])
 def test_guardian_cannot_answer(test_client, owner, photo_request, action):
-    response = answer_request(test_client, create_guardian(owner), photo_request, action, acting_for=owner)
+    response = answer_request(
+        test_client, create_guardian(owner), photo_request, action, acting_for=owner
+    )
 
     assert response.status_code == 403
 
 
 @pytest.mark.parametrize(("action", "expected_status_code"), [("grant", 404), ("deny", 200)])
-def test_hidden_requester_can_only_be_denied(test_client, owner, male_candidate, photo_request, action, expected_status_code):
+def test_hidden_requester_can_only_be_denied(
+    test_client, owner, male_candidate, photo_request, action, expected_status_code
+):
     male_candidate.user.set_status(AccountStatus.BLOCKED)
 
     response = answer_request(test_client, owner, photo_request, action)
@@ -130,7 +143,9 @@ def test_pages_hold_pending_then_granted_requests(test_client, owner):
     older, granted, _, newer = create_requests(owner, ["pending", "granted", "denied", "pending"])
 
     first_page = test_client.get("/photo-requests", owner, params={"pageSize": 1}).json
-    second_page = test_client.get("/photo-requests", owner, params={"cursor": first_page["nextCursor"]}).json
+    second_page = test_client.get(
+        "/photo-requests", owner, params={"cursor": first_page["nextCursor"]}
+    ).json
 
     listed_ids = [item["id"] for item in first_page["items"] + second_page["items"]]
     assert listed_ids == [str(newer.id), str(older.id), str(granted.id)]
@@ -147,7 +162,9 @@ def test_list_query_count_is_independent_of_page_size(test_client, owner):
     create_requests(owner, ["pending"] * 6)
 
     query_counts = {
-        count_queries(test_client.prepare_request("GET", "/photo-requests", owner, params={"pageSize": size}))
+        count_queries(
+            test_client.prepare_request("GET", "/photo-requests", owner, params={"pageSize": size})
+        )
         for size in (1, 6)
     }
 

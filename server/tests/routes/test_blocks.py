@@ -13,7 +13,12 @@ from baytain.models.profile_options import Gender, PhotoVisibility
 from baytain.models.shortlist import ShortlistEntry
 from baytain.models.verification import VerificationStatus
 from dev.factories.members import create_candidate, create_guardian
-from dev.factories.pairs import create_block, create_conversation, create_interest, create_photo_request
+from dev.factories.pairs import (
+    create_block,
+    create_conversation,
+    create_interest,
+    create_photo_request,
+)
 from tests.support.clients import call_server, run_concurrently
 
 
@@ -33,7 +38,9 @@ def count_rows(model, **filters):
     return db.session.scalar(select(func.count(model.id)).filter_by(**filters))
 
 
-def test_block_closes_conversation_and_keeps_interest_accepted(test_client, female_candidate, male_candidate):
+def test_block_closes_conversation_and_keeps_interest_accepted(
+    test_client, female_candidate, male_candidate
+):
     conversation = create_conversation(male_candidate, female_candidate)
 
     block_profile(test_client, female_candidate, male_candidate)
@@ -60,9 +67,15 @@ def test_block_withdraws_sent_interest(test_client, female_candidate, male_candi
 
 @pytest.mark.parametrize(
     ("status", "expected_count"),
-    [(PhotoRequestStatus.PENDING, 0), (PhotoRequestStatus.GRANTED, 0), (PhotoRequestStatus.DENIED, 2)],
+    [
+        (PhotoRequestStatus.PENDING, 0),
+        (PhotoRequestStatus.GRANTED, 0),
+        (PhotoRequestStatus.DENIED, 2),
+    ],
 )
-def test_block_deletes_photo_requests_except_denials(test_client, female_candidate, male_candidate, status, expected_count):
+def test_block_deletes_photo_requests_except_denials(
+    test_client, female_candidate, male_candidate, status, expected_count
+):
     create_photo_request(male_candidate, female_candidate, status)
     create_photo_request(female_candidate, male_candidate, status)
 
@@ -71,7 +84,9 @@ def test_block_deletes_photo_requests_except_denials(test_client, female_candida
     assert count_rows(PhotoRequest) == expected_count
 
 
-def test_block_deletes_only_shortlist_entries_of_pair(test_client, female_candidate, male_candidate):
+def test_block_deletes_only_shortlist_entries_of_pair(
+    test_client, female_candidate, male_candidate
+):
     other_candidate = create_candidate(Gender.MALE)
     test_client.put(f"/shortlist/{male_candidate.id}", female_candidate)
     test_client.put(f"/shortlist/{other_candidate.id}", female_candidate)
@@ -79,7 +94,9 @@ def test_block_deletes_only_shortlist_entries_of_pair(test_client, female_candid
 
     block_profile(test_client, female_candidate, male_candidate)
 
-    assert db.session.scalars(select(ShortlistEntry.listed_profile_id)).all() == [other_candidate.id]
+    assert db.session.scalars(select(ShortlistEntry.listed_profile_id)).all() == [
+        other_candidate.id
+    ]
 
 
 def test_block_sends_no_notification(test_client, female_candidate, male_candidate):
@@ -108,7 +125,9 @@ def test_block_emits_nothing_to_unrelated_target(test_client, female_candidate, 
     assert socket.list_event_names() == []
 
 
-def test_second_block_of_pair_emits_nothing_to_first_blocker(test_client, female_candidate, male_candidate):
+def test_second_block_of_pair_emits_nothing_to_first_blocker(
+    test_client, female_candidate, male_candidate
+):
     create_conversation(male_candidate, female_candidate)
     block_profile(test_client, male_candidate, female_candidate)
     socket = test_client.connect_socket(male_candidate)
@@ -121,7 +140,10 @@ def test_second_block_of_pair_emits_nothing_to_first_blocker(test_client, female
 
 @pytest.mark.parametrize(
     "target_options",
-    [{"gender": Gender.FEMALE}, {"gender": Gender.MALE, "verification": VerificationStatus.PENDING}],
+    [
+        {"gender": Gender.FEMALE},
+        {"gender": Gender.MALE, "verification": VerificationStatus.PENDING},
+    ],
     ids=["same-gender", "never-verified"],
 )
 def test_never_visible_target_gets_not_found(test_client, female_candidate, target_options):
@@ -138,7 +160,9 @@ def test_own_profile_cannot_be_blocked(test_client, female_candidate):
 def test_guardian_cannot_change_blocks(test_client, female_candidate, male_candidate, method):
     guardian = create_guardian(female_candidate)
 
-    response = test_client.send_request(method, f"/blocks/{male_candidate.id}", guardian, acting_for=female_candidate)
+    response = test_client.send_request(
+        method, f"/blocks/{male_candidate.id}", guardian, acting_for=female_candidate
+    )
 
     assert response.status_code == 403
 
@@ -169,7 +193,9 @@ def test_unblock_of_purged_profile_succeeds(test_client, female_candidate):
 
 
 def test_parallel_replays_create_one_block(test_client, female_candidate, male_candidate):
-    responses = run_concurrently([prepare_block(test_client, female_candidate, male_candidate) for _ in range(4)])
+    responses = run_concurrently(
+        [prepare_block(test_client, female_candidate, male_candidate) for _ in range(4)]
+    )
 
     assert {response.status_code for response in responses} == {200}
     assert count_rows(Block) == 1
@@ -190,7 +216,9 @@ def test_parallel_unblocks_reopen_conversation(test_client, female_candidate, ma
     assert not conversation.closed
 
 
-def test_block_during_send_leaves_no_pending_interest(test_client, female_candidate, male_candidate):
+def test_block_during_send_leaves_no_pending_interest(
+    test_client, female_candidate, male_candidate
+):
     body = {"clientId": uuid4().hex, "toProfileId": female_candidate.id}
 
     run_concurrently(
@@ -203,7 +231,9 @@ def test_block_during_send_leaves_no_pending_interest(test_client, female_candid
     assert count_rows(Interest, status=InterestStatus.PENDING) == 0
 
 
-def test_block_during_accept_leaves_no_open_conversation(test_client, female_candidate, male_candidate):
+def test_block_during_accept_leaves_no_open_conversation(
+    test_client, female_candidate, male_candidate
+):
     interest = create_interest(female_candidate, male_candidate)
 
     run_concurrently(
@@ -216,9 +246,13 @@ def test_block_during_accept_leaves_no_open_conversation(test_client, female_can
     assert count_rows(Conversation, closed=False) == 0
 
 
-def test_block_during_request_and_grant_leaves_no_photo_request(test_client, female_candidate, male_candidate):
+def test_block_during_request_and_grant_leaves_no_photo_request(
+    test_client, female_candidate, male_candidate
+):
     female_candidate.photo_visibility = male_candidate.photo_visibility = PhotoVisibility.REQUEST
-    grant_path = f"/photo-requests/{create_photo_request(female_candidate, male_candidate).id}/grant"
+    grant_path = (
+        f"/photo-requests/{create_photo_request(female_candidate, male_candidate).id}/grant"
+    )
     body = {"toProfileId": female_candidate.id}
 
     run_concurrently(

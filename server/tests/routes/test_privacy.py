@@ -6,7 +6,12 @@ from baytain.models.chat import Message, MessageKind
 from baytain.models.profiles import AccountStatus
 from baytain.models.shortlist import ShortlistEntry
 from dev.factories.members import create_candidate, create_guardian
-from dev.factories.pairs import create_block, create_conversation, create_interest, create_photo_request
+from dev.factories.pairs import (
+    create_block,
+    create_conversation,
+    create_interest,
+    create_photo_request,
+)
 from dev.factories.rows import insert_row
 from tests.support.clients import run_concurrently
 
@@ -37,13 +42,17 @@ def test_invalid_body_is_rejected(test_client, female_candidate, body):
 def test_guardian_cannot_change_privacy(test_client, female_candidate):
     guardian = create_guardian(female_candidate)
 
-    response = test_client.patch("/privacy", guardian, acting_for=female_candidate, json={"guardianChatAccess": True})
+    response = test_client.patch(
+        "/privacy", guardian, acting_for=female_candidate, json={"guardianChatAccess": True}
+    )
 
     assert response.status_code == 403
 
 
 def test_chat_access_without_guardian_rejects_whole_update(test_client, female_candidate):
-    response = test_client.patch("/privacy", female_candidate, json={"guardianChatAccess": True, "locked": True})
+    response = test_client.patch(
+        "/privacy", female_candidate, json={"guardianChatAccess": True, "locked": True}
+    )
 
     assert response.json["code"] == "guardian_required"
     assert not female_candidate.locked
@@ -56,15 +65,25 @@ def test_each_change_of_chat_access_adds_one_notice(test_client, female_candidat
     for is_allowed in (True, True, False, False):
         test_client.patch("/privacy", female_candidate, json={"guardianChatAccess": is_allowed})
 
-    assert list_message_kinds() == [MessageKind.GUARDIAN_ACCESS_STARTED, MessageKind.GUARDIAN_ACCESS_ENDED]
+    assert list_message_kinds() == [
+        MessageKind.GUARDIAN_ACCESS_STARTED,
+        MessageKind.GUARDIAN_ACCESS_ENDED,
+    ]
 
 
-def test_parallel_replays_of_chat_access_add_one_notice(test_client, female_candidate, male_candidate):
+def test_parallel_replays_of_chat_access_add_one_notice(
+    test_client, female_candidate, male_candidate
+):
     create_guardian(female_candidate)
     create_conversation(male_candidate, female_candidate)
     body = {"guardianChatAccess": True}
 
-    run_concurrently([test_client.prepare_request("PATCH", "/privacy", female_candidate, json=body) for _ in range(4)])
+    run_concurrently(
+        [
+            test_client.prepare_request("PATCH", "/privacy", female_candidate, json=body)
+            for _ in range(4)
+        ]
+    )
 
     assert list_message_kinds() == [MessageKind.GUARDIAN_ACCESS_STARTED]
 
@@ -87,23 +106,37 @@ def test_ending_suspended_chat_access_adds_no_notice(test_client, female_candida
         lambda viewer, owner: create_interest(owner, viewer),
         create_photo_request,
         lambda viewer, owner: create_photo_request(owner, viewer),
-        lambda viewer, owner: insert_row(ShortlistEntry(profile_id=viewer.id, listed_profile_id=owner.id)),
+        lambda viewer, owner: insert_row(
+            ShortlistEntry(profile_id=viewer.id, listed_profile_id=owner.id)
+        ),
     ],
     ids=["sent-interest", "received-interest", "sent-request", "received-request", "shortlist"],
 )
-def test_lock_emits_event_to_related_viewer_and_guardian(test_client, female_candidate, male_candidate, relate_profiles):
+def test_lock_emits_event_to_related_viewer_and_guardian(
+    test_client, female_candidate, male_candidate, relate_profiles
+):
     relate_profiles(male_candidate, female_candidate)
-    sockets = [test_client.connect_socket(member) for member in (male_candidate, create_guardian(male_candidate))]
+    sockets = [
+        test_client.connect_socket(member)
+        for member in (male_candidate, create_guardian(male_candidate))
+    ]
 
     test_client.patch("/privacy", female_candidate, json={"locked": True})
 
     for socket in sockets:
-        assert socket.list_payloads("profile:access") == [{"otherProfileId": str(female_candidate.id)}]
+        assert socket.list_payloads("profile:access") == [
+            {"otherProfileId": str(female_candidate.id)}
+        ]
 
 
-def test_lock_emits_nothing_to_unrelated_member_or_guardian(test_client, female_candidate, male_candidate):
+def test_lock_emits_nothing_to_unrelated_member_or_guardian(
+    test_client, female_candidate, male_candidate
+):
     create_interest(create_candidate(male_candidate.gender), female_candidate)
-    sockets = [test_client.connect_socket(member) for member in (male_candidate, create_guardian(male_candidate))]
+    sockets = [
+        test_client.connect_socket(member)
+        for member in (male_candidate, create_guardian(male_candidate))
+    ]
 
     test_client.patch("/privacy", female_candidate, json={"locked": True})
 

@@ -20,7 +20,9 @@ def owner():
 
 
 def prepare_photo_request(test_client, requester, owner, **options):
-    return test_client.prepare_request("POST", "/photo-requests", requester, json={"toProfileId": owner.id}, **options)
+    return test_client.prepare_request(
+        "POST", "/photo-requests", requester, json={"toProfileId": owner.id}, **options
+    )
 
 
 def send_photo_request(test_client, requester, owner, **options):
@@ -47,7 +49,9 @@ def test_owner_socket_receives_request(test_client, owner, male_candidate):
 
 
 def test_guardians_learn_nothing_of_request(test_client, owner, male_candidate):
-    sockets = [test_client.connect_socket(create_guardian(member)) for member in (owner, male_candidate)]
+    sockets = [
+        test_client.connect_socket(create_guardian(member)) for member in (owner, male_candidate)
+    ]
 
     send_photo_request(test_client, male_candidate, owner)
 
@@ -55,7 +59,9 @@ def test_guardians_learn_nothing_of_request(test_client, owner, male_candidate):
 
 
 def test_parallel_requests_notify_owner_once(test_client, owner, male_candidate):
-    responses = run_concurrently([prepare_photo_request(test_client, male_candidate, owner) for _ in range(4)])
+    responses = run_concurrently(
+        [prepare_photo_request(test_client, male_candidate, owner) for _ in range(4)]
+    )
 
     assert {response.status_code for response in responses} == {200}
     notifications = db.session.execute(select(Notification.user_id, Notification.kind)).all()
@@ -107,7 +113,9 @@ def test_request_after_90_days_replaces_denied_one(test_client, clock, owner, ma
         ("verification", VerificationStatus.PENDING, "not_found"),
     ],
 )
-def test_ineligible_owner_is_rejected(test_client, owner, male_candidate, attribute, value, expected_code):
+def test_ineligible_owner_is_rejected(
+    test_client, owner, male_candidate, attribute, value, expected_code
+):
     setattr(owner, attribute, value)
 
     response = send_photo_request(test_client, male_candidate, owner)

@@ -27,7 +27,9 @@ def build_request_body(target, **overrides):
 
 
 def submit_report(test_client, reporter, target, *, acting_for=None, **overrides):
-    return test_client.post("/reports", reporter, acting_for=acting_for, json=build_request_body(target, **overrides))
+    return test_client.post(
+        "/reports", reporter, acting_for=acting_for, json=build_request_body(target, **overrides)
+    )
 
 
 def list_reports():
@@ -44,7 +46,10 @@ def test_report_is_stored_as_open(test_client, female_candidate, male_candidate)
     submit_report(test_client, female_candidate, male_candidate, text=" Asked for money\x00 ")
 
     [report] = list_reports()
-    assert (report.reporter_user_id, report.target_profile_id) == (female_candidate.user_id, male_candidate.id)
+    assert (report.reporter_user_id, report.target_profile_id) == (
+        female_candidate.user_id,
+        male_candidate.id,
+    )
     assert (report.reason, report.text, report.status) == ("abusive", "Asked for money", "open")
 
 
@@ -52,36 +57,53 @@ def test_report_is_stored_as_open(test_client, female_candidate, male_candidate)
     ("overrides", "expected_status_code"),
     [({"text": "🌙" * 500}, 200), ({"text": "a" * 501}, 422), ({"reason": "rude"}, 422)],
 )
-def test_fields_are_validated(test_client, female_candidate, male_candidate, overrides, expected_status_code):
+def test_fields_are_validated(
+    test_client, female_candidate, male_candidate, overrides, expected_status_code
+):
     response = submit_report(test_client, female_candidate, male_candidate, **overrides)
 
     assert response.status_code == expected_status_code
 
 
-def test_target_socket_receives_nothing(test_client, female_candidate, male_candidate, conversation):
+def test_target_socket_receives_nothing(
+    test_client, female_candidate, male_candidate, conversation
+):
     socket = test_client.connect_socket(male_candidate)
 
-    submit_report(test_client, female_candidate, male_candidate, interestId=conversation.interest_id)
+    submit_report(
+        test_client, female_candidate, male_candidate, interestId=conversation.interest_id
+    )
 
     assert socket.list_event_names() == []
 
 
-def test_parallel_replays_create_one_report(test_client, female_candidate, male_candidate, conversation):
+def test_parallel_replays_create_one_report(
+    test_client, female_candidate, male_candidate, conversation
+):
     body = build_request_body(male_candidate, interestId=conversation.interest_id)
 
-    responses = run_concurrently([test_client.prepare_request("POST", "/reports", female_candidate, json=body) for _ in range(4)])
+    responses = run_concurrently(
+        [
+            test_client.prepare_request("POST", "/reports", female_candidate, json=body)
+            for _ in range(4)
+        ]
+    )
 
     assert {response.status_code for response in responses} == {200}
     assert len(list_reports()) == len(list_attached_bodies()) == 1
 
 
-def test_chat_report_attaches_latest_text_messages(test_client, female_candidate, male_candidate, conversation):
+def test_chat_report_attaches_latest_text_messages(
+    test_client, female_candidate, male_candidate, conversation
+):
     latest_bodies = [f"Message {index}" for index in range(MAX_ATTACHED_MESSAGE_COUNT)]
     for body in latest_bodies:
         create_message(conversation, male_candidate, body)
     create_message(conversation, male_candidate, None, kind=MessageKind.GUARDIAN_ACCESS_STARTED)
 
-    submit_report(test_client, female_candidate, male_candidate, interestId=conversation.interest_id)
+    submit_report(
+        test_client, female_candidate, male_candidate, interestId=conversation.interest_id
+    )
 
     assert list_attached_bodies() == latest_bodies
 
@@ -101,14 +123,22 @@ def test_chat_of_other_members_is_not_attached(test_client, male_candidate, conv
     assert list_attached_bodies() == []
 
 
-@pytest.mark.parametrize(("has_chat_access", "expected_bodies"), [(True, ["Can you send money?"]), (False, [])])
+@pytest.mark.parametrize(
+    ("has_chat_access", "expected_bodies"), [(True, ["Can you send money?"]), (False, [])]
+)
 def test_guardian_attaches_only_readable_messages(
     test_client, female_candidate, male_candidate, conversation, has_chat_access, expected_bodies
 ):
     guardian = create_guardian(female_candidate)
     female_candidate.guardian_chat_access = has_chat_access
 
-    submit_report(test_client, guardian, male_candidate, acting_for=female_candidate, interestId=conversation.interest_id)
+    submit_report(
+        test_client,
+        guardian,
+        male_candidate,
+        acting_for=female_candidate,
+        interestId=conversation.interest_id,
+    )
 
     assert [report.reporter_user_id for report in list_reports()] == [guardian.id]
     assert list_attached_bodies() == expected_bodies
@@ -124,10 +154,14 @@ def test_guardian_attaches_only_readable_messages(
     ],
     ids=["blocked-by-target", "blocked-by-reporter", "staff-blocked", "deleting"],
 )
-def test_hidden_chat_party_can_be_reported(test_client, female_candidate, male_candidate, conversation, hide_target):
+def test_hidden_chat_party_can_be_reported(
+    test_client, female_candidate, male_candidate, conversation, hide_target
+):
     hide_target(male_candidate, female_candidate)
 
-    submit_report(test_client, female_candidate, male_candidate, interestId=conversation.interest_id)
+    submit_report(
+        test_client, female_candidate, male_candidate, interestId=conversation.interest_id
+    )
 
     assert list_attached_bodies() == ["Can you send money?"]
 

@@ -12,22 +12,24 @@ import { rowStyles } from '../../components/rowStyles';
 import RowText from '../../components/RowText';
 import SkeletonRows from '../../components/SkeletonRows';
 import { spacing } from '../../constants/theme';
+import { useRefetchOnReconnect } from '../../hooks/useRefetchOnReconnect';
 import StaleDataNote from '../shared/StaleDataNote';
 import PhotoRequestRow from './PhotoRequestRow';
 import { usePrivacySetting } from './usePrivacySetting';
 
 /** The rows of the photo requests card, in each of its states. */
 export default function PhotoRequestList() {
-  const { t } = useTranslation();
   const isEnabled = usePrivacySetting('photoVisibility').value === 'request';
-  const query = useListPhotoRequestsInfiniteQuery(undefined, {
-    skip: !isEnabled,
-  });
-  const photoRequests = query.currentData?.pages.flatMap(page => page.items);
 
-  if (!isEnabled) {
-    return <EmptyRow reason="disabled" />;
-  }
+  return isEnabled ? <ReceivedRequests /> : <EmptyRow reason="disabled" />;
+}
+
+function ReceivedRequests() {
+  const { t } = useTranslation();
+  const query = useListPhotoRequestsInfiniteQuery();
+  const photoRequests = query.currentData?.pages.flatMap(page => page.items);
+  useRefetchOnReconnect(query.refetch);
+
   if (photoRequests === undefined) {
     return query.error === undefined || query.isFetching ? (
       <SkeletonRows rowCount={1} />
