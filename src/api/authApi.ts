@@ -1,5 +1,6 @@
 import { baseApi } from './baseApi';
-import { isTransportError } from './errors';
+import { hasErrorCode } from './errors';
+import { meApi } from './meApi';
 import type {
   Account,
   CandidateRoleRequest,
@@ -39,8 +40,19 @@ export const authApi = baseApi.injectEndpoints({
         url: `/me/role/${role}`,
         data: consent,
       }),
-      // A refusal can mean that another phone has already chosen the role.
-      invalidatesTags: (_, error) => (isTransportError(error) ? [] : ['Me']),
+      async onQueryStarted(_, { dispatch, queryFulfilled }) {
+        // The caller of the mutation displays its error.
+        const result = await queryFulfilled.catch(() => null);
+        if (result !== null) {
+          dispatch(
+            meApi.util.updateQueryData('getMe', {}, me => {
+              me.user = result.data;
+            }),
+          );
+        }
+      },
+      invalidatesTags: (_, error) =>
+        hasErrorCode(error, 'role_already_chosen') ? ['Me'] : [],
     }),
     setLanguage: build.mutation<EmptyResponse, LanguageRequest>({
       query: data => ({ method: 'PUT', url: '/me/language', data }),

@@ -1,5 +1,120 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Crown from 'lucide-react-native/icons/crown';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import { use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Header from '../../components/Header';
 import Screen from '../../components/Screen';
+import SettingsGroup from '../../components/SettingsGroup';
+import SettingsRow from '../../components/SettingsRow';
+import TabHeader from '../../components/TabHeader';
+import { PROFILE_STEPS } from '../../constants/profileSteps';
+import { spacing } from '../../constants/theme';
+import { useMe } from '../../hooks/useMe';
+import { useUnsentItemCount } from '../../hooks/useUnsentItemCount';
+import DownloadDataRow from '../account/DownloadDataRow';
+import LanguageRow from '../shared/LanguageRow';
+import SignOutDialog from '../shared/SignOutDialog';
+import AccountCard from './AccountCard';
 
 export default function SettingsScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user, profile } = useMe();
+  const unsentItemCount = useUnsentItemCount();
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isActive = user.status === 'active';
+  const hasNotifications =
+    isActive && (user.role === 'candidate' || user.role === 'guardian');
+  const hasCompleteProfile = profile?.completedSteps === PROFILE_STEPS.length;
+
+  return (
+    <Screen
+      isScrollable
+      contentStyle={styles.content}
+      header={
+        isTab ? (
+          <TabHeader title={t('settings.title')} />
+        ) : (
+          <Header title={t('settings.title')} onBack={navigation.goBack} />
+        )
+      }
+    >
+      <AccountCard account={user} />
+      {unsentItemCount > 0 && (
+        <SettingsGroup>
+          <SettingsRow
+            icon={CloudUpload}
+            label={t('settings.unsentItems')}
+            badgeCount={unsentItemCount}
+            onPress={() => navigation.navigate('Outbox')}
+          />
+        </SettingsGroup>
+      )}
+      <SettingsGroup title={t('settings.groups.preferences')}>
+        <LanguageRow />
+        {hasNotifications && (
+          <SettingsRow
+            icon={Bell}
+            label={t('settings.notifications')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        )}
+        {hasCompleteProfile && (
+          <SettingsRow
+            icon={ShieldCheck}
+            label={t('settings.privacy')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        )}
+        {hasCompleteProfile && (
+          <SettingsRow
+            icon={Crown}
+            label={t('settings.premium')}
+            value={user.isPremium ? t('settings.premiumActive') : undefined}
+            onPress={() => navigation.navigate('Premium')}
+          />
+        )}
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.groups.support')}>
+        <SettingsRow
+          icon={LifeBuoy}
+          label={t('settings.help')}
+          onPress={() => navigation.navigate('Help')}
+        />
+      </SettingsGroup>
+      <SettingsGroup title={t('settings.groups.account')}>
+        {isActive && <DownloadDataRow />}
+        <SettingsRow
+          icon={LogOut}
+          label={t('settings.signOut')}
+          onPress={() => setIsSignOutOpen(true)}
+        />
+        {user.role !== 'staff' && (
+          <SettingsRow
+            icon={Trash}
+            label={t('settings.deleteAccount')}
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
+      </SettingsGroup>
+      <SignOutDialog
+        isOpen={isSignOutOpen}
+        onClose={() => setIsSignOutOpen(false)}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 20, paddingTop: spacing.xs },
+});

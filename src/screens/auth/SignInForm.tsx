@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { isSupportedCountry, type CountryCode } from 'libphonenumber-js';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getCountry } from 'react-native-localize';
+import {
+  useGetSignInMethodsQuery,
+  useRequestCodeMutation,
+} from '../../api/authApi';
+import { getErrorMessage, isTransportError } from '../../api/errors';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import TextField from '../../components/TextField';
+import { iconSizes, spacing } from '../../constants/theme';
+import { useLanguage } from '../../hooks/useLanguage';
+import type { Identifier, SignInMethod } from '../../utils/identifiers';
+import CallingCodePicker from './CallingCodePicker';
+import SignInMethodTabs from './SignInMethodTabs';
+
+const DEFAULT_COUNTRY = 'GB';
+
+function getDeviceCountry(): CountryCode {
+  const country = getCountry();
+  return isSupportedCountry(country) ? country : DEFAULT_COUNTRY;
+}
+
+export default function SignInForm() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const [selectedMethod, setSelectedMethod] = useState<SignInMethod>('phone');
+  const [country, setCountry] = useState(getDeviceCountry);
+  const [textByMethod, setTextByMethod] = useState({ phone: '', email: '' });
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [requestCode, codeRequest] = useRequestCodeMutation();
+  // The form does not wait for this response: without SMS the server refuses a phone number.
+  const canSendSms = useGetSignInMethodsQuery().data?.canSendSms ?? true;
+  const method = canSendSms ? selectedMethod : 'email';
+  const isPhone = method === 'phone';
+  const isRetry = Boolean(errorMessage) && isTransportError(codeRequest.error);
+
+  function changeMethod(newMethod: SignInMethod) {
+    setSelectedMethod(newMethod);
+    setErrorMessage(undefined);
+  }
+
+  function changeText(text: string) {
+    setTextByMethod({ ...textByMethod, [method]: text });
+    setErrorMessage(undefined);
+  }
+
+  async function submitIdentifier() {
+    const phoneOrEmail = textByMethod[method];
+    if (phoneOrEmail.trim() === '') {
+      setErrorMessage(t(`auth.signIn.${method}.required`));
+      return;
+    }
+    setErrorMessage(undefined);
+    const identifier: Identifier = isPhone
+      ? { phoneOrEmail, country }
+      : { phoneOrEmail };
+    const { data, error } = await requestCode({ ...identifier, language });
+    if (error) {
+      setErrorMessage(getErrorMessage(error));
+    } else {
+      navigation.navigate('Code', { ...identifier, ...data });
+    }
+  }
+
+  return (
+    <View style={styles.form}>
+      {canSendSms ? (
+        <SignInMethodTabs value={method} onChange={changeMethod} />
+      ) : (
+        <Banner message={t('auth.signIn.smsUnavailable')} />
+      )}
+      <View style={styles.field}>
+        <TextField
+          // iOS does not change the keyboard of a focused input.
+          key={method}
+          label={t(`auth.signIn.${method}.label`)}
+          value={textByMethod[method]}
+          error={errorMessage}
+          placeholder={isPhone ? undefined : t('auth.signIn.email.placeholder')}
+          leading={
+            isPhone && (
+              <CallingCodePicker value={country} onChange={setCountry} />
+            )
+          }
+          isLeftToRight
+          inputMode={isPhone ? 'tel' : 'email'}
+          autoComplete={isPhone ? 'tel' : 'email'}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onChangeText={changeText}
+          onSubmitEditing={codeRequest.isLoading ? undefined : submitIdentifier}
+        />
+        {!errorMessage && (
+          <View style={styles.note}>
+            <Icon icon={LockKeyhole} size={iconSizes.sm} color="textMuted" />
+            <AppText
+              variant="secondary"
+              color="textMuted"
+              style={styles.noteText}
+            >
+              {t(`auth.signIn.${method}.privacyNote`)}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <Button
+        label={t(isRetry ? 'common.retry' : 'auth.signIn.sendCode')}
+        isBusy={codeRequest.isLoading}
+        onPress={submitIdentifier}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: 22 },
+  field: { gap: spacing.sm },
+  note: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  noteText: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import AppText from '../../components/AppText';
+import RichText from '../../components/RichText';
+import {
+  ANIMATION_DURATION_MS,
+  COMPACT_MAX_FONT_SCALE,
+  spacing,
+} from '../../constants/theme';
+import { textVariants, typefaces } from '../../constants/typography';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLanguage } from '../../hooks/useLanguage';
+
+/** On a narrower screen the headline shrinks, so that its lines do not wrap. */
+const FULL_SIZE_SCREEN_WIDTH = 390;
+
+type Props = {
+  pageName: 'verified' | 'privacy' | 'family';
+  isVisible: boolean;
+};
+
+export default function WelcomeCaption({ pageName, isVisible }: Props) {
+  const { t } = useTranslation();
+  const { lineHeightScale } = typefaces[useLanguage()];
+  const scale = Math.min(useSafeAreaFrame().width / FULL_SIZE_SCREEN_WIDTH, 1);
+  const { fontSize, lineHeight } = textVariants.display;
+  const message = t(`auth.welcome.${pageName}.message`);
+  const fadeStyle = useAnimatedStyle(
+    () => ({
+      opacity: withTiming(isVisible ? 1 : 0, {
+        duration: ANIMATION_DURATION_MS,
+      }),
+    }),
+    [isVisible],
+  );
+  useAnnouncement(isVisible ? message : undefined);
+
+  return (
+    <Animated.View aria-hidden={!isVisible} style={[styles.caption, fadeStyle]}>
+      <RichText
+        i18nKey={`auth.welcome.${pageName}.title`}
+        role="heading"
+        variant="display"
+        color="onPrimary"
+        highlightColor="goldOnPrimary"
+        highlightWeight="accent"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={{
+          fontSize: Math.floor(fontSize * scale),
+          lineHeight: Math.round(lineHeight * lineHeightScale * scale),
+        }}
+      />
+      <AppText variant="section" weight="regular" color="primaryTint">
+        {message}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Captions in a row overlap, so the row has the height of the tallest on every page.
+  caption: { gap: spacing.md, width: '100%', marginEnd: '-100%' },
+});
