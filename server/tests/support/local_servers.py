@@ -1,0 +1,44 @@
+"""Ports and certificates for the servers that tests start on the loopback interface."""
+
+import socket
+from datetime import UTC, datetime, timedelta
+from ipaddress import ip_address
+
+from cryptography import x509
+from cryptography.hazmat.primitives import hashes
+from cryptography.hazmat.primitives.asymmetric import ec
+from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
+
+LOOPBACK_HOST = "127.0.0.1"
+
+
+def bind_unused_port():
+    """Return a bound socket. It refuses connections, and after listen() it never answers."""
+    bound_socket = socket.socket()
+    bound_socket.bind((LOOPBACK_HOST, 0))
+    return bound_socket
+
+
+def get_port(bound_socket):
+    return bound_socket.getsockname()[1]
+
+
+def write_self_signed_certificate(path):
+    """Write a private key and its certificate for LOOPBACK_HOST to one PEM file."""
+    key = ec.generate_private_key(ec.SECP256R1())
+    name = x509.Name.from_rfc4514_string("CN=Test server")
+    now = datetime.now(UTC)
+    alternative_names = x509.SubjectAlternativeName([x509.IPAddress(ip_address(LOOPBACK_HOST))])
+    certificate = (
+        x509.CertificateBuilder()
+        .subject_name(name)
+        .issuer_name(name)
+        .public_key(key.public_key())
+        .serial_number(x509.random_serial_number())
+        .not_valid_before(now - timedelta(days=1))
+        .not_valid_after(now + timedelta(days=1))
+        .add_extension(alternative_names, critical=False)
+        .sign(key, hashes.SHA256())
+    )
+    key_pem = key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
+    path.write_bytes(key_pem + certificate.public_bytes(Encoding.PEM))

@@ -1,0 +1,49 @@
+import pytest
+from click.testing import CliRunner
+
+from baytain.cli import run_cli
+from baytain.models.accounts import Role
+from dev.factories.members import create_user
+from tests.support.clients import call_server
+from tests.support.sign_in import sign_in
+
+
+@pytest.fixture(autouse=True)
+def production_app(app, monkeypatch):
+    monkeypatch.setattr("baytain.cli.create_production_app", lambda: app)
+
+
+def run_create_staff(*arguments):
+    return call_server(lambda: CliRunner().invoke(run_cli, ["create-staff", *arguments]))
+
+
+def test_created_account_signs_in_as_staff(test_client):
+    run_create_staff("Reviewer@Example.com", "--name", "Amina")
+
+    user = sign_in(test_client, "reviewer@example.com").json["user"]
+
+    assert (user["role"], user["displayName"]) == ("staff", "Amina")
+
+
+@pytest.mark.parametrize("role", [None, Role.STAFF])
+def test_existing_account_without_member_role_is_accepted(role):
+    user = create_user(role=role)
+
+    result = run_create_staff(user.phone_or_email)
+
+    assert (result.exit_code, user.role) == (0, Role.STAFF)
+
+
+@pytest.mark.parametrize("role", [Role.CANDIDATE, Role.GUARDIAN])
+def test_member_account_is_rejected(role):
+    user = create_user(role=role)
+
+    result = run_create_staff(user.phone_or_email)
+
+    assert (result.exit_code, user.role) == (1, role)
+
+
+def test_invalid_identifier_is_reported():
+    result = run_create_staff("reviewer")
+
+    assert result.output.startswith("Error: reviewer: Enter one e-mail address")
