@@ -99,17 +99,25 @@ def test_smtp_uses_starttls_by_default():
 def test_unconfigured_capabilities_have_no_adapter():
     adapters = load_adapters()
 
-    assert (adapters.sms_sender, adapters.push_sender, adapters.receipt_verifiers) == (None, None, {})
+    assert (adapters.sms_sender, adapters.push_sender, adapters.receipt_verifiers) == (
+        None,
+        None,
+        {},
+    )
 
 
 def test_gateway_url_enables_sms(monkeypatch):
     monkeypatch.setenv("SMS_GATEWAY_URL", "https://gateway.example/messages")
     monkeypatch.setenv("SMS_GATEWAY_TOKEN", "token")
 
-    assert load_adapters().sms_sender == GatewaySmsSender("https://gateway.example/messages", "token")
+    assert load_adapters().sms_sender == GatewaySmsSender(
+        "https://gateway.example/messages", "token"
+    )
 
 
-@pytest.mark.parametrize(("proxy_count", "expected_address"), [("0", "127.0.0.1"), ("1", "192.0.2.2")])
+@pytest.mark.parametrize(
+    ("proxy_count", "expected_address"), [("0", "127.0.0.1"), ("1", "192.0.2.2")]
+)
 def test_client_address_comes_from_trusted_proxies_only(monkeypatch, proxy_count, expected_address):
     echo_app = Flask(__name__)
     echo_app.add_url_rule("/", view_func=lambda: request.remote_addr)

@@ -9,7 +9,12 @@ from aiosmtpd.smtp import AuthResult
 
 from baytain.adapters.delivery import DeliveryError
 from baytain.adapters.email import SmtpEmailSender, SmtpSecurity
-from tests.support.local_servers import LOOPBACK_HOST, bind_unused_port, get_port, write_self_signed_certificate
+from tests.support.local_servers import (
+    LOOPBACK_HOST,
+    bind_unused_port,
+    get_port,
+    write_self_signed_certificate,
+)
 from tests.support.sign_in import EMAIL_ADDRESS, request_code
 
 ENCRYPTED_MODES = [SmtpSecurity.STARTTLS, SmtpSecurity.TLS]
@@ -69,7 +74,9 @@ def start_server(handler, tmp_path, monkeypatch):
 
 @pytest.fixture
 def authenticated_sender(start_server):
-    sender = start_server(SmtpSecurity.STARTTLS, authenticator=authenticate_client, auth_required=True)
+    sender = start_server(
+        SmtpSecurity.STARTTLS, authenticator=authenticate_client, auth_required=True
+    )
     return replace(sender, username="baytain", password="correct-password")
 
 

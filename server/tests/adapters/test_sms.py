@@ -45,7 +45,9 @@ def gateway():
 def test_message_is_posted_as_json(gateway, token, expected_header):
     GatewaySmsSender(gateway.url, token).send_sms(PHONE_NUMBER, "کوڈ 123456")
 
-    assert gateway.requests == [(expected_header, {"recipient": PHONE_NUMBER, "text": "کوڈ 123456"})]
+    assert gateway.requests == [
+        (expected_header, {"recipient": PHONE_NUMBER, "text": "کوڈ 123456"})
+    ]
 
 
 @pytest.mark.parametrize("status_code", [302, 307, 401, 500])

@@ -9,7 +9,11 @@ from dev.factories.members import create_user
 from tests.support.clients import run_concurrently
 
 CONSENT_BY_ROLE = {
-    "candidate": {"isMuslimSeekingMarriage": True, "acceptsTerms": True, "allowsReligiousDataUse": True},
+    "candidate": {
+        "isMuslimSeekingMarriage": True,
+        "acceptsTerms": True,
+        "allowsReligiousDataUse": True,
+    },
     "guardian": {"displayName": "Imran", "isAdult": True, "acceptsTerms": True},
 }
 
@@ -33,7 +37,8 @@ def test_role_is_stored_with_consent_version_and_time(test_client, clock, user, 
 
 @pytest.mark.parametrize("value", [False, None])
 @pytest.mark.parametrize(
-    ("role", "field"), [(role, field) for role, consent in CONSENT_BY_ROLE.items() for field in consent]
+    ("role", "field"),
+    [(role, field) for role, consent in CONSENT_BY_ROLE.items() for field in consent],
 )
 def test_every_field_is_required(test_client, user, role, field, value):
     response = choose_role(test_client, user, role, **{field: value})
@@ -42,7 +47,9 @@ def test_every_field_is_required(test_client, user, role, field, value):
     assert user.role is None
 
 
-@pytest.mark.parametrize("name", ["O’Neil", "عائشہ", "Md. Rahman", "سید\u200cعلی", "<b>{{count}} $t(key) %"])
+@pytest.mark.parametrize(
+    "name", ["O’Neil", "عائشہ", "Md. Rahman", "سید\u200cعلی", "<b>{{count}} $t(key) %"]
+)
 def test_guardian_name_is_kept(test_client, user, name):
     response = choose_role(test_client, user, "guardian", displayName=f" {name} ")
 

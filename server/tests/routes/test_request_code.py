@@ -34,9 +34,14 @@ def list_sign_in_codes():
 
 @pytest.mark.parametrize(
     ("text", "fields", "expected_recipient"),
-    [(" Member@EXAMPLE.com ", {}, EMAIL_ADDRESS), ("0300-1234567", {"country": "PK"}, PHONE_NUMBER)],
+    [
+        (" Member@EXAMPLE.com ", {}, EMAIL_ADDRESS),
+        ("0300-1234567", {"country": "PK"}, PHONE_NUMBER),
+    ],
 )
-def test_code_is_sent_to_normalized_identifier(test_client, adapters, text, fields, expected_recipient):
+def test_code_is_sent_to_normalized_identifier(
+    test_client, adapters, text, fields, expected_recipient
+):
     request_code(test_client, text, **fields)
 
     assert adapters.email_sender.sent_messages[0].recipient == expected_recipient
@@ -47,7 +52,10 @@ def test_response_is_identical_for_known_and_unknown_accounts(test_client):
 
     unknown_response = request_code(test_client)
 
-    assert (known_response.status, known_response.data) == (unknown_response.status, unknown_response.data)
+    assert (known_response.status, known_response.data) == (
+        unknown_response.status,
+        unknown_response.data,
+    )
 
 
 def test_request_creates_no_account(test_client):
@@ -65,8 +73,12 @@ def test_row_holds_neither_code_nor_identifier(test_client):
 
 
 @pytest.mark.parametrize("identifier", [EMAIL_ADDRESS, PHONE_NUMBER])
-@pytest.mark.parametrize(("language", "expected_word"), [(None, "code"), ("ar", "رمز"), ("ur", "کوڈ")])
-def test_message_is_in_requested_language(test_client, adapters, identifier, language, expected_word):
+@pytest.mark.parametrize(
+    ("language", "expected_word"), [(None, "code"), ("ar", "رمز"), ("ur", "کوڈ")]
+)
+def test_message_is_in_requested_language(
+    test_client, adapters, identifier, language, expected_word
+):
     request_code(test_client, identifier, language=language)
 
     assert re.search(rf"{expected_word}.*[0-9]{{6}}", adapters.email_sender.sent_messages[0].text)
@@ -127,7 +139,9 @@ def test_ip_address_limit_spans_identifiers(test_client, settings):
 def test_concurrent_requests_send_one_code(test_client, adapters):
     body = {"phoneOrEmail": EMAIL_ADDRESS}
 
-    run_concurrently([test_client.prepare_request("POST", "/auth/request", json=body) for _ in range(6)])
+    run_concurrently(
+        [test_client.prepare_request("POST", "/auth/request", json=body) for _ in range(6)]
+    )
 
     assert len(adapters.email_sender.sent_messages) == 1
 

@@ -9,7 +9,13 @@ from baytain.models.profiles import AccountStatus
 from baytain.models.sign_in_codes import SignInCode
 from dev.factories.members import create_user
 from tests.support.clients import run_concurrently
-from tests.support.sign_in import EMAIL_ADDRESS, get_incorrect_code, receive_code, sign_in, verify_code
+from tests.support.sign_in import (
+    EMAIL_ADDRESS,
+    get_incorrect_code,
+    receive_code,
+    sign_in,
+    verify_code,
+)
 
 
 def verify_concurrently(test_client, code, count):
@@ -40,7 +46,9 @@ def test_every_spelling_of_number_opens_one_account(test_client, text):
     assert sign_in(test_client, text, country="PK").json["user"]["id"] == str(user.id)
 
 
-@pytest.mark.parametrize("digits", ["٠١٢٣٤٥٦٧٨٩", "۰۱۲۳۴۵۶۷۸۹", "০১২৩৪৫৬৭৮৯", "０１２３４５６７８９"])
+@pytest.mark.parametrize(
+    "digits", ["٠١٢٣٤٥٦٧٨٩", "۰۱۲۳۴۵۶۷۸۹", "০১২৩৪৫৬৭৮৯", "０１２３４５６７８９"]
+)
 def test_code_is_accepted_in_any_script(test_client, digits):
     code = receive_code(test_client).translate(str.maketrans("0123456789", digits))
 
@@ -86,7 +94,9 @@ def test_code_allows_five_attempts(test_client, failure_count, expected_error_co
     assert verify_code(test_client, code).json.get("code") == expected_error_code
 
 
-@pytest.mark.parametrize(("seconds", "expected_error_code"), [(599, None), (600, "sign_in_code_expired")])
+@pytest.mark.parametrize(
+    ("seconds", "expected_error_code"), [(599, None), (600, "sign_in_code_expired")]
+)
 def test_code_expires_after_ten_minutes(test_client, clock, seconds, expected_error_code):
     code = receive_code(test_client)
     clock.shift(timedelta(seconds=seconds))

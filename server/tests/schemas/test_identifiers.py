@@ -66,7 +66,9 @@ def test_invalid_phone_number_is_rejected(text, country):
 
 @settings(deadline=None)
 @given(
-    text=strategies.text() | strategies.emails() | strategies.from_regex(r"\+?\d{9,13}", fullmatch=True),
+    text=strategies.text()
+    | strategies.emails()
+    | strategies.from_regex(r"\+?\d{9,13}", fullmatch=True),
     country=strategies.sampled_from([None, "GB", "PK", "SA", "US"]),
 )
 def test_any_text_becomes_ascii_or_raises_field_error(text, country):

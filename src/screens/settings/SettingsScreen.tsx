@@ -19,7 +19,6 @@ import { PROFILE_STEPS } from '../../constants/profileSteps';
 import { spacing } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
 import { useUnsentItemCount } from '../../hooks/useUnsentItemCount';
-import DownloadDataRow from '../account/DownloadDataRow';
 import LanguageRow from '../shared/LanguageRow';
 import SignOutDialog from '../shared/SignOutDialog';
 import AccountCard from './AccountCard';
@@ -92,7 +91,6 @@ export default function SettingsScreen() {
         />
       </SettingsGroup>
       <SettingsGroup title={t('settings.groups.account')}>
-        {isActive && <DownloadDataRow />}
         <SettingsRow
           icon={LogOut}
           label={t('settings.signOut')}

@@ -1,0 +1,34 @@
+import { expect, test } from '../support/fixtures';
+import { createNewAccount } from '../support/signIn';
+
+test('candidate settings', async ({ api, captureScreen, openApp, t }) => {
+  const member = await api.createSession('premium@example.com');
+  const page = await openApp(member, '/settings');
+
+  await expect(page.getByText(t('settings.signedInWith'))).toBeVisible();
+  await captureScreen(page, 'settings-candidate');
+
+  await page.getByRole('button', { name: t('settings.signOut') }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'settings-sign-out');
+});
+
+test('settings before a role', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(await createNewAccount(api));
+
+  await page.getByRole('button', { name: t('settings.title') }).click();
+
+  await expect(page.getByText(t('settings.signedInWith'))).toBeVisible();
+  await captureScreen(page, 'settings-without-role');
+});
+
+for (const role of ['guardian', 'staff']) {
+  test(`${role} settings`, async ({ api, captureScreen, openApp, t }) => {
+    const page = await openApp(await api.createSession(`${role}@example.com`));
+
+    await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+
+    await expect(page.getByText(t('settings.signedInWith'))).toBeVisible();
+    await captureScreen(page, `settings-${role}`);
+  });
+}
