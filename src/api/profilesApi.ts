@@ -12,18 +12,12 @@ type DiscoverQuery = NonNullable<
   operations['discover.list_suggestions']['parameters']['query']
 >;
 
-export type DiscoverFilters = Required<
-  Omit<DiscoverQuery, 'actingProfileId' | 'cursor' | 'pageSize'>
->;
+/** Refetches a subscribed query before its photo URLs expire, which takes 15 minutes. */
+export const signedUrlRefreshOptions = { pollingInterval: 12 * 60_000 };
 
-/** The queries whose responses hold the cards that `patchProfileCard` updates, and the own preview. */
 export const profilesApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    listSuggestions: build.infiniteQuery<
-      DiscoverPage,
-      ActorQuery & DiscoverFilters,
-      Cursor
-    >({
+    listSuggestions: build.infiniteQuery<DiscoverPage, DiscoverQuery, Cursor>({
       infiniteQueryOptions: cursorPagination,
       query: ({ queryArg, pageParam }) => ({
         url: '/discover',

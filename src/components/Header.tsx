@@ -3,14 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '../constants/theme';
 import AppText from './AppText';
 import BackButton from './BackButton';
+import type { IconButtonVariant } from './IconButton';
 
-type Props = { title?: string; onBack?: () => void; trailing?: ReactNode };
+type Props = {
+  title?: string;
+  onBack?: () => void;
+  backButtonVariant?: IconButtonVariant;
+  trailing?: ReactNode;
+};
 
-export default function Header({ title, onBack, trailing }: Props) {
+export default function Header({
+  title,
+  onBack,
+  backButtonVariant,
+  trailing,
+}: Props) {
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {onBack && <BackButton onPress={onBack} />}
+        {onBack && <BackButton variant={backButtonVariant} onPress={onBack} />}
       </View>
       {title ? (
         <AppText

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toggleItem } from '../utils/arrays';
 import type { SelectOption } from '../utils/searchOptions';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
@@ -27,14 +28,6 @@ export default function MultiSelect<Value extends string>({
     .map(option => option.label)
     .join(t('common.listSeparator'));
 
-  function toggleValue(toggledValue: Value) {
-    onChange(
-      values.includes(toggledValue)
-        ? values.filter(value => value !== toggledValue)
-        : [...values, toggledValue],
-    );
-  }
-
   return (
     <>
       <SelectField
@@ -57,7 +50,7 @@ export default function MultiSelect<Value extends string>({
         options={options}
         selectedValues={values}
         maxCount={maxCount}
-        onSelect={toggleValue}
+        onSelect={value => onChange(toggleItem(values, value))}
         onClose={() => setIsOpen(false)}
         footer={
           <ButtonRow>

@@ -27,14 +27,15 @@ import SilhouetteArch from './SilhouetteArch';
 const LOCK_SIZE = 46;
 const LOCK_TO_ARCH_RATIO = 0.3;
 const ARCH_ASPECT_RATIO = 0.86;
-/** The height at the bottom of a cover that its screen's caption occupies. */
-const COVER_CAPTION_HEIGHT = 92;
+const DEFAULT_CAPTION_HEIGHT = 95;
 
 type Props = {
   profileId: string;
   gender: SilhouetteGender;
   message: string;
   layout?: 'card' | 'cover';
+  /** The height at the bottom of a cover that its screen's caption occupies. */
+  captionHeight?: number;
   /** Defaults to filling the parent. */
   style?: StyleProp<ViewStyle>;
 };
@@ -44,6 +45,7 @@ export default function PhotoPlaceholder({
   gender,
   message,
   layout = 'card',
+  captionHeight = DEFAULT_CAPTION_HEIGHT,
   style = StyleSheet.absoluteFill,
 }: Props) {
   const insets = useSafeAreaInsets();
@@ -104,7 +106,15 @@ export default function PhotoPlaceholder({
           </View>
         </View>
       ) : (
-        <View style={[styles.cover, { paddingTop: insets.top + spacing.lg }]}>
+        <View
+          style={[
+            styles.cover,
+            {
+              paddingTop: insets.top + spacing.lg,
+              paddingBottom: captionHeight,
+            },
+          ]}
+        >
           <View onLayout={fitArch} style={styles.coverArch}>
             {arch}
             <View style={styles.coverLock}>{lock}</View>
@@ -140,7 +150,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 22,
-    paddingBottom: COVER_CAPTION_HEIGHT,
     paddingHorizontal: spacing.lg,
   },
   coverArch: {

@@ -1,13 +1,9 @@
-from typing import Annotated
-
 from pydantic import Field
 
 from baytain.models.profile_options import MaritalHistory, Sect
 from baytain.schemas.common import ActorPageQuery, Schema
 from baytain.schemas.profile_cards import FullProfileCard
-
-Age = Annotated[int, Field(ge=18, le=120)]
-CountryCode = Annotated[str, Field(pattern=r"^[A-Z]{2}$")]
+from baytain.schemas.profile_steps import COUNTRY_CODES, Age, CountryCode
 
 
 class DiscoverQuery(ActorPageQuery):
@@ -15,7 +11,7 @@ class DiscoverQuery(ActorPageQuery):
 
     min_age: Age | None = None
     max_age: Age | None = None
-    country: list[CountryCode] = Field(default_factory=list, max_length=250)
+    country: list[CountryCode] = Field(default_factory=list, max_length=len(COUNTRY_CODES))
     sect: list[Sect] = Field(default_factory=list, max_length=len(Sect))
     marital_history: list[MaritalHistory] = Field(
         default_factory=list, max_length=len(MaritalHistory)

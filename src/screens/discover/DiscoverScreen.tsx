@@ -1,5 +1,39 @@
 import Screen from '../../components/Screen';
+import TabHeader from '../../components/TabHeader';
+import Wordmark from '../../components/Wordmark';
+import { useActor } from '../../hooks/useActor';
+import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtection';
+import NotificationBell from '../notifications/NotificationBell';
+import UnverifiedView from '../shared/UnverifiedView';
+import FilterChips from './FilterChips';
+import FiltersButton from './FiltersButton';
+import SuggestionList from './SuggestionList';
 
 export default function DiscoverScreen() {
-  return <Screen />;
+  const { verification } = useActor().profile;
+  const isVerified = verification === 'verified';
+  useScreenCaptureProtection();
+
+  const headerButtons = (
+    <>
+      <NotificationBell />
+      {isVerified && <FiltersButton />}
+    </>
+  );
+
+  return (
+    <Screen
+      gutter="none"
+      header={<TabHeader leading={<Wordmark />} trailing={headerButtons} />}
+    >
+      {isVerified ? (
+        <>
+          <FilterChips />
+          <SuggestionList />
+        </>
+      ) : (
+        <UnverifiedView status={verification} />
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,66 @@
-import Screen from '../../components/Screen';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../api/errors';
+import {
+  signedUrlRefreshOptions,
+  useGetProfileQuery,
+} from '../../api/profilesApi';
+import unavailableIllustration from '../../assets/images/illustrations/account-closed.webp';
+import StatusView from '../../components/StatusView';
+import { useActor, useActorQuery } from '../../hooks/useActor';
+import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtection';
+import type { ScreenProps } from '../../navigation/types';
+import UnverifiedView from '../shared/UnverifiedView';
+import MemberProfile from './MemberProfile';
+import ProfileQueryView from './ProfileQueryView';
+import ProfileStatusScreen from './ProfileStatusScreen';
 
-export default function ProfileDetailScreen() {
-  return <Screen />;
+type Props = ScreenProps<'ProfileDetail'>;
+
+function ProfileLoader({ navigation, route }: Props) {
+  const { t } = useTranslation();
+  const { profileId } = route.params;
+  const query = useGetProfileQuery(
+    { ...useActorQuery(), profileId },
+    signedUrlRefreshOptions,
+  );
+
+  // The server answers invalid_input to a link with a malformed profileId.
+  if (
+    hasErrorCode(query.error, 'not_found') ||
+    hasErrorCode(query.error, 'invalid_input')
+  ) {
+    return (
+      <ProfileStatusScreen>
+        <StatusView
+          illustration={unavailableIllustration}
+          title={t('profileDetail.unavailable.title')}
+          message={t('profileDetail.unavailable.message')}
+          action={{
+            label: t('profileDetail.unavailable.action'),
+            onPress: navigation.goBack,
+          }}
+        />
+      </ProfileStatusScreen>
+    );
+  }
+  return (
+    <ProfileQueryView query={query}>
+      {profile => (
+        <MemberProfile key={profileId} profile={profile} query={query} />
+      )}
+    </ProfileQueryView>
+  );
+}
+
+export default function ProfileDetailScreen(props: Props) {
+  const { verification } = useActor().profile;
+  useScreenCaptureProtection();
+
+  return verification === 'verified' ? (
+    <ProfileLoader {...props} />
+  ) : (
+    <ProfileStatusScreen>
+      <UnverifiedView status={verification} />
+    </ProfileStatusScreen>
+  );
 }

@@ -1,5 +1,8 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Pill from '../../components/Pill';
 import ScoreBadge from '../../components/ScoreBadge';
 import VerifiedPill from '../../components/VerifiedPill';
 import { spacing } from '../../constants/theme';
@@ -8,16 +11,38 @@ import ProfilePhoto from './ProfilePhoto';
 
 export const CARD_PHOTO_ASPECT_RATIO = 6 / 5;
 
-type Props = PropsWithChildren<{ card: VisibleProfileCard }>;
+type Props = PropsWithChildren<{
+  card: VisibleProfileCard;
+  aspectRatio?: number;
+}>;
 
 /** The photo of a list card with its badges. `children` are drawn over it and position themselves. */
-export default function ProfileCardPhoto({ card, children }: Props) {
+export default function ProfileCardPhoto({
+  card,
+  aspectRatio = CARD_PHOTO_ASPECT_RATIO,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { aspectRatio }]}>
       <ProfilePhoto card={card} layout="card" />
       <View style={styles.badges}>
         <VerifiedPill isOnPhoto />
-        {card.access === 'full' && <ScoreBadge score={card.valuesScore} />}
+        {card.access === 'full' && (
+          <View style={styles.bottomBadges}>
+            <ScoreBadge score={card.valuesScore} />
+            {card.hasGuardian && (
+              <Pill
+                label={t('discover.card.guardianInvolved')}
+                icon={UsersRound}
+                size="compact"
+                foreground="info"
+                background="surface"
+              />
+            )}
+          </View>
+        )}
       </View>
       {children}
     </View>
@@ -25,11 +50,19 @@ export default function ProfileCardPhoto({ card, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: CARD_PHOTO_ASPECT_RATIO },
+  frame: { width: '100%' },
   badges: {
     flex: 1,
     alignItems: 'flex-start',
     justifyContent: 'space-between',
     padding: spacing.md,
+  },
+  bottomBadges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
   },
 });

@@ -6,10 +6,14 @@ import type { VisibleProfileCard } from '../../utils/profileCards';
 
 const OPPOSITE_GENDERS = { female: 'male', male: 'female' } as const;
 
-type Props = { card: VisibleProfileCard; layout: 'card' | 'cover' };
+type Props = {
+  card: VisibleProfileCard;
+  layout: 'card' | 'cover';
+  captionHeight?: number;
+};
 
 /** Fills its parent with the main photo of `card`, or with a placeholder that states why it is hidden. */
-export default function ProfilePhoto({ card, layout }: Props) {
+export default function ProfilePhoto({ card, layout, captionHeight }: Props) {
   const { t } = useTranslation();
   const { profile } = useActor();
 
@@ -29,6 +33,7 @@ export default function ProfilePhoto({ card, layout }: Props) {
       gender={gender}
       message={t(`discover.photoPlaceholder.${reason}`)}
       layout={layout}
+      captionHeight={captionHeight}
     />
   );
 }

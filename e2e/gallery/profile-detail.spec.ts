@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
+
+const LONG_NAME = 'Sayida Fatima Zahra bint Abdurrahman Ali';
+
+async function openSeedProfile(api, openApp, displayName) {
+  const viewer = await api.createSession('yusuf@example.com');
+  const { profileId } = await api.createSession(`${displayName}@example.com`);
+  return openApp(viewer, `/profiles/${profileId}`);
+}
+
+function scrollToCenter(locator) {
+  return locator.evaluate(element =>
+    element.scrollIntoView({ block: 'center' }),
+  );
+}
+
+test('profile with photos', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openSeedProfile(api, openApp, 'hana');
+  const cover = page.getByRole('button', {
+    name: t('profileDetail.openPhoto'),
+  });
+  await expect(cover).toBeVisible();
+  await captureScreen(page, 'profile-detail');
+
+  await scrollToCenter(page.getByRole('listitem').first());
+  await captureScreen(page, 'profile-detail-values');
+
+  await cover.click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'profile-detail-photo-viewer');
+});
+
+test('profile with hidden photos', async ({
+  api,
+  captureScreen,
+  openApp,
+  t,
+}) => {
+  const page = await openSeedProfile(api, openApp, 'safiya');
+
+  await expect(page.getByText(t('profileDetail.sections.faith'))).toBeVisible();
+  await captureScreen(page, 'profile-detail-hidden-photos');
+});
+
+test('locked sender of an interest', async ({
+  api,
+  captureScreen,
+  openApp,
+  t,
+}) => {
+  const viewer = await api.createCandidate('male', 'Idris');
+  const sender = await api.createCandidate('female', 'Sakina', {
+    locked: true,
+  });
+  await api.sendInterest(
+    sender,
+    viewer,
+    'Assalamu alaikum. My family would be glad to hear from yours.',
+  );
+
+  const page = await openApp(viewer, `/profiles/${sender.profileId}`);
+
+  await expect(page.getByText(t('profileDetail.locked.title'))).toBeVisible();
+  await captureScreen(page, 'profile-detail-locked');
+});
+
+test('long name', async ({ api, captureScreen, openApp, t }) => {
+  const viewer = await api.createCandidate('male', 'Idris');
+  const member = await api.createCandidate('female', LONG_NAME, {
+    city: 'Ras Al Khaimah',
+    country: 'AE',
+  });
+  await api.createGuardian('Abdurrahman', [member]);
+  await api.sendInterest(viewer, member);
+  const page = await openApp(viewer);
+  await expect(page.getByText(LONG_NAME)).toBeVisible();
+  await captureScreen(page, 'discover-long-name');
+
+  await page.getByText(LONG_NAME).click();
+
+  await expect(page.getByText(t('profileDetail.sections.faith'))).toBeVisible();
+  await captureScreen(page, 'profile-detail-long-name');
+});
+
+test('unavailable profile', async ({ api, captureScreen, openApp, t }) => {
+  const viewer = await api.createSession('yusuf@example.com');
+
+  const page = await openApp(viewer, `/profiles/${randomUUID()}`);
+
+  await expect(
+    page.getByText(t('profileDetail.unavailable.title')),
+  ).toBeVisible();
+  await captureScreen(page, 'profile-detail-unavailable');
+});
+
+test('error and loading states', async ({ api, captureScreen, openApp, t }) => {
+  const viewer = await api.createSession('yusuf@example.com');
+  const page = await openApp(viewer, `/profiles/${randomUUID()}`, newPage =>
+    failRequests(newPage, '/profiles'),
+  );
+  await expect(page.getByText(t('common.errorView.title'))).toBeVisible();
+  await captureScreen(page, 'profile-detail-error');
+
+  await stallRequests(page, '/profiles');
+  await page.getByRole('button', { name: t('common.retry') }).click();
+
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'profile-detail-loading');
+});

@@ -1,0 +1,31 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import Chip from '../../components/Chip';
+import { spacing } from '../../constants/theme';
+import { useActiveFilters } from './useActiveFilters';
+
+export default function FilterChips() {
+  const activeFilters = useActiveFilters();
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {activeFilters.map(({ label, onRemove }) => (
+        <Chip
+          key={label}
+          variant="removable"
+          label={label}
+          onPress={onRemove}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: 6, paddingHorizontal: spacing.lg },
+});

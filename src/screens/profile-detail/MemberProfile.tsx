@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ProfileResponse } from '../../api/schema.generated';
+import { colors, radii, spacing } from '../../constants/theme';
+import InterestActions from '../interests/InterestActions';
+import PhotoRequestCard from '../privacy/PhotoRequestCard';
+import BlockStatusNote from '../safety/BlockStatusNote';
+import SafetyMenu from '../safety/SafetyMenu';
+import type { QueryResult } from '../shared/QueryView';
+import StaleDataNote from '../shared/StaleDataNote';
+import ShortlistButton from '../shortlist/ShortlistButton';
+import ProfileView from './ProfileView';
+import ReceivedInterestNote from './ReceivedInterestNote';
+
+type Props = { profile: ProfileResponse; query: QueryResult<ProfileResponse> };
+
+/** Another member's profile, with the actions that the viewer can take. */
+export default function MemberProfile({ profile, query }: Props) {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { card } = profile;
+
+  const footer = (
+    <View style={styles.footer}>
+      {card.access === 'full' && (
+        <ShortlistButton
+          card={card}
+          variant="surface"
+          size={50}
+          style={styles.shortlistButton}
+        />
+      )}
+      <View style={styles.interestActions}>
+        <InterestActions card={card} />
+      </View>
+    </View>
+  );
+
+  return (
+    <>
+      <ProfileView
+        profile={profile}
+        footer={footer}
+        onMenuPress={() => setIsMenuOpen(true)}
+      >
+        <BlockStatusNote profileId={card.id} isFullBleed={false} />
+        <StaleDataNote query={query} />
+        <ReceivedInterestNote card={card} />
+        <PhotoRequestCard card={card} />
+      </ProfileView>
+      <SafetyMenu
+        card={card}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  shortlistButton: {
+    borderWidth: 1,
+    borderColor: colors.borderInput,
+    borderRadius: radii.control,
+  },
+  interestActions: { flex: 1 },
+});

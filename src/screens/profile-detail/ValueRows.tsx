@@ -1,0 +1,57 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ValueTag } from '../../api/schema.generated';
+import AppText from '../../components/AppText';
+import IconCircle from '../../components/IconCircle';
+import { colors, spacing } from '../../constants/theme';
+
+type Props = { tags: ValueTag[]; ownerLabel: string; isShared?: boolean };
+
+export default function ValueRows({
+  tags,
+  ownerLabel,
+  isShared = false,
+}: Props) {
+  const { t } = useTranslation();
+
+  return tags.map(tag => (
+    <View key={tag} accessible role="listitem" style={styles.row}>
+      <IconCircle
+        icon={isShared ? Check : Minus}
+        tone={isShared ? 'success' : 'neutral'}
+        size={22}
+      />
+      <AppText
+        weight={isShared ? 'medium' : 'regular'}
+        color={isShared ? 'textPrimary' : 'textMuted'}
+        style={styles.tag}
+      >
+        {t(`options.valueTag.${tag}`)}
+      </AppText>
+      <AppText
+        variant="secondary"
+        color={isShared ? 'success' : 'textMuted'}
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        style={styles.owner}
+      >
+        {ownerLabel}
+      </AppText>
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.borderCard,
+  },
+  tag: { flex: 1 },
+  owner: { maxWidth: '38%' },
+});

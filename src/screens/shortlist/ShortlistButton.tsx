@@ -1,0 +1,80 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import IconButton, {
+  type IconButtonVariant,
+} from '../../components/IconButton';
+import IconCircle from '../../components/IconCircle';
+import { useActorQuery } from '../../hooks/useActor';
+import { useOutboxActions } from '../../hooks/useOutbox';
+import { getCardName, type VisibleProfileCard } from '../../utils/profileCards';
+import { useIsWriteDelayed } from '../safety/useIsWriteDelayed';
+import { useShortlistWrites } from './useShortlistWrites';
+
+type Props = {
+  /** A locked card must come from the shortlist, because a locked profile cannot be added. */
+  card: VisibleProfileCard;
+  variant?: IconButtonVariant;
+  size?: number;
+  style?: StyleProp<ViewStyle>;
+};
+
+export default function ShortlistButton({
+  card,
+  style,
+  ...buttonProps
+}: Props) {
+  const { t } = useTranslation();
+  const actorQuery = useActorQuery();
+  const { enqueueWrite } = useOutboxActions();
+  const write = useShortlistWrites()
+    .filter(({ args }) => args.profileId === card.id)
+    .at(-1);
+  const isShortlisted =
+    write?.args.isShortlisted ??
+    (card.access === 'locked' || card.isShortlisted);
+  const isWaiting = useIsWriteDelayed(write);
+  const name = getCardName(card);
+  const label = t(isShortlisted ? 'shortlist.remove' : 'shortlist.add', {
+    name,
+  });
+
+  function toggleShortlisted() {
+    enqueueWrite({
+      type: 'setShortlisted',
+      args: {
+        ...actorQuery,
+        profileId: card.id,
+        isShortlisted: !isShortlisted,
+      },
+      memberName: name,
+    });
+  }
+
+  return (
+    <View style={style}>
+      <IconButton
+        icon={Bookmark}
+        label={isWaiting ? t('shortlist.waitingLabel', { label }) : label}
+        isActive={isShortlisted}
+        onPress={toggleShortlisted}
+        {...buttonProps}
+      />
+      {isWaiting && (
+        <View style={styles.waitingBadge}>
+          <IconCircle icon={Clock} tone="warning" size={20} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  waitingBadge: {
+    position: 'absolute',
+    bottom: -2,
+    end: -2,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,100 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import type { ListRenderItem } from '@shopify/flash-list';
+import Clock from 'lucide-react-native/icons/clock';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useListShortlistInfiniteQuery } from '../../api/profilesApi';
+import type { ShortlistEntryResponse } from '../../api/schema.generated';
+import emptyIllustration from '../../assets/images/illustrations/empty-shortlist.webp';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import { spacing } from '../../constants/theme';
+import { useActor } from '../../hooks/useActor';
+import type { VisibleProfileCard } from '../../utils/profileCards';
+import SendInterestSheet from '../interests/SendInterestSheet';
+import { useIsWriteDelayed } from '../safety/useIsWriteDelayed';
+import PagedList from '../shared/PagedList';
+import ShortlistCard from './ShortlistCard';
+import ShortlistSkeleton from './ShortlistSkeleton';
+import { useShortlistWrites } from './useShortlistWrites';
+
+type SheetState = { card: VisibleProfileCard; isOpen: boolean };
+
+export default function ShortlistEntries() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { actorQuery, isGuardian, profile } = useActor();
+  const query = useListShortlistInfiniteQuery(actorQuery);
+  const waitingWrites = useShortlistWrites().filter(
+    write => write.status === 'waiting',
+  );
+  const isWaiting = useIsWriteDelayed(waitingWrites[0]);
+  const [sheet, setSheet] = useState<SheetState>();
+  const role = isGuardian ? 'guardian' : 'candidate';
+  const values = { name: profile.displayName };
+
+  // The tab stays mounted, and the candidate's other guardians change the same list.
+  const { refetch } = query;
+  useFocusEffect(
+    useCallback(() => {
+      refetch();
+    }, [refetch]),
+  );
+
+  const renderEntry = useCallback<ListRenderItem<ShortlistEntryResponse>>(
+    ({ item }) => (
+      <ShortlistCard
+        entry={item}
+        onSendInterest={() => setSheet({ card: item.card, isOpen: true })}
+      />
+    ),
+    [],
+  );
+
+  return (
+    <>
+      {isWaiting && (
+        <Banner
+          tone="neutral"
+          icon={Clock}
+          message={t('shortlist.waitingChanges', {
+            count: waitingWrites.length,
+          })}
+          style={styles.banner}
+        />
+      )}
+      <PagedList
+        query={query}
+        renderItem={renderEntry}
+        skeleton={<ShortlistSkeleton />}
+        ListHeaderComponent={
+          <AppText variant="secondary" color="textMuted" style={styles.note}>
+            {t(`shortlist.privacyNote.${role}`, values)}
+          </AppText>
+        }
+        emptyState={{
+          illustration: emptyIllustration,
+          title: t('shortlist.empty.title'),
+          message: t(`shortlist.empty.message.${role}`, values),
+          action: {
+            label: t('shortlist.empty.action'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+          },
+        }}
+      />
+      {sheet && (
+        <SendInterestSheet
+          key={sheet.card.id}
+          {...sheet}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  note: { paddingBottom: spacing.md },
+});
