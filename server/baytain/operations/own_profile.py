@@ -12,13 +12,17 @@ from baytain.errors.own_profile import (
 )
 from baytain.models.accounts import User
 from baytain.models.guardians import GuardianAction
-from baytain.models.notifications import NotificationKind
 from baytain.models.profile_options import Beard, Gender, Hijab
 from baytain.models.profiles import Profile
 from baytain.models.verification import VerificationStatus
+from baytain.operations.conversation_state import emit_conversation_updates
 from baytain.operations.locks import lock_row
-from baytain.operations.notifications import send_notification
-from baytain.operations.profile_edits import lock_own_profile, record_profile_edit
+from baytain.operations.profile_access_events import emit_profile_access_event
+from baytain.operations.profile_edits import (
+    is_identity_change,
+    lock_own_profile,
+    record_profile_edit,
+)
 from baytain.policies.actors import Actor
 from baytain.schemas.profile_steps import (
     STEP_COUNT,
@@ -28,7 +32,6 @@ from baytain.schemas.profile_steps import (
     SetupStep,
 )
 
-IDENTITY_FIELDS = {"display_name", "dob"}
 INAPPLICABLE_FIELD_BY_GENDER = {Gender.FEMALE: "beard", Gender.MALE: "hijab"}
 
 
@@ -76,9 +79,9 @@ def _apply_changes(actor: Actor, request: SetupStep | ProfileChanges) -> None:
     for field_name, value in changed_values.items():
         setattr(profile, field_name, value)
     _validate_age_range(profile)
-    if IDENTITY_FIELDS & changed_values.keys():
-        _handle_identity_change(actor)
     changed_fields = [to_camel(field_name) for field_name in changed_values]
+    if is_identity_change(changed_fields) and profile.verification is VerificationStatus.VERIFIED:
+        _start_reverification(profile)
     record_profile_edit(actor, GuardianAction.PROFILE_EDITED, changed_fields)
 
 
@@ -113,11 +116,8 @@ def _validate_age_range(profile: Profile) -> None:
         raise AgeRangeError
 
 
-def _handle_identity_change(actor: Actor) -> None:
-    profile = actor.profile
-    if profile.verification is VerificationStatus.VERIFIED:
-        profile.verification = VerificationStatus.PENDING
-    if actor.is_guardian:
-        send_notification(
-            profile, NotificationKind.GUARDIAN_CHANGED_IDENTITY, guardian_id=actor.user.id
-        )
+def _start_reverification(profile: Profile) -> None:
+    """Hide profile and pause its chats until staff approve a new submission."""
+    emit_profile_access_event(profile)
+    profile.verification = VerificationStatus.PENDING
+    emit_conversation_updates(profile)

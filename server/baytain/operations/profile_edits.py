@@ -5,9 +5,11 @@ from collections.abc import Sequence
 from baytain.clock import get_current_time
 from baytain.errors.common import NotFoundError
 from baytain.models.guardians import GuardianAction
+from baytain.models.notifications import NotificationKind
 from baytain.models.profiles import AccountStatus, Profile
 from baytain.operations.guardian_activity import record_guardian_activity
 from baytain.operations.locks import lock_row
+from baytain.operations.notifications import send_notification
 from baytain.policies.actors import Actor
 from baytain.realtime.publishing import emit_profile_event
 from baytain.schemas.me import AccountUpdateEvent
@@ -29,3 +31,14 @@ def record_profile_edit(
     actor.profile.updated_at = get_current_time()
     record_guardian_activity(actor, action, changed_fields=changed_fields)
     emit_profile_event(actor.profile, AccountUpdateEvent())
+    if actor.is_guardian:
+        kind = (
+            NotificationKind.GUARDIAN_CHANGED_IDENTITY
+            if is_identity_change(changed_fields)
+            else NotificationKind.GUARDIAN_EDITED_PROFILE
+        )
+        send_notification(actor.profile, kind, guardian_id=actor.user.id)
+
+
+def is_identity_change(changed_fields: Sequence[str]) -> bool:
+    return "displayName" in changed_fields or "dob" in changed_fields

@@ -16,6 +16,7 @@ from baytain.models.profile_options import (
 from baytain.models.value_tags import ValueTag
 from baytain.models.verification import RejectReason, VerificationStatus
 from baytain.schemas.common import Schema
+from baytain.schemas.own_verification import VerificationStage
 from baytain.schemas.profile_cards import SignedPhoto
 
 
@@ -56,3 +57,5 @@ class OwnProfile(OwnProfileAttributes):
 
     photos: list[SignedPhoto] = Field(max_length=MAX_PHOTO_COUNT)
     updated_by_guardian_name: str | None
+    has_guardian: bool
+    verification_stage: VerificationStage

@@ -2,8 +2,9 @@ from sqlalchemy import select
 
 from baytain.database import db
 from baytain.models.photos import Photo
-from baytain.policies.actors import Actor
+from baytain.policies.actors import Actor, select_guardian_ids
 from baytain.schemas.own_profile import OwnProfile, OwnProfileAttributes
+from baytain.serializers.own_verification import get_verification_stage
 from baytain.serializers.profile_cards import serialize_photo
 
 
@@ -17,4 +18,6 @@ def serialize_own_profile(actor: Actor) -> OwnProfile:
         **dict(OwnProfileAttributes.model_validate(profile)),
         photos=[serialize_photo(photo_id, profile, actor.user) for photo_id in photo_ids],
         updated_by_guardian_name=editor.display_name if editor else None,
+        has_guardian=db.session.scalar(select_guardian_ids(profile.id).limit(1)) is not None,
+        verification_stage=get_verification_stage(profile),
     )

@@ -1,3 +1,6 @@
+from sqlalchemy import select
+
+from baytain.database import db
 from baytain.models.profiles import Profile
 from baytain.models.verification import (
     SubmissionStatus,
@@ -11,7 +14,7 @@ def serialize_own_verification(
     profile: Profile, submission: VerificationSubmission | None
 ) -> OwnVerification:
     """Describe the verification of profile, whose latest submission is submission."""
-    stage = _get_stage(profile, submission)
+    stage = get_verification_stage(profile)
     return OwnVerification(
         stage=stage,
         submitted_at=submission.submitted_at if submission else None,
@@ -21,15 +24,22 @@ def serialize_own_verification(
     )
 
 
-def _get_stage(profile: Profile, submission: VerificationSubmission | None) -> VerificationStage:
+def get_verification_stage(profile: Profile) -> VerificationStage:
     match profile.verification:
         case VerificationStatus.NONE:
             return VerificationStage.NOT_STARTED
         case VerificationStatus.PENDING:
-            if submission is not None and submission.status is SubmissionStatus.PENDING:
+            if _has_pending_submission(profile):
                 return VerificationStage.IN_REVIEW
             return VerificationStage.RESUBMISSION_REQUIRED
         case VerificationStatus.VERIFIED:
             return VerificationStage.VERIFIED
         case VerificationStatus.REJECTED:
             return VerificationStage.REJECTED
+
+
+def _has_pending_submission(profile: Profile) -> bool:
+    statement = select(VerificationSubmission.id).filter_by(
+        profile_id=profile.id, status=SubmissionStatus.PENDING
+    )
+    return db.session.scalar(statement) is not None

@@ -1,5 +1,113 @@
-import Screen from '../../components/Screen';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ProfileChanges } from '../../api/schema.generated';
+import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import Header from '../../components/Header';
+import { useActor } from '../../hooks/useActor';
+import { useOutboxActions } from '../../hooks/useOutbox';
+import type { ScreenProps } from '../../navigation/types';
+import { useOwnerWording } from '../profile/useOwnerWording';
+import LeaveConfirmation from '../shared/LeaveConfirmation';
+import {
+  hasStepChanges,
+  pickChangedFields,
+  showRequestError,
+} from './profileForm';
+import StepForm from './StepForm';
+import { applyEdits, useProfileEdits } from './useProfileEdits';
+import { useProfileForm } from './useProfileForm';
 
-export default function EditProfileStepScreen() {
-  return <Screen />;
+export default function EditProfileStepScreen({
+  navigation,
+  route,
+}: ScreenProps<'EditProfileStep'>) {
+  const { step } = route.params;
+  const { t } = useTranslation();
+  const wording = useOwnerWording();
+  const { actorQuery, profile } = useActor();
+  const { enqueueWrite, discardWrite } = useOutboxActions();
+  const { editedProfile, listEdits } = useProfileEdits();
+  // Comparing with the profile at opening keeps another editor's later changes out of the request.
+  const [initialProfile] = useState(editedProfile);
+  const [failedEdits] = useState(() => listEdits(step, 'failed'));
+  const form = useProfileForm(step, applyEdits(initialProfile, failedEdits));
+  const [unconfirmedChanges, setUnconfirmedChanges] =
+    useState<ProfileChanges>();
+  const [isSaved, setIsSaved] = useState(false);
+  const requestError = failedEdits.at(-1)?.error;
+
+  useEffect(() => {
+    if (requestError) {
+      showRequestError(form, step, requestError);
+    }
+  }, [form, requestError, step]);
+
+  // Runs after the render in which LeaveConfirmation stops blocking navigation.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  function submitValues(values: ProfileChanges) {
+    const changes = pickChangedFields(step, values, initialProfile);
+    if (
+      profile.verification === 'verified' &&
+      (changes.displayName || changes.dob)
+    ) {
+      setUnconfirmedChanges(changes);
+    } else {
+      saveChanges(changes);
+    }
+  }
+
+  function saveChanges(changes: ProfileChanges) {
+    failedEdits.forEach(edit => discardWrite(edit.id));
+    if (hasStepChanges(step, changes)) {
+      enqueueWrite({
+        type: 'editProfile',
+        args: { ...actorQuery, changes },
+        memberName: profile.displayName,
+      });
+    }
+    setUnconfirmedChanges(undefined);
+    setIsSaved(true);
+  }
+
+  return (
+    <>
+      <StepForm
+        form={form}
+        step={step}
+        header={
+          <Header
+            title={t('profileSetup.edit.title')}
+            onBack={navigation.goBack}
+          />
+        }
+        submitButton={
+          <Button
+            label={t('common.save')}
+            onPress={form.handleSubmit(submitValues)}
+          />
+        }
+      />
+      <LeaveConfirmation
+        isRequired={form.formState.isDirty && !isSaved}
+        title={t('profileSetup.edit.unsaved.title')}
+        message={t('profileSetup.edit.unsaved.message', wording)}
+      />
+      <ConfirmDialog
+        isOpen={unconfirmedChanges !== undefined}
+        icon={ShieldAlert}
+        title={t('profileSetup.edit.identityWarning.title')}
+        message={t('profileSetup.edit.identityWarning.message', wording)}
+        confirmLabel={t('profileSetup.edit.identityWarning.confirm')}
+        onConfirm={() => unconfirmedChanges && saveChanges(unconfirmedChanges)}
+        onClose={() => setUnconfirmedChanges(undefined)}
+      />
+    </>
+  );
 }

@@ -1,5 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Eye from 'lucide-react-native/icons/eye';
+import Images from 'lucide-react-native/icons/images';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Settings from 'lucide-react-native/icons/settings';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
 import Screen from '../../components/Screen';
+import SettingsGroup from '../../components/SettingsGroup';
+import SettingsRow from '../../components/SettingsRow';
+import TabHeader from '../../components/TabHeader';
+import { limits } from '../../constants/limits.generated';
+import { spacing } from '../../constants/theme';
+import { useActor } from '../../hooks/useActor';
+import { useOwnProfileQuery } from '../../hooks/useOwnProfileQuery';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import NotificationBell from '../notifications/NotificationBell';
+import StaleDataNote from '../shared/StaleDataNote';
+import PlanCard from './PlanCard';
+import ProfileSummary from './ProfileSummary';
+import { useOwnerWording } from './useOwnerWording';
+import VerificationPrompt from './VerificationPrompt';
 
 export default function ProfileScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const wording = useOwnerWording();
+  const { badgeCounts, isGuardian, profile } = useActor();
+  const profileQuery = useOwnProfileQuery();
+  const refreshControl = useRefreshControl(profileQuery.refetch);
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <TabHeader
+          title={t('common.tabs.profile')}
+          trailing={<NotificationBell />}
+        />
+      }
+      refreshControl={refreshControl}
+      contentStyle={styles.content}
+    >
+      <StaleDataNote query={profileQuery} />
+      <ProfileSummary profile={profile} />
+      <VerificationPrompt />
+      <Button
+        variant="outline"
+        size="compact"
+        icon={Eye}
+        label={t('profile.preview', wording)}
+        onPress={() => navigate('ProfilePreview')}
+      />
+      <PlanCard />
+      <SettingsGroup title={t('profile.groups.profile', wording)}>
+        <SettingsRow
+          icon={Pencil}
+          label={t('profileSetup.edit.title')}
+          onPress={() => navigate('EditProfile')}
+        />
+        <SettingsRow
+          icon={Images}
+          label={t('photos.title')}
+          value={t('photos.count', {
+            current: profile.photos.length,
+            maximum: limits.OwnProfile.photos.maxItems,
+          })}
+          onPress={() => navigate('Photos')}
+        />
+        {!isGuardian && (
+          <SettingsRow
+            icon={BadgeCheck}
+            label={t('verification.title')}
+            onPress={() => navigate('Verification')}
+          />
+        )}
+      </SettingsGroup>
+      {!isGuardian && (
+        <SettingsGroup title={t('profile.groups.account')}>
+          <SettingsRow
+            icon={Lock}
+            label={t('profile.rows.privacy')}
+            badgeCount={badgeCounts.pendingPhotoRequestCount}
+            onPress={() => navigate('Privacy')}
+          />
+          <SettingsRow
+            icon={UsersRound}
+            label={t('profile.rows.guardianLink')}
+            onPress={() => navigate('GuardianLink')}
+          />
+          <SettingsRow
+            icon={Settings}
+            label={t('common.tabs.settings')}
+            onPress={() => navigate('Settings')}
+          />
+        </SettingsGroup>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

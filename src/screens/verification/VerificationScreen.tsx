@@ -1,5 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useGetVerificationQuery } from '../../api/verificationApi';
 import Screen from '../../components/Screen';
+import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtection';
+import OnboardingHeader from '../profile-setup/OnboardingHeader';
+import QueryView from '../shared/QueryView';
+import ReviewStatus from './ReviewStatus';
+import SubmissionFlow from './SubmissionFlow';
+import VerificationSkeleton from './VerificationSkeleton';
 
 export default function VerificationScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const query = useGetVerificationQuery();
+  const verification = query.currentData;
+  useScreenCaptureProtection();
+
+  if (verification === undefined) {
+    return (
+      <Screen
+        header={<OnboardingHeader title={t('verification.title')} />}
+        gutter="wide"
+      >
+        <QueryView query={query} skeleton={<VerificationSkeleton />}>
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+  if (verification.stage === 'in_review' || verification.stage === 'verified') {
+    return <ReviewStatus verification={verification} query={query} />;
+  }
+  return <SubmissionFlow verification={verification} />;
 }

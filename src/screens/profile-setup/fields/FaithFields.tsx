@@ -1,0 +1,73 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  beardValues,
+  hijabValues,
+  maritalHistoryValues,
+  prayerValues,
+  sectValues,
+} from '../../../api/schema.generated';
+import RadioGroup from '../../../components/RadioGroup';
+import Select from '../../../components/Select';
+import type { ProfileFormValues } from '../profileForm';
+import FieldRow from './FieldRow';
+import ProfileField from './ProfileField';
+import ValueTagPicker from './ValueTagPicker';
+
+export default function FaithFields() {
+  const { t } = useTranslation();
+  const gender = useFormContext<ProfileFormValues>().getValues('gender');
+  const sectOptions = sectValues.map(value => ({
+    value,
+    label: t(`options.sect.${value}`),
+  }));
+  const maritalHistoryOptions = maritalHistoryValues.map(value => ({
+    value,
+    label: t(`options.maritalHistory.${value}`),
+  }));
+  const prayerOptions = prayerValues.map(value => ({
+    value,
+    label: t(`options.prayer.${value}`),
+  }));
+  const hijabOptions = hijabValues.map(value => ({
+    value,
+    label: t(`options.hijab.${value}`),
+  }));
+  const beardOptions = beardValues.map(value => ({
+    value,
+    label: t(`options.beard.${value}`),
+  }));
+
+  return (
+    <>
+      <FieldRow minFieldWidth={150}>
+        <ProfileField name="sect">
+          {inputProps => <Select {...inputProps} options={sectOptions} />}
+        </ProfileField>
+        <ProfileField name="maritalHistory">
+          {inputProps => (
+            <Select {...inputProps} options={maritalHistoryOptions} />
+          )}
+        </ProfileField>
+      </FieldRow>
+      <ProfileField name="prayer">
+        {inputProps => <RadioGroup {...inputProps} options={prayerOptions} />}
+      </ProfileField>
+      {gender === 'female' && (
+        <ProfileField name="hijab">
+          {inputProps => <Select {...inputProps} options={hijabOptions} />}
+        </ProfileField>
+      )}
+      {gender === 'male' && (
+        <ProfileField name="beard">
+          {inputProps => <Select {...inputProps} options={beardOptions} />}
+        </ProfileField>
+      )}
+      <ProfileField name="values">
+        {({ value, ...inputProps }) => (
+          <ValueTagPicker {...inputProps} selectedTags={value ?? []} />
+        )}
+      </ProfileField>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import type { OwnProfile } from '../../api/schema.generated';
+import type { ProfileStep } from '../../constants/profileSteps';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useLanguage } from '../../hooks/useLanguage';
+import { getCountryName } from '../../utils/countries';
+
+export function useStepSummaries(
+  profile: OwnProfile,
+): Record<ProfileStep, string> {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { formatDate } = useDateFormat();
+  const separator = t('common.listSeparator');
+  const countryNames = profile.prefCountries.map(code =>
+    getCountryName(code, language),
+  );
+
+  return {
+    basics: t('profileSetup.steps.basics.summary', {
+      name: profile.displayName,
+      birthDate: formatDate(profile.dob),
+      city: profile.city,
+      country: getCountryName(profile.country, language),
+    }),
+    faith: profile.values
+      .map(tag => t(`options.valueTag.${tag}`))
+      .join(separator),
+    career: t('profileSetup.steps.career.summary', {
+      education: profile.education ?? '',
+      occupation: profile.occupation ?? '',
+    }),
+    about: t('profileSetup.steps.about.summary', {
+      minimum: profile.prefAgeMin,
+      maximum: profile.prefAgeMax,
+      countries: countryNames.join(separator) || t('profileSetup.anyCountry'),
+    }),
+  };
+}
