@@ -14,6 +14,7 @@ from baytain.production_settings import (
     exit_with_configuration_errors,
     load_production_settings,
 )
+from baytain.store_settings import create_receipt_verifiers
 
 
 def create_production_app() -> Application:
@@ -33,7 +34,7 @@ def create_production_adapters(settings: ProductionSettings) -> Adapters:
         file_storage=_create_file_storage(settings),
         sms_sender=_create_sms_sender(settings),
         push_sender=None,
-        receipt_verifiers={},
+        receipt_verifiers=create_receipt_verifiers(settings),
     )
 
 

@@ -12,7 +12,7 @@ from pydantic import (
 
 from baytain.adapters.email import SmtpSecurity
 from baytain.schemas.identifiers import normalize_email_address
-from baytain.settings import Settings
+from baytain.store_settings import StoreSettings
 
 # The length of 256 random bits in Base64.
 MIN_SECRET_KEY_LENGTH = 43
@@ -21,7 +21,7 @@ MIN_DISTINCT_CHARACTER_COUNT = 12
 CONFIGURATION_EXIT_STATUS = 4
 
 
-class ProductionSettings(Settings):
+class ProductionSettings(StoreSettings):
     """Settings, plus the configuration of the real adapters. .env.example describes each field."""
 
     secret_key: SecretStr

@@ -4,9 +4,11 @@ from pathlib import Path
 
 from baytain.adapters.container import Adapters
 from baytain.adapters.file_storage import FileStorage
+from baytain.models.purchases import Store
 from baytain.settings import Settings
 from dev.fakes.message_sender import FakeMessageSender
 from dev.fakes.push_sender import FakePushSender
+from dev.fakes.receipt_verifier import FakeReceiptVerifier
 
 
 def create_dev_settings(
@@ -34,5 +36,5 @@ def create_fake_adapters(settings: Settings, message_sender: FakeMessageSender) 
         file_storage=FileStorage(settings.storage_directory),
         sms_sender=message_sender,
         push_sender=FakePushSender(),
-        receipt_verifiers={},
+        receipt_verifiers=dict.fromkeys(Store, FakeReceiptVerifier()),
     )

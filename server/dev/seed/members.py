@@ -12,6 +12,7 @@ from baytain.models.verification import (
 )
 from dev.factories.members import create_candidate
 from dev.factories.photos import PORTRAIT_DIRECTORY, create_photo, create_submission
+from dev.factories.purchases import create_purchase
 from dev.factories.rows import insert_row
 from dev.seed.notifications import seed_notification
 from dev.seed.records import MemberRecord, get_past_time, read_member_records
@@ -33,6 +34,8 @@ def seed_members(reviewer: User) -> dict[str, Profile]:
         profile.user.created_at = profile.updated_at = get_past_time(record.submitted_hours_ago)
         _seed_photos(profile, record.portrait)
         _seed_verification(profile, record, reviewer)
+        if record.is_premium:
+            create_purchase(profile.user)
         profiles[name] = profile
     return profiles
 

@@ -285,6 +285,42 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_profiles_updated_by"), "profiles", ["updated_by"], unique=False)
     op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("app_store", "google_play", name="store", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "paid", "failed", name="purchasestatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=True),
+        sa.Column("period_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint("store", "provider_ref", name=op.f("uq_purchases_store_provider_ref")),
+    )
+    op.create_index(
+        op.f("ix_purchases_next_check_at"),
+        "purchases",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_user_id", sa.Uuid(), nullable=True),
@@ -1105,6 +1141,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_user_id_client_id"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
+    op.drop_index(
+        op.f("ix_purchases_next_check_at"),
+        table_name="purchases",
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.drop_table("purchases")
     op.drop_index(op.f("ix_profiles_updated_by"), table_name="profiles")
     op.drop_index(
         "ix_profiles_discover_by_filter",
