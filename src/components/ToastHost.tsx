@@ -1,5 +1,7 @@
+import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -10,17 +12,14 @@ import { colors, radii, shadows, spacing } from '../constants/theme';
 import AppText from './AppText';
 import IconCircle from './IconCircle';
 
-function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
-  const isError = type === 'error';
-
+function renderToast(
+  { text1, isVisible }: ToastConfigParams<unknown>,
+  iconProps: ComponentProps<typeof IconCircle>,
+) {
   // The library keeps a hidden toast mounted off screen, where a screen reader would still reach it.
   return (
     <View role="status" aria-hidden={!isVisible} style={styles.toast}>
-      <IconCircle
-        icon={isError ? CircleAlert : CircleCheck}
-        tone={isError ? 'error' : 'success'}
-        size={36}
-      />
+      <IconCircle {...iconProps} size={36} />
       <AppText weight="medium" style={styles.message}>
         {text1}
       </AppText>
@@ -28,7 +27,11 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
   );
 }
 
-const toastConfig: ToastConfig = { success: renderToast, error: renderToast };
+const toastConfig: ToastConfig = {
+  success: toast => renderToast(toast, { icon: CircleCheck, tone: 'success' }),
+  error: toast => renderToast(toast, { icon: CircleAlert, tone: 'error' }),
+  notification: toast => renderToast(toast, { icon: Bell, tone: 'primary' }),
+};
 
 export default function ToastHost() {
   const insets = useSafeAreaInsets();

@@ -54,8 +54,9 @@ def send_notification(
 
 def send_message_push(user: User) -> None:
     """Announce a chat message by push only: the Chats tab has its own unread badge."""
-    if NotificationCategory.MESSAGES not in get_disabled_categories(user.id):
-        send_push(user, NotificationCategory.MESSAGES, notification_id=None)
+    category = NotificationCategory.MESSAGES
+    if user.push_token is not None and category not in get_disabled_categories(user.id):
+        send_push(user, category, notification_id=None)
 
 
 def delete_notifications(

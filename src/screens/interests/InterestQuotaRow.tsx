@@ -1,15 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import QuotaBar from '../../components/QuotaBar';
 import RichText from '../../components/RichText';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
 
-export default function InterestQuotaRow() {
+type Props = { hasBackground?: boolean; style?: StyleProp<ViewStyle> };
+
+export default function InterestQuotaRow({
+  hasBackground = false,
+  style,
+}: Props) {
   const { dailyInterestLimit, remainingInterestCount } =
     useActor().interestQuota;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasBackground && styles.background, style]}>
       <RichText
         i18nKey="interests.sheet.quota"
         values={{
@@ -34,6 +39,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+  },
+  background: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,

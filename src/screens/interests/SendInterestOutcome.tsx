@@ -46,7 +46,7 @@ export default function SendInterestOutcome({ outcome, memberName }: Props) {
           })}
         </AppText>
       </View>
-      {outcome === 'sent' && <InterestQuotaRow />}
+      {outcome === 'sent' && <InterestQuotaRow hasBackground />}
     </>
   );
 }

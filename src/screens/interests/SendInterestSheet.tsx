@@ -141,7 +141,7 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
             }
             onChangeText={setNote}
           />
-          <InterestQuotaRow />
+          <InterestQuotaRow hasBackground />
         </>
       )}
     </Sheet>

@@ -5,9 +5,8 @@ import { hasErrorCode } from '../../api/errors';
 import { useActor } from '../../hooks/useActor';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useOutboxActions } from '../../hooks/useOutbox';
+import { useIsWriteDelayed } from '../safety/useIsWriteDelayed';
 import { useQueuedSend } from './useInterestWrites';
-
-const SPINNER_TIMEOUT_MS = 4000;
 
 export type SendOutcome = 'sent' | 'waiting' | 'crossed' | 'limit';
 
@@ -22,11 +21,10 @@ export function useSendInterest(
   const { discardWrite, enqueueWrite } = useOutboxActions();
   const isOffline = useAppSelector(state => state.connection.isOffline);
   const write = useQueuedSend(profileId);
+  const isDelayed = useIsWriteDelayed(write);
   const [drafts, setDrafts] = useState<Partial<Record<string, string>>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [slowWriteId, setSlowWriteId] = useState<string>();
   const note = drafts[profileId] ?? write?.args.note ?? '';
-  const writeId = write?.id;
   // Offline, the cached quota can be from an earlier day, so the server decides later.
   const isAtLimit = interestQuota.remainingInterestCount === 0 && !isOffline;
   const shouldRefreshQuota = isOpen && isAtLimit && !isSubmitted;
@@ -37,21 +35,11 @@ export function useSendInterest(
     }
   }, [dispatch, shouldRefreshQuota]);
 
-  useEffect(() => {
-    if (writeId !== undefined) {
-      const timer = setTimeout(
-        () => setSlowWriteId(writeId),
-        SPINNER_TIMEOUT_MS,
-      );
-      return () => clearTimeout(timer);
-    }
-  }, [writeId]);
-
   function getOutcome(): SendOutcome | null {
-    if (write && !write.error) {
-      return isOffline || write.id === slowWriteId ? 'waiting' : null;
+    if (write?.status === 'waiting') {
+      return isDelayed ? 'waiting' : null;
     }
-    if (isSubmitted && !write) {
+    if (isSubmitted && !write?.error) {
       return 'sent';
     }
     if (
@@ -96,7 +84,7 @@ export function useSendInterest(
     outcome,
     note,
     error: write?.error,
-    isSending: write !== undefined && !write.error,
+    isSending: write?.status === 'waiting',
     setNote,
     submitInterest,
     resetSheet,
