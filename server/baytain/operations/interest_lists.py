@@ -14,12 +14,12 @@ from baytain.schemas.interests import InterestCategory, InterestCounts, Interest
 def list_interests(profile: Profile, query: InterestListQuery) -> Page[Interest]:
     is_accepted = query.category is InterestCategory.ACCEPTED
     timestamp_column = Interest.responded_at if is_accepted else Interest.created_at
-    statement = _select_interests(profile, query.category)
+    statement = select_interests(profile, query.category)
     return fetch_page(statement, timestamp_column, Interest.id, query)
 
 
 def count_interests(profile: Profile, category: InterestCategory) -> int:
-    statement = _select_interests(profile, category).with_only_columns(func.count(Interest.id))
+    statement = select_interests(profile, category).with_only_columns(func.count(Interest.id))
     return db.session.execute(statement).scalar_one()
 
 
@@ -31,7 +31,7 @@ def count_interests_by_category(profile: Profile) -> InterestCounts:
     )
 
 
-def _select_interests(profile: Profile, category: InterestCategory) -> Select[Interest]:
+def select_interests(profile: Profile, category: InterestCategory) -> Select[Interest]:
     is_sent = Interest.from_profile_id == profile.id
     is_received = Interest.to_profile_id == profile.id
     match category:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from baytain.database import db
@@ -8,6 +8,11 @@ from baytain.models.accounts import User
 from baytain.models.notifications import NotificationCategory, NotificationPreference
 from baytain.policies.notification_delivery import list_categories
 from baytain.schemas.notifications import CategoryPreference
+
+# Built once, because it runs for every chat message.
+DISABLED_CATEGORIES_STATEMENT = select(NotificationPreference.category).filter_by(
+    user_id=bindparam("user_id"), is_enabled=False
+)
 
 
 def list_preferences(user: User) -> list[CategoryPreference]:
@@ -29,5 +34,4 @@ def set_preference(user: User, preference: CategoryPreference) -> None:
 
 
 def get_disabled_categories(user_id: UUID) -> set[NotificationCategory]:
-    statement = select(NotificationPreference.category).filter_by(user_id=user_id, is_enabled=False)
-    return set(db.session.scalars(statement))
+    return set(db.session.scalars(DISABLED_CATEGORIES_STATEMENT, {"user_id": user_id}))

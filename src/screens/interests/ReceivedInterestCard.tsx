@@ -16,10 +16,13 @@ import {
   getCardTitle,
   type ProfileCard,
 } from '../../utils/profileCards';
+import BlockStatusNote from '../safety/BlockStatusNote';
 import ProfileCardPhoto from '../shared/ProfileCardPhoto';
 import InterestAnswerButtons from './InterestAnswerButtons';
 import InterestExpiryPill from './InterestExpiryPill';
 import InterestNote from './InterestNote';
+
+const PHOTO_ASPECT_RATIO = 10 / 7;
 
 type Props = {
   interest: InterestResponse;
@@ -39,7 +42,9 @@ export default function ReceivedInterestCard({ interest, onOpenMenu }: Props) {
           navigation.navigate('ProfileDetail', { profileId: card.id })
         }
       >
-        {card.access !== 'unavailable' && <ProfileCardPhoto card={card} />}
+        {card.access !== 'unavailable' && (
+          <ProfileCardPhoto card={card} aspectRatio={PHOTO_ASPECT_RATIO} />
+        )}
         <View style={styles.summary}>
           <View style={styles.titleRow}>
             <AppText variant="section" style={styles.title}>
@@ -60,6 +65,7 @@ export default function ReceivedInterestCard({ interest, onOpenMenu }: Props) {
         onPress={() => onOpenMenu(card)}
       />
       <View style={styles.body}>
+        <BlockStatusNote profileId={card.id} isFullBleed={false} />
         {interest.isSentByGuardian && (
           <StatusPill
             icon={UsersRound}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ProfileCard } from '../../utils/profileCards';
 import SafetyMenu from '../safety/SafetyMenu';
 import PagedList from '../shared/PagedList';
-import ProfileCardSkeleton from '../shared/ProfileCardSkeleton';
+import ProfileCardsSkeleton from '../shared/ProfileCardsSkeleton';
 import ReceivedInterestCard from './ReceivedInterestCard';
 import { useInterestList } from './useInterestList';
 import { useMarkInterestsRead } from './useMarkInterestsRead';
@@ -28,7 +28,7 @@ export default function ReceivedInterestsTab() {
       <PagedList
         query={query}
         emptyState={emptyState}
-        skeleton={<ProfileCardSkeleton />}
+        skeleton={<ProfileCardsSkeleton />}
         renderItem={({ item }) => (
           <ReceivedInterestCard interest={item} onOpenMenu={openMenu} />
         )}
