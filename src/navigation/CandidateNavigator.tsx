@@ -16,14 +16,16 @@ import type { StackParamList } from './types';
 
 export default function CandidateNavigator() {
   const initialRouteName = getInitialRouteName(useMe().profile);
+  const isInSetup = initialRouteName === 'ProfileSetup';
 
-  // Saving the last step removes ProfileSetup, so the stack restarts at initialRouteName.
+  // A navigator reads initialRouteName once, so the key restarts it when the last step is saved.
   return (
     <Stack.Navigator
+      key={String(isInSetup)}
       initialRouteName={initialRouteName}
       screenOptions={screenOptions}
     >
-      {initialRouteName === 'ProfileSetup' ? (
+      {isInSetup ? (
         <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       ) : (
         <>

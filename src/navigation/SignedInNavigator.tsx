@@ -1,6 +1,7 @@
 import { useGetMeQuery } from '../api/meApi';
 import type { Account } from '../api/schema.generated';
 import { useLanguageSync } from '../hooks/useLanguageSync';
+import { usePushNotifications } from '../hooks/usePushNotifications';
 import QueryView from '../screens/shared/QueryView';
 import SplashScreen from '../screens/shared/SplashScreen';
 import BlockedAccountNavigator from './BlockedAccountNavigator';
@@ -21,6 +22,7 @@ export default function SignedInNavigator() {
 
 function AccountNavigator({ account }: { account: Account }) {
   useLanguageSync(account);
+  usePushNotifications();
 
   if (account.status === 'blocked') {
     return <BlockedAccountNavigator />;

@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { persistReducer, type PersistedState } from 'redux-persist';
 import { cachePersistConfig } from './cache/cachePersistence';
 import { reduceCache } from './cache/cacheReducer';
+import { chatDraftsSlice } from './chatDraftsSlice';
 import { connectionSlice } from './connectionSlice';
 import { discoverFiltersSlice } from './discoverFiltersSlice';
 import { outboxPersistConfig } from './outbox/outboxPersistence';
@@ -11,6 +12,7 @@ import { outboxSlice } from './outbox/outboxSlice';
 export function createRootReducer(storedOutbox: PersistedState) {
   return combineReducers({
     api: persistReducer(cachePersistConfig, reduceCache),
+    chatDrafts: chatDraftsSlice.reducer,
     connection: connectionSlice.reducer,
     discoverFilters: discoverFiltersSlice.reducer,
     outbox: persistReducer(

@@ -24,6 +24,8 @@ export function buildOwnProfile(overrides = {}) {
     prefCountries: ['GB'],
     completedSteps: 4,
     verification: 'verified',
+    verificationStage: 'verified',
+    hasGuardian: false,
     rejectReason: null,
     firstVerifiedAt: '2027-01-01T12:00:00Z',
     photoVisibility: 'accepted',

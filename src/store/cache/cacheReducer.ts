@@ -7,6 +7,7 @@ import {
 import { baseApi } from '../../api/baseApi';
 import { hasErrorCode, type QueryError } from '../../api/errors';
 import type { ErrorCode } from '../../api/schema.generated';
+import { CHAT_ENDPOINT_NAMES } from './persistedEndpoints';
 
 export type CacheState = ReturnType<typeof baseApi.reducer>;
 
@@ -21,6 +22,7 @@ export type CacheEntry = {
 
 const ACCESS_ERROR_CODES: ErrorCode[] = [
   'account_blocked',
+  'guardian_chat_access_disabled',
   'guardian_link_inactive',
   'not_found',
   'permission_denied',
@@ -30,6 +32,11 @@ const ACCESS_ERROR_CODES: ErrorCode[] = [
 /** The payload lists the profile id of every candidate whom the guardian may still act for. */
 export const linkedCandidatesLoaded = createAction<string[]>(
   'cache/linkedCandidatesLoaded',
+);
+
+/** The payload is the profile id of the candidate whose chats the guardian may no longer read. */
+export const guardianChatAccessEnded = createAction<string>(
+  'cache/guardianChatAccessEnded',
 );
 
 /** RTK Query keeps `data` after a failed refetch. This erases it when access has ended. */
@@ -44,6 +51,14 @@ export function reduceCache(
   if (linkedCandidatesLoaded.match(action)) {
     return eraseData(nextState, entry =>
       isForUnlinkedCandidate(entry.originalArgs, action.payload),
+    );
+  }
+  if (guardianChatAccessEnded.match(action)) {
+    return eraseData(
+      nextState,
+      entry =>
+        CHAT_ENDPOINT_NAMES.has(entry.endpointName) &&
+        getActingProfileId(entry.originalArgs) === action.payload,
     );
   }
   return nextState;
