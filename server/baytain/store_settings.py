@@ -3,8 +3,7 @@
 from pathlib import Path
 from typing import Annotated
 
-from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
-from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
+import jwt
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import BaseModel, BeforeValidator, Field, InstanceOf, ValidationInfo, field_validator
 from pydantic_core import from_json
@@ -23,22 +22,24 @@ def _read_file(path: str) -> str:
         raise ValueError(f"must be the path of a readable file ({error.strerror})") from error
 
 
-def _parse_private_key(pem: object) -> object:
+def _load_signing_key(pem: object, algorithm: str) -> jwt.Key:
     try:
-        return load_pem_private_key(str(pem).encode(), password=None)
-    except (TypeError, ValueError) as error:
-        raise ValueError("must contain an unencrypted PEM private key") from error
+        return jwt.Key.load(load_pem_private_key(str(pem).encode(), password=None), algorithm)
+    except (TypeError, ValueError, jwt.InvalidKeyError) as error:
+        raise ValueError(f"must contain an unencrypted PEM private key for {algorithm}") from error
 
 
 class ServiceAccountKey(BaseModel):
     client_email: str
     token_uri: str
-    private_key: Annotated[InstanceOf[RSAPrivateKey], BeforeValidator(_parse_private_key)]
+    private_key: Annotated[
+        InstanceOf[jwt.Key], BeforeValidator(lambda pem: _load_signing_key(pem, "RS256"))
+    ]
 
 
 AppStoreKeyFile = Annotated[
-    InstanceOf[EllipticCurvePrivateKey],
-    BeforeValidator(lambda path: _parse_private_key(_read_file(path))),
+    InstanceOf[jwt.Key],
+    BeforeValidator(lambda path: _load_signing_key(_read_file(path), "ES256")),
 ]
 GooglePlayKeyFile = Annotated[
     ServiceAccountKey, BeforeValidator(lambda path: from_json(_read_file(path)))
@@ -77,7 +78,7 @@ def create_receipt_verifiers(settings: StoreSettings) -> dict[Store, ReceiptVeri
             product_id=settings.premium_product_id,
             issuer_id=settings.app_store_issuer_id,
             key_id=settings.app_store_key_id,
-            private_key=settings.app_store_key_file,
+            signing_key=settings.app_store_key_file,
         )
     if (key := settings.google_play_key_file) is not None:
         verifiers[Store.GOOGLE_PLAY] = google_play.GooglePlayVerifier(

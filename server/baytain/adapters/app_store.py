@@ -10,7 +10,6 @@ from urllib.parse import quote
 from uuid import UUID
 
 import jwt
-from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
 from pydantic import AwareDatetime, BeforeValidator, Field
 
 from baytain.adapters.receipts import (
@@ -116,7 +115,7 @@ class AppStoreVerifier:
     product_id: str
     issuer_id: str
     key_id: str
-    private_key: EllipticCurvePrivateKey = field(repr=False)
+    signing_key: jwt.Key = field(repr=False)
 
     def verify_receipt(self, receipt: str, user_id: UUID) -> StoreSubscription:
         subscriptions = [
@@ -157,7 +156,7 @@ class AppStoreVerifier:
             "iat": now,
             "exp": now + TOKEN_LIFETIME,
         }
-        return jwt.encode(claims, self.private_key, "ES256", headers={"kid": self.key_id})
+        return jwt.encode(claims, self.signing_key, headers={"kid": self.key_id})
 
     def _is_our_product(self, transaction: Transaction) -> bool:
         return (

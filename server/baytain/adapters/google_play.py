@@ -8,7 +8,6 @@ from urllib.parse import quote
 from uuid import UUID
 
 import jwt
-from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
 from pydantic import AliasPath, AwareDatetime, BaseModel, Field
 
 from baytain.adapters.receipts import (
@@ -86,7 +85,7 @@ class ServiceAccount:
 
     token_url: str
     email: str
-    private_key: RSAPrivateKey = field(repr=False)
+    signing_key: jwt.Key = field(repr=False)
     _access_token: str = field(default="", init=False, repr=False)
     _refresh_at: datetime | None = field(default=None, init=False)
 
@@ -106,7 +105,7 @@ class ServiceAccount:
             "iat": now,
             "exp": now + ASSERTION_LIFETIME,
         }
-        assertion = jwt.encode(claims, self.private_key, "RS256")
+        assertion = jwt.encode(claims, self.signing_key)
         response = send_store_request(
             "POST", self.token_url, form={"grant_type": OAUTH_GRANT_TYPE, "assertion": assertion}
         )
