@@ -4,9 +4,9 @@ import { failRequests, stallRequests } from '../support/network';
 
 const LONG_NAME = 'Sayida Fatima Zahra bint Abdurrahman Ali';
 
-async function openSeedProfile(api, openApp, displayName) {
+async function openSeedProfile(api, openApp, loginName) {
   const viewer = await api.createSession('yusuf@example.com');
-  const { profileId } = await api.createSession(`${displayName}@example.com`);
+  const { profileId } = await api.createSession(`${loginName}@example.com`);
   return openApp(viewer, `/profiles/${profileId}`);
 }
 
@@ -23,6 +23,11 @@ test('profile with photos', async ({ api, captureScreen, openApp, t }) => {
   });
   await expect(cover).toBeVisible();
   await captureScreen(page, 'profile-detail');
+
+  await scrollToCenter(
+    page.getByText(t('profileDetail.fields.sect'), { exact: true }),
+  );
+  await captureScreen(page, 'profile-detail-sections');
 
   await scrollToCenter(page.getByRole('listitem').first());
   await captureScreen(page, 'profile-detail-values');
@@ -64,6 +69,9 @@ test('locked sender of an interest', async ({
 
   await expect(page.getByText(t('profileDetail.locked.title'))).toBeVisible();
   await captureScreen(page, 'profile-detail-locked');
+
+  await scrollToCenter(page.getByText(t('profileDetail.sections.career')));
+  await captureScreen(page, 'profile-detail-locked-sections');
 });
 
 test('long name', async ({ api, captureScreen, openApp, t }) => {

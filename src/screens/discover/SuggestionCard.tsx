@@ -10,10 +10,8 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { getCardSubtitle, getCardTitle } from '../../utils/profileCards';
 import InterestStatusPill from '../interests/InterestStatusPill';
 import ProfileCardPhoto from '../shared/ProfileCardPhoto';
-import ValueTags from '../shared/ValueTags';
 import ShortlistButton from '../shortlist/ShortlistButton';
-
-const MAX_TAG_COUNT = 3;
+import SharedValuesRow from './SharedValuesRow';
 
 type Props = { card: FullProfileCard };
 
@@ -44,7 +42,7 @@ export default function SuggestionCard({ card }: Props) {
             </AppText>
           </View>
           {card.sharedValues.length > 0 && (
-            <ValueTags tags={card.sharedValues.slice(0, MAX_TAG_COUNT)} />
+            <SharedValuesRow tags={card.sharedValues} />
           )}
         </View>
         <ProfileCardPhoto card={card} />

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
@@ -43,7 +45,7 @@ export default function CoverScreen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const coverHeight = Math.round(
-    useSafeAreaFrame().height * COVER_HEIGHT_RATIO,
+    useWindowDimensions().height * COVER_HEIGHT_RATIO,
   );
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
   const solidHeaderOffset =

@@ -55,7 +55,12 @@ export default function ProfileCover({ card, badge, onPhotoPress }: Props) {
         }
         style={[styles.caption, hasPhoto && styles.photoCaption]}
       >
-        <CoverScrim style={StyleSheet.absoluteFill} />
+        <CoverScrim
+          style={[
+            StyleSheet.absoluteFill,
+            !hasPhoto && styles.placeholderScrim,
+          ]}
+        />
         <View style={styles.row}>
           <AppText
             role="heading"
@@ -85,13 +90,20 @@ export default function ProfileCover({ card, badge, onPhotoPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cover: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 200 },
+  cover: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 230 },
   statusBarScrim: { width: '100%', opacity: 0.6, transform: [{ scaleY: -1 }] },
-  caption: { gap: 2, padding: spacing.lg, pointerEvents: 'none' },
+  placeholderScrim: { opacity: 0.7 },
+  caption: { gap: spacing.xs, padding: spacing.lg, pointerEvents: 'none' },
   // The scrim needs this height to fade in above the text.
   photoCaption: { marginTop: -100, paddingTop: 100 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  locationRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  locationRow: { justifyContent: 'space-between' },
   location: {
     flexDirection: 'row',
     alignItems: 'center',

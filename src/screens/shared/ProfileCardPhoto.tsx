@@ -31,7 +31,7 @@ export default function ProfileCardPhoto({
         <VerifiedPill isOnPhoto />
         {card.access === 'full' && (
           <View style={styles.bottomBadges}>
-            <ScoreBadge score={card.valuesScore} />
+            <ScoreBadge score={card.valuesScore} style={styles.score} />
             {card.hasGuardian && (
               <Pill
                 label={t('discover.card.guardianInvolved')}
@@ -39,6 +39,7 @@ export default function ProfileCardPhoto({
                 size="compact"
                 foreground="info"
                 background="surface"
+                style={styles.guardianPill}
               />
             )}
           </View>
@@ -59,10 +60,11 @@ const styles = StyleSheet.create({
   },
   bottomBadges: {
     flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     alignSelf: 'stretch',
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  score: { maxWidth: '55%' },
+  guardianPill: { flexShrink: 1 },
 });

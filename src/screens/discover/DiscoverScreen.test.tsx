@@ -1,0 +1,253 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import {
+  buildMe,
+  buildOwnProfile,
+  buildProfileCard,
+} from '../../../test-support/factories/members';
+import {
+  buildErrorResult,
+  NETWORK_ERROR_RESULT,
+} from '../../../test-support/fakeTransports';
+import { renderScreen } from '../../../test-support/renderScreen';
+import { EMPTY_FILTERS } from '../../store/discoverFiltersSlice';
+import DiscoverScreen from './DiscoverScreen';
+
+const SHORTLIST_ROUTE = 'PUT /shortlist/profile-yusuf';
+
+function renderDiscover({
+  cards = [buildProfileCard()],
+  routes,
+  ...options
+} = {}) {
+  return renderScreen(DiscoverScreen, {
+    routes: { 'GET /discover': { items: cards, nextCursor: null }, ...routes },
+    ...options,
+  });
+}
+
+function buildMeWithVerification(verification, role = 'candidate') {
+  return buildMe({
+    user: { role },
+    profile: buildOwnProfile({ verification }),
+  });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function applyPreferences() {
+  await pressButton('Filters');
+  await pressButton('Use my preferences');
+  await pressButton('Apply');
+}
+
+function getLastParameters(server) {
+  return server.listRequests('GET /discover').at(-1).params;
+}
+
+describe('cards', () => {
+  test('a card opens its profile', async () => {
+    const { onNavigate } = await renderDiscover();
+
+    await userEvent.press(await screen.findByText('Yusuf, 29'));
+
+    expect(onNavigate).toHaveBeenCalledWith('ProfileDetail', {
+      profileId: 'profile-yusuf',
+    });
+  });
+
+  test.each([
+    ['Leeds · Sunni · Civil engineer', {}],
+    ['Leeds · Civil engineer', { sect: 'undisclosed' }],
+    ['67% shared values', {}],
+    ['Guardian involved', { hasGuardian: true }],
+    [
+      'Photos shared after acceptance',
+      { mainPhoto: null, photoAccess: 'after_acceptance' },
+    ],
+  ])('a card shows "%s"', async (expectedText, overrides) => {
+    await renderDiscover({ cards: [buildProfileCard(overrides)] });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('screen capture is prevented', async () => {
+    const { services } = await renderDiscover();
+
+    await screen.findByText('Yusuf, 29');
+
+    expect(services.screenCapture.preventCapture).toHaveBeenCalled();
+  });
+
+  test('a guardian requests the suggestions of the candidate', async () => {
+    const actorQuery = { actingProfileId: 'profile-maryam' };
+    const { server } = await renderDiscover({ actorQuery });
+
+    await screen.findByText('Yusuf, 29');
+
+    expect(getLastParameters(server)).toMatchObject(actorQuery);
+  });
+});
+
+describe('unverified profile', () => {
+  test.each([
+    ['none', 'Start verification'],
+    ['pending', 'View verification'],
+    ['rejected', 'Review and try again'],
+  ])(
+    'status %s leads to Verification without requesting cards',
+    async (verification, buttonName) => {
+      const { onNavigate, server } = await renderDiscover({
+        me: buildMeWithVerification(verification),
+      });
+
+      await pressButton(buttonName);
+
+      expect(onNavigate).toHaveBeenCalledWith('Verification', undefined);
+      expect(server.listRequests('GET /discover')).toEqual([]);
+    },
+  );
+
+  test('cached cards are hidden when verification is reset', async () => {
+    const { server } = await renderDiscover();
+    await screen.findByText('Yusuf, 29');
+    server.routes['GET /me'] = buildMeWithVerification('pending');
+
+    act(() => server.emitServerEvent('account:update', {}));
+
+    await screen.findByText('Your verification is in review');
+    expect(screen.queryByText('Yusuf, 29')).toBeNull();
+  });
+
+  test('a guardian has no link to Verification', async () => {
+    await renderDiscover({ me: buildMeWithVerification('none', 'guardian') });
+
+    await screen.findByText('Maryam is not verified yet');
+
+    expect(screen.queryByRole('button')).toBeNull();
+  });
+});
+
+describe('filters', () => {
+  test('preferences are not applied by default', async () => {
+    const { server } = await renderDiscover();
+
+    await screen.findByText('Yusuf, 29');
+
+    expect(getLastParameters(server)).toMatchObject(EMPTY_FILTERS);
+  });
+
+  test('the preset copies the age and country preferences', async () => {
+    const { server } = await renderDiscover();
+
+    await applyPreferences();
+
+    expect(getLastParameters(server)).toMatchObject({
+      minAge: 26,
+      maxAge: 33,
+      country: ['GB'],
+    });
+  });
+
+  test('the button counts the active filters', async () => {
+    await renderDiscover();
+
+    await applyPreferences();
+
+    expect(
+      screen.getByRole('button', { name: 'Filters, 2' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a chip removes only its own filter', async () => {
+    const { server } = await renderDiscover();
+    await applyPreferences();
+
+    await pressButton('Remove Age 26 to 33');
+
+    expect(getLastParameters(server)).toMatchObject({
+      ...EMPTY_FILTERS,
+      country: ['GB'],
+    });
+  });
+
+  test('closing the sheet discards the draft', async () => {
+    const { server } = await renderDiscover();
+    await pressButton('Filters');
+    await userEvent.press(
+      await screen.findByRole('checkbox', { name: 'Shia' }),
+    );
+
+    await pressButton('Close');
+
+    expect(getLastParameters(server).sect).toEqual([]);
+  });
+
+  test('raising the minimum age above the maximum raises both', async () => {
+    const { server } = await renderDiscover();
+    await pressButton('Filters');
+    await pressButton('Use my preferences');
+
+    fireEvent(screen.getByLabelText('Youngest'), 'valueChange', 40);
+    await pressButton('Apply');
+
+    expect(getLastParameters(server)).toMatchObject({ minAge: 40, maxAge: 40 });
+  });
+
+  test('the empty state clears the filters', async () => {
+    await renderDiscover({ cards: [] });
+    await applyPreferences();
+
+    await pressButton('Clear filters');
+
+    expect(await screen.findByText('No suggestions yet')).toBeOnTheScreen();
+  });
+});
+
+describe('shortlist button', () => {
+  test('a confirmed write updates the card without a refetch', async () => {
+    const { server, store } = await renderDiscover({
+      routes: { [SHORTLIST_ROUTE]: {} },
+    });
+
+    await pressButton('Add Yusuf to the shortlist');
+    await waitFor(() => expect(store.getState().outbox.items).toEqual([]));
+
+    expect(
+      screen.getByLabelText('Remove Yusuf from the shortlist'),
+    ).toBeOnTheScreen();
+    expect(server.listRequests('GET /discover')).toHaveLength(1);
+  });
+
+  test('an offline write is shown as waiting', async () => {
+    await renderDiscover({
+      routes: { [SHORTLIST_ROUTE]: NETWORK_ERROR_RESULT },
+    });
+
+    await pressButton('Add Yusuf to the shortlist');
+
+    expect(
+      await screen.findByLabelText(/^Remove Yusuf.*waiting/),
+    ).toBeOnTheScreen();
+  });
+
+  test('a refused write reverts the button', async () => {
+    await renderDiscover({
+      routes: { [SHORTLIST_ROUTE]: buildErrorResult('profile_locked') },
+    });
+
+    await pressButton('Add Yusuf to the shortlist');
+    await screen.findByText(/profile_locked/);
+
+    expect(
+      screen.getByLabelText('Add Yusuf to the shortlist'),
+    ).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,148 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import {
+  buildInterestSummary,
+  buildMe,
+  buildOwnProfile,
+} from '../../../test-support/factories/members';
+import {
+  buildLockedCard,
+  buildProfileResponse,
+} from '../../../test-support/factories/profiles';
+import {
+  buildErrorResult,
+  NETWORK_ERROR_RESULT,
+} from '../../../test-support/fakeTransports';
+import { renderScreen } from '../../../test-support/renderScreen';
+import ProfileDetailScreen from './ProfileDetailScreen';
+
+const PROFILE_ROUTE = 'GET /profiles/profile-yusuf';
+const HIDDEN_PHOTOS_RESPONSE = buildProfileResponse({
+  card: { mainPhoto: null, photoAccess: 'on_request' },
+  details: { photos: [] },
+});
+
+function renderProfile(response = buildProfileResponse(), options = {}) {
+  return renderScreen(ProfileDetailScreen, {
+    params: { profileId: 'profile-yusuf' },
+    routes: { [PROFILE_ROUTE]: response },
+    ...options,
+  });
+}
+
+function changeAccess(server, response) {
+  server.routes[PROFILE_ROUTE] = response;
+  act(() =>
+    server.emitServerEvent('profile:access', {
+      otherProfileId: 'profile-yusuf',
+    }),
+  );
+}
+
+test.each([
+  'Leeds, United Kingdom',
+  'I design bridges and coach a football team.',
+  'Trimmed',
+  'MEng',
+  'You share 2 of 3 values',
+  'United Kingdom, Canada',
+])('a full profile shows "%s"', async expectedText => {
+  await renderProfile();
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  ['candidate', /Living simply.*Both of you/],
+  ['candidate', /Mosque life.*Yusuf only/],
+  ['candidate', /Caring for parents.*You only/],
+  ['guardian', /Caring for parents.*Maryam only/],
+])('the comparison for a %s has the row %s', async (role, name) => {
+  await renderProfile(undefined, { me: buildMe({ user: { role } }) });
+
+  expect(await screen.findByRole('listitem', { name })).toBeOnTheScreen();
+});
+
+test('the header shows the name after scrolling past the cover', async () => {
+  await renderProfile();
+
+  fireEvent.scroll(await screen.findByText('About Yusuf'), {
+    nativeEvent: { contentOffset: { y: 2000 } },
+  });
+
+  expect(screen.getAllByRole('heading', { name: 'Yusuf, 29' })).toHaveLength(2);
+});
+
+test('a thumbnail opens its photo in the viewer', async () => {
+  await renderProfile();
+
+  await userEvent.press(await screen.findByLabelText('Photo 2 of 2'));
+
+  expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();
+});
+
+test('the viewer closes when photo access is revoked', async () => {
+  const { server } = await renderProfile();
+  await userEvent.press(await screen.findByLabelText('Photo 2 of 2'));
+
+  changeAccess(server, HIDDEN_PHOTOS_RESPONSE);
+
+  await screen.findByText('Photos shared on request');
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+});
+
+test('a locked profile shows its initial and padlocked sections', async () => {
+  await renderProfile({ card: buildLockedCard(), details: null });
+
+  await screen.findByText('Y., 29');
+
+  expect(screen.getAllByLabelText('Locked')).toHaveLength(4);
+});
+
+test('the note of a received interest is shown', async () => {
+  const interest = buildInterestSummary({ note: 'Assalamu alaikum' });
+
+  await renderProfile(buildProfileResponse({ card: { interest } }));
+
+  expect(await screen.findByText('Assalamu alaikum')).toBeOnTheScreen();
+});
+
+test('an open profile becomes unavailable when access ends', async () => {
+  const { server } = await renderProfile();
+  await screen.findByText('About Yusuf');
+
+  changeAccess(server, buildErrorResult('not_found'));
+
+  expect(
+    await screen.findByText('This profile is no longer available'),
+  ).toBeOnTheScreen();
+});
+
+test('the offline state has a back button', async () => {
+  await renderProfile(NETWORK_ERROR_RESULT);
+
+  await screen.findByText('You are offline');
+
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+});
+
+test('an unverified viewer requests no profile', async () => {
+  const me = buildMe({ profile: buildOwnProfile({ verification: 'pending' }) });
+
+  const { server } = await renderProfile(undefined, { me });
+
+  await screen.findByText('Your verification is in review');
+  expect(server.listRequests(PROFILE_ROUTE)).toEqual([]);
+});
+
+test('screen capture is prevented', async () => {
+  const { services } = await renderProfile();
+
+  await screen.findByText('About Yusuf');
+
+  expect(services.screenCapture.preventCapture).toHaveBeenCalled();
+});
