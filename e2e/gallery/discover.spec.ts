@@ -94,7 +94,11 @@ test('loading state', async ({ api, captureScreen, openApp }) => {
   await captureScreen(page, 'discover-loading');
 });
 
-for (const verification of ['none', 'pending', 'rejected']) {
+for (const [verification, stage] of [
+  ['none', 'not_started'],
+  ['pending', 'in_review'],
+  ['rejected', 'rejected'],
+]) {
   test(`verification ${verification}`, async ({
     api,
     captureScreen,
@@ -108,7 +112,7 @@ for (const verification of ['none', 'pending', 'rejected']) {
     const page = await openApp(member, '/discover');
 
     await expect(
-      page.getByText(t(`discover.unverified.candidate.${verification}.title`)),
+      page.getByText(t(`discover.unverified.candidate.${stage}.title`)),
     ).toBeVisible();
     await captureScreen(page, `discover-verification-${verification}`);
   });

@@ -117,3 +117,22 @@ test('error and loading states', async ({ api, captureScreen, openApp, t }) => {
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'profile-detail-loading');
 });
+
+for (const [stateName, overrides, textKey] of [
+  ['visible-photos', { photoVisibility: 'all' }, 'title'],
+  ['hidden-photos', {}, 'title'],
+  ['locked', { locked: true }, 'title'],
+  ['unverified', { verification: 'pending' }, 'hiddenTitle'],
+]) {
+  test(`preview: ${stateName}`, async ({ api, captureScreen, openApp, t }) => {
+    const member = await api.createCandidate('female', 'Amina', overrides);
+    const page = await openApp(member, '/privacy');
+
+    await page.getByRole('button', { name: t('privacy.preview') }).click();
+
+    await expect(
+      page.getByText(t(`profileDetail.preview.${textKey}`)),
+    ).toBeVisible();
+    await captureScreen(page, `profile-preview-${stateName}`);
+  });
+}

@@ -31,10 +31,10 @@ function renderDiscover({
   });
 }
 
-function buildMeWithVerification(verification, role = 'candidate') {
+function buildMeAtStage(verificationStage, role = 'candidate') {
   return buildMe({
     user: { role },
-    profile: buildOwnProfile({ verification }),
+    profile: buildOwnProfile({ verificationStage }),
   });
 }
 
@@ -98,14 +98,15 @@ describe('cards', () => {
 
 describe('unverified profile', () => {
   test.each([
-    ['none', 'Start verification'],
-    ['pending', 'View verification'],
+    ['not_started', 'Start verification'],
+    ['resubmission_required', 'Verify again'],
+    ['in_review', 'View verification'],
     ['rejected', 'Review and try again'],
   ])(
-    'status %s leads to Verification without requesting cards',
-    async (verification, buttonName) => {
+    'stage %s leads to Verification without requesting cards',
+    async (verificationStage, buttonName) => {
       const { onNavigate, server } = await renderDiscover({
-        me: buildMeWithVerification(verification),
+        me: buildMeAtStage(verificationStage),
       });
 
       await pressButton(buttonName);
@@ -118,7 +119,7 @@ describe('unverified profile', () => {
   test('cached cards are hidden when verification is reset', async () => {
     const { server } = await renderDiscover();
     await screen.findByText('Yusuf, 29');
-    server.routes['GET /me'] = buildMeWithVerification('pending');
+    server.routes['GET /me'] = buildMeAtStage('in_review');
 
     act(() => server.emitServerEvent('account:update', {}));
 
@@ -127,7 +128,7 @@ describe('unverified profile', () => {
   });
 
   test('a guardian has no link to Verification', async () => {
-    await renderDiscover({ me: buildMeWithVerification('none', 'guardian') });
+    await renderDiscover({ me: buildMeAtStage('not_started', 'guardian') });
 
     await screen.findByText('Maryam is not verified yet');
 

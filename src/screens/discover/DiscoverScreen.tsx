@@ -10,8 +10,8 @@ import FiltersButton from './FiltersButton';
 import SuggestionList from './SuggestionList';
 
 export default function DiscoverScreen() {
-  const { verification } = useActor().profile;
-  const isVerified = verification === 'verified';
+  const { verificationStage } = useActor().profile;
+  const isVerified = verificationStage === 'verified';
   useScreenCaptureProtection();
 
   const headerButtons = (
@@ -32,7 +32,7 @@ export default function DiscoverScreen() {
           <SuggestionList />
         </>
       ) : (
-        <UnverifiedView status={verification} />
+        <UnverifiedView stage={verificationStage} />
       )}
     </Screen>
   );

@@ -57,15 +57,20 @@ test.each([
 });
 
 test.each([
-  ['candidate', /Living simply.*Both of you/],
-  ['candidate', /Mosque life.*Yusuf only/],
-  ['candidate', /Caring for parents.*You only/],
-  ['guardian', /Caring for parents.*Maryam only/],
-])('the comparison for a %s has the row %s', async (role, name) => {
-  await renderProfile(undefined, { me: buildMe({ user: { role } }) });
+  ['candidate', 1, /Living simply.*Both of you/],
+  ['candidate', 3, /Mosque life.*Yusuf only/],
+  ['candidate', 4, /Caring for parents.*You only/],
+  ['guardian', 4, /Caring for parents.*Maryam only/],
+])(
+  'for a %s, comparison row %i matches %s',
+  async (role, rowIndex, rowPattern) => {
+    await renderProfile(undefined, { me: buildMe({ user: { role } }) });
 
-  expect(await screen.findByRole('listitem', { name })).toBeOnTheScreen();
-});
+    const row = (await screen.findAllByRole('listitem')).at(rowIndex);
+
+    expect(row).toHaveTextContent(rowPattern);
+  },
+);
 
 test('the header shows the name after scrolling past the cover', async () => {
   await renderProfile();
@@ -131,7 +136,9 @@ test('the offline state has a back button', async () => {
 });
 
 test('an unverified viewer requests no profile', async () => {
-  const me = buildMe({ profile: buildOwnProfile({ verification: 'pending' }) });
+  const me = buildMe({
+    profile: buildOwnProfile({ verificationStage: 'in_review' }),
+  });
 
   const { server } = await renderProfile(undefined, { me });
 

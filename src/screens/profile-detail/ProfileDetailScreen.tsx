@@ -53,14 +53,14 @@ function ProfileLoader({ navigation, route }: Props) {
 }
 
 export default function ProfileDetailScreen(props: Props) {
-  const { verification } = useActor().profile;
+  const { verificationStage } = useActor().profile;
   useScreenCaptureProtection();
 
-  return verification === 'verified' ? (
+  return verificationStage === 'verified' ? (
     <ProfileLoader {...props} />
   ) : (
     <ProfileStatusScreen>
-      <UnverifiedView status={verification} />
+      <UnverifiedView stage={verificationStage} />
     </ProfileStatusScreen>
   );
 }

@@ -7,30 +7,31 @@ import StatusView from '../../components/StatusView';
 import { useActor } from '../../hooks/useActor';
 
 const illustrations = {
-  none: introIllustration,
-  pending: pendingIllustration,
+  not_started: introIllustration,
+  resubmission_required: introIllustration,
+  in_review: pendingIllustration,
   rejected: rejectedIllustration,
 };
 
-type Props = { status: keyof typeof illustrations };
+type Props = { stage: keyof typeof illustrations };
 
 /** Replaces other members' profiles until the actor's profile is verified. */
-export default function UnverifiedView({ status }: Props) {
+export default function UnverifiedView({ stage }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isGuardian, profile } = useActor();
   const role = isGuardian ? 'guardian' : 'candidate';
   const values = { name: profile.displayName };
   const action = {
-    label: t(`discover.unverified.candidate.${status}.action`),
+    label: t(`discover.unverified.candidate.${stage}.action`),
     onPress: () => navigation.navigate('Verification'),
   };
 
   return (
     <StatusView
-      illustration={illustrations[status]}
-      title={t(`discover.unverified.${role}.${status}.title`, values)}
-      message={t(`discover.unverified.${role}.${status}.message`, values)}
+      illustration={illustrations[stage]}
+      title={t(`discover.unverified.${role}.${stage}.title`, values)}
+      message={t(`discover.unverified.${role}.${stage}.message`, values)}
       action={isGuardian ? undefined : action}
     />
   );

@@ -9,7 +9,7 @@ import ShortlistEntries from './ShortlistEntries';
 
 export default function ShortlistScreen() {
   const { t } = useTranslation();
-  const { verification } = useActor().profile;
+  const { verificationStage } = useActor().profile;
   useScreenCaptureProtection();
 
   return (
@@ -22,10 +22,10 @@ export default function ShortlistScreen() {
         />
       }
     >
-      {verification === 'verified' ? (
+      {verificationStage === 'verified' ? (
         <ShortlistEntries />
       ) : (
-        <UnverifiedView status={verification} />
+        <UnverifiedView stage={verificationStage} />
       )}
     </Screen>
   );
