@@ -1,5 +1,58 @@
 import Screen from '../../components/Screen';
+import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtection';
+import type { ScreenProps } from '../../navigation/types';
+import QueryView from '../shared/QueryView';
+import StaleDataNote from '../shared/StaleDataNote';
+import ChatFooter from './ChatFooter';
+import ChatGateView from './ChatGateView';
+import ChatHeader from './ChatHeader';
+import GuardianBanner from './GuardianBanner';
+import MessageList from './MessageList';
+import PrivateChatsView from './PrivateChatsView';
+import ThreadSkeleton from './ThreadSkeleton';
+import { useHasChatAccess } from './useHasChatAccess';
+import { useThreadQuery } from './useThreadQuery';
 
-export default function ChatScreen() {
-  return <Screen />;
+export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
+  const { interestId } = route.params;
+  const hasAccess = useHasChatAccess();
+  const query = useThreadQuery(interestId, hasAccess);
+  const loadedChat = hasAccess ? query.currentData : undefined;
+  useScreenCaptureProtection();
+
+  return (
+    <Screen
+      // A link to another thread changes the parameter of the mounted screen.
+      key={interestId}
+      gutter="none"
+      edges={['bottom']}
+      statusBarStyle="light"
+      header={
+        <ChatHeader
+          card={loadedChat?.otherProfile}
+          interestId={interestId}
+          isLoading={query.isFetching}
+        />
+      }
+      footer={loadedChat && <ChatFooter chat={loadedChat} />}
+    >
+      {hasAccess ? (
+        <QueryView query={query} skeleton={<ThreadSkeleton />}>
+          {chat => (
+            <>
+              <GuardianBanner chat={chat} />
+              <StaleDataNote query={query} isFullBleed />
+              {chat.state.sendRestriction === 'awaiting_acceptance' ? (
+                <ChatGateView chat={chat} />
+              ) : (
+                <MessageList chat={chat} />
+              )}
+            </>
+          )}
+        </QueryView>
+      ) : (
+        <PrivateChatsView />
+      )}
+    </Screen>
+  );
 }

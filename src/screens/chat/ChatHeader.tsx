@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../../components/AppText';
+import BackButton from '../../components/BackButton';
+import IconButton from '../../components/IconButton';
+import Skeleton from '../../components/Skeleton';
+import { colors, spacing } from '../../constants/theme';
+import type { ProfileCard } from '../../utils/profileCards';
+import SafetyMenu from '../safety/SafetyMenu';
+import ChatHeaderProfile, { AVATAR_FRAME_SIZE } from './ChatHeaderProfile';
+
+type Props = { card?: ProfileCard; interestId: string; isLoading: boolean };
+
+export default function ChatHeader({ card, interestId, isLoading }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const placeholder = isLoading ? (
+    <>
+      <Skeleton
+        width={AVATAR_FRAME_SIZE}
+        height={AVATAR_FRAME_SIZE}
+        color="trackOnPrimary"
+      />
+      <Skeleton width={120} height={16} color="trackOnPrimary" />
+    </>
+  ) : (
+    <AppText role="heading" variant="header" color="onPrimary">
+      {t('chat.header.title')}
+    </AppText>
+  );
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+      <BackButton variant="onPrimary" onPress={navigation.goBack} />
+      {card ? (
+        <>
+          <ChatHeaderProfile card={card} />
+          <IconButton
+            icon={EllipsisVertical}
+            label={t('common.moreOptions')}
+            variant="onPrimary"
+            onPress={() => setIsMenuOpen(true)}
+          />
+          <SafetyMenu
+            card={card}
+            interestId={interestId}
+            isOpen={isMenuOpen}
+            onClose={() => setIsMenuOpen(false)}
+          />
+        </>
+      ) : (
+        placeholder
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    // The buttons' circles are inset by 3, which aligns them with the gutter.
+    paddingHorizontal: 13,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.primary,
+  },
+});

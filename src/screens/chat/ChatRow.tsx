@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
+import type { TFunction } from 'i18next';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ChatSummary } from '../../api/schema.generated';
+import AppText from '../../components/AppText';
+import CountBadge from '../../components/CountBadge';
+import Icon from '../../components/Icon';
+import Touchable from '../../components/Touchable';
+import UserText from '../../components/UserText';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  iconSizes,
+  spacing,
+} from '../../constants/theme';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { getCardName } from '../../utils/profileCards';
+import ProfileAvatar from '../shared/ProfileAvatar';
+
+type Props = {
+  chat: ChatSummary;
+  candidateUserId: string;
+  candidateName: string;
+  isGuardian: boolean;
+};
+
+export default memo(function ChatRow(props: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDayLabel, formatTime } = useDateFormat();
+  const { closed, interestId, lastActivityAt, otherProfile, unreadCount } =
+    props.chat;
+  const isUnread = unreadCount > 0;
+  const name = getCardName(otherProfile);
+  const preview = getPreview(props, t);
+  const time = isToday(parseISO(lastActivityAt))
+    ? formatTime(lastActivityAt)
+    : formatDayLabel(lastActivityAt);
+  const labelParts = [
+    name,
+    isUnread && t('chat.list.unread', { count: unreadCount }),
+    closed && t('chat.list.closed'),
+    preview,
+    time,
+  ];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(t('common.listSeparator'))}
+      onPress={() => navigation.navigate('Chat', { interestId })}
+      style={styles.row}
+    >
+      <ProfileAvatar card={otherProfile} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <UserText
+            variant="section"
+            weight={isUnread ? 'bold' : 'semiBold'}
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {name}
+          </UserText>
+          <AppText
+            variant="caption"
+            weight={isUnread ? 'semiBold' : 'regular'}
+            color={isUnread ? 'primary' : 'textMuted'}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {time}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <UserText
+            weight={isUnread ? 'medium' : 'regular'}
+            color={isUnread ? 'textPrimary' : 'textMuted'}
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {preview}
+          </UserText>
+          <CountBadge count={unreadCount} />
+          {closed && !isUnread && (
+            <Icon icon={LockKeyhole} size={iconSizes.sm} color="textMuted" />
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+function getPreview(
+  { chat, candidateUserId, candidateName, isGuardian }: Props,
+  t: TFunction,
+): string {
+  if (!chat.lastMessage?.body) {
+    const isInviting = !isGuardian && chat.otherProfile.access === 'full';
+    return t(isInviting ? 'chat.list.newChat' : 'chat.list.noMessages');
+  }
+  const body = chat.lastMessage.body.replace(/\s+/g, ' ');
+  if (chat.lastMessage.senderUserId !== candidateUserId) {
+    return body;
+  }
+  return isGuardian
+    ? t('chat.list.candidatePreview', { name: candidateName, body })
+    : t('chat.list.ownPreview', { body });
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  lines: { flex: 1, gap: 2 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  text: { flexShrink: 1 },
+});

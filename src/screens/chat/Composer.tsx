@@ -1,0 +1,98 @@
+import { nanoid } from '@reduxjs/toolkit';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppTextInput from '../../components/AppTextInput';
+import CharacterCounter from '../../components/CharacterCounter';
+import FieldError from '../../components/FieldError';
+import IconButton from '../../components/IconButton';
+import { limits } from '../../constants/limits.generated';
+import { colors, spacing } from '../../constants/theme';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useOutboxActions } from '../../hooks/useOutbox';
+import { draftChanged } from '../../store/chatDraftsSlice';
+import { countCodePoints } from '../../utils/text';
+
+const MAX_LENGTH = limits.SendMessageRequest.body.maxLength;
+const COUNTER_THRESHOLD = MAX_LENGTH * 0.9;
+const CONTROL_HEIGHT = 48;
+
+type Props = { interestId: string; recipientName: string; isDisabled: boolean };
+
+export default function Composer({
+  interestId,
+  recipientName,
+  isDisabled,
+}: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { enqueueWrite } = useOutboxActions();
+  const draft = useAppSelector(state => state.chatDrafts[interestId] ?? '');
+  const body = draft.trim();
+  const bodyLength = countCodePoints(body);
+  const isTooLong = bodyLength > MAX_LENGTH;
+
+  function setDraft(text: string) {
+    dispatch(draftChanged({ interestId, text }));
+  }
+
+  function sendDraft() {
+    enqueueWrite({
+      type: 'sendMessage',
+      args: { clientId: nanoid(), interestId, body },
+      memberName: recipientName,
+    });
+    setDraft('');
+  }
+
+  return (
+    <View style={styles.composer}>
+      {bodyLength >= COUNTER_THRESHOLD && (
+        <View style={styles.row}>
+          <View style={styles.error}>
+            <FieldError
+              message={isTooLong ? t('chat.composer.tooLong') : undefined}
+            />
+          </View>
+          <CharacterCounter text={body} maximum={MAX_LENGTH} />
+        </View>
+      )}
+      <View style={styles.row}>
+        <AppTextInput
+          aria-label={t('chat.composer.placeholder')}
+          aria-disabled={isDisabled}
+          placeholder={t('chat.composer.placeholder')}
+          value={draft}
+          onChangeText={setDraft}
+          readOnly={isDisabled}
+          multiline
+          style={[styles.input, isDisabled && styles.disabledInput]}
+        />
+        <IconButton
+          icon={SendHorizontal}
+          label={t('chat.composer.send')}
+          variant="primary"
+          size={CONTROL_HEIGHT}
+          isDisabled={isDisabled || bodyLength === 0 || isTooLong}
+          onPress={sendDraft}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  error: { flex: 1 },
+  input: {
+    flex: 1,
+    minHeight: CONTROL_HEIGHT,
+    maxHeight: 136,
+    paddingHorizontal: 18,
+    paddingVertical: 13,
+    borderRadius: CONTROL_HEIGHT / 2,
+    backgroundColor: colors.surfaceMuted,
+  },
+  disabledInput: { opacity: 0.5 },
+});

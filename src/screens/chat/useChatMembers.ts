@@ -1,0 +1,26 @@
+import type { ChatResponse, Gender } from '../../api/schema.generated';
+import { useActor } from '../../hooks/useActor';
+import { getCardName } from '../../utils/profileCards';
+
+/** The translation values of a sentence about one member. */
+export type MemberValues = { name: string; context: Gender };
+
+export type ChatMembers = {
+  isGuardian: boolean;
+  candidate: MemberValues;
+  otherMember: MemberValues;
+};
+
+export function useChatMembers(chat: ChatResponse): ChatMembers {
+  const { isGuardian, profile } = useActor();
+
+  return {
+    isGuardian,
+    candidate: { name: profile.displayName, context: profile.gender },
+    otherMember: {
+      name: getCardName(chat.otherProfile),
+      // A hidden profile's card has no gender.
+      context: profile.gender === 'male' ? 'female' : 'male',
+    },
+  };
+}
