@@ -34,6 +34,11 @@ textarea,
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .camera-video {
   position: absolute;
   width: 100%;

@@ -202,7 +202,7 @@ function moveToFront(pages: ChatPage[], summary: ChatSummary): void {
   for (const page of pages) {
     page.items = page.items.filter(item => item.id !== summary.id);
   }
-  pages[0].items.unshift(summary);
+  pages[0]?.items.unshift(summary);
 }
 
 function advanceReceipt(

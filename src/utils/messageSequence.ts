@@ -31,16 +31,11 @@ export function mergeMessages(
 
 export function listGaps(messages: MessageResponse[]): SequenceGap[] {
   return messages
-    .slice(1)
-    .map((message, previousIndex) => ({
-      afterSequenceNumber: messages[previousIndex].sequenceNumber,
-      beforeSequenceNumber: message.sequenceNumber,
+    .map(({ sequenceNumber }, index) => ({
+      afterSequenceNumber: messages[index - 1]?.sequenceNumber ?? sequenceNumber,
+      beforeSequenceNumber: sequenceNumber,
     }))
     .filter(gap => getGapLength(gap) > 0);
-}
-
-export function hasEarlierMessages(messages: MessageResponse[]): boolean {
-  return messages.length > 0 && messages[0].sequenceNumber > 1;
 }
 
 function isLongGap(gap: SequenceGap): boolean {

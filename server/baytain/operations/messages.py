@@ -14,6 +14,7 @@ from baytain.errors.common import ApiError, RateLimitError
 from baytain.http.rate_limits import limiter
 from baytain.models.accounts import User
 from baytain.models.chat import Conversation, Message, MessageKind
+from baytain.operations.notifications import send_message_push
 from baytain.policies.actors import Actor
 from baytain.policies.chat_access import (
     build_participation_condition,
@@ -117,6 +118,7 @@ def _create_message(actor: Actor, request: SendMessageRequest) -> MessageRespons
     message = MessageResponse(**{name: row[name] for name in MessageResponse.model_fields})
     event = NewMessageEvent(interest_id=request.interest_id, message=message)
     emit_event(sender.reader_ids + recipient.reader_ids, event)
+    send_message_push(recipient.user)
     return message
 
 

@@ -4,18 +4,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ChatResponse } from '../../api/schema.generated';
 import AppText from '../../components/AppText';
 import BackButton from '../../components/BackButton';
 import IconButton from '../../components/IconButton';
 import Skeleton from '../../components/Skeleton';
 import { colors, spacing } from '../../constants/theme';
-import type { ProfileCard } from '../../utils/profileCards';
 import SafetyMenu from '../safety/SafetyMenu';
 import ChatHeaderProfile, { AVATAR_FRAME_SIZE } from './ChatHeaderProfile';
 
-type Props = { card?: ProfileCard; interestId: string; isLoading: boolean };
+type Props = { chat?: ChatResponse; isLoading: boolean };
 
-export default function ChatHeader({ card, interestId, isLoading }: Props) {
+export default function ChatHeader({ chat, isLoading }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -39,9 +39,9 @@ export default function ChatHeader({ card, interestId, isLoading }: Props) {
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
       <BackButton variant="onPrimary" onPress={navigation.goBack} />
-      {card ? (
+      {chat ? (
         <>
-          <ChatHeaderProfile card={card} />
+          <ChatHeaderProfile card={chat.otherProfile} />
           <IconButton
             icon={EllipsisVertical}
             label={t('common.moreOptions')}
@@ -49,8 +49,8 @@ export default function ChatHeader({ card, interestId, isLoading }: Props) {
             onPress={() => setIsMenuOpen(true)}
           />
           <SafetyMenu
-            card={card}
-            interestId={interestId}
+            card={chat.otherProfile}
+            interestId={chat.interest.status === 'accepted' ? chat.interest.id : undefined}
             isOpen={isMenuOpen}
             onClose={() => setIsMenuOpen(false)}
           />

@@ -1,6 +1,7 @@
 import Screen from '../../components/Screen';
 import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtection';
 import type { ScreenProps } from '../../navigation/types';
+import BlockStatusNote from '../safety/BlockStatusNote';
 import QueryView from '../shared/QueryView';
 import StaleDataNote from '../shared/StaleDataNote';
 import ChatFooter from './ChatFooter';
@@ -29,8 +30,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
       statusBarStyle="light"
       header={
         <ChatHeader
-          card={loadedChat?.otherProfile}
-          interestId={interestId}
+          chat={loadedChat}
           isLoading={query.isFetching}
         />
       }
@@ -41,6 +41,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
           {chat => (
             <>
               <GuardianBanner chat={chat} />
+<BlockStatusNote profileId={chat.otherProfile.id} />
               <StaleDataNote query={query} isFullBleed />
               {chat.state.sendRestriction === 'awaiting_acceptance' ? (
                 <ChatGateView chat={chat} />

@@ -22,7 +22,6 @@ import {
 } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
 import { useOutboxItems } from '../../hooks/useOutbox';
-import { hasEarlierMessages } from '../../utils/messageSequence';
 import FailedMessageMenu from './FailedMessageMenu';
 import MessageRow from './MessageRow';
 import OpeningLine from './OpeningLine';
@@ -53,7 +52,8 @@ export default function MessageList({ chat }: Props) {
     () => buildThreadRows(chat, outboxItems, profile.userId),
     [chat, outboxItems, profile.userId],
   );
-  const hasHistory = hasEarlierMessages(chat.messages);
+  const firstSequenceNumber = chat.messages[0]?.sequenceNumber ?? 1;
+  const hasHistory = firstSequenceNumber > 1;
   const lastRow = rows.at(-1);
   const justQueuedId = lastRow?.status === 'waiting' ? lastRow.id : undefined;
   useReadReceipt(chat);
@@ -69,7 +69,7 @@ export default function MessageList({ chat }: Props) {
       fetchMessages({
         ...actorQuery,
         interestId: chat.interest.id,
-        beforeSequenceNumber: chat.messages[0].sequenceNumber,
+        beforeSequenceNumber: firstSequenceNumber,
       });
     }
   }
