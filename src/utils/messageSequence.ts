@@ -32,7 +32,8 @@ export function mergeMessages(
 export function listGaps(messages: MessageResponse[]): SequenceGap[] {
   return messages
     .map(({ sequenceNumber }, index) => ({
-      afterSequenceNumber: messages[index - 1]?.sequenceNumber ?? sequenceNumber,
+      afterSequenceNumber:
+        messages[index - 1]?.sequenceNumber ?? sequenceNumber,
       beforeSequenceNumber: sequenceNumber,
     }))
     .filter(gap => getGapLength(gap) > 0);

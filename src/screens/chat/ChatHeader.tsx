@@ -50,7 +50,9 @@ export default function ChatHeader({ chat, isLoading }: Props) {
           />
           <SafetyMenu
             card={chat.otherProfile}
-            interestId={chat.interest.status === 'accepted' ? chat.interest.id : undefined}
+            interestId={
+              chat.interest.status === 'accepted' ? chat.interest.id : undefined
+            }
             isOpen={isMenuOpen}
             onClose={() => setIsMenuOpen(false)}
           />

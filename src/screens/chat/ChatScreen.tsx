@@ -28,12 +28,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
       gutter="none"
       edges={['bottom']}
       statusBarStyle="light"
-      header={
-        <ChatHeader
-          chat={loadedChat}
-          isLoading={query.isFetching}
-        />
-      }
+      header={<ChatHeader chat={loadedChat} isLoading={query.isFetching} />}
       footer={loadedChat && <ChatFooter chat={loadedChat} />}
     >
       {hasAccess ? (
@@ -41,7 +36,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
           {chat => (
             <>
               <GuardianBanner chat={chat} />
-<BlockStatusNote profileId={chat.otherProfile.id} />
+              <BlockStatusNote profileId={chat.otherProfile.id} />
               <StaleDataNote query={query} isFullBleed />
               {chat.state.sendRestriction === 'awaiting_acceptance' ? (
                 <ChatGateView chat={chat} />

@@ -1,0 +1,155 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import {
+  buildChat,
+  buildChatState,
+  buildGuardianOptions,
+  buildMessage,
+  buildMessageEvent,
+} from '../../../test-support/factories/chat';
+import { renderChat } from '../../../test-support/renderChat';
+import MessageBubble from './MessageBubble';
+
+jest.mock('./MessageBubble', () =>
+  jest.fn(jest.requireActual('./MessageBubble').default),
+);
+
+function listRenderedBodies() {
+  return MessageBubble.mock.calls.map(([{ row }]) => row.body);
+}
+
+test.each([
+  ['awaiting_acceptance', 'Chat opens after acceptance'],
+  ['closed', 'This chat is closed'],
+  ['paused', 'This chat is paused'],
+])(
+  '%s disables sending and gives the reason',
+  async (sendRestriction, reason) => {
+    await renderChat(buildChat({ state: { sendRestriction } }));
+
+    expect(screen.getByText(reason)).toBeVisible();
+    expect(screen.getByLabelText('Write a message')).toBeDisabled();
+  },
+);
+
+test('conversation:closed disables sending and keeps the draft', async () => {
+  const { emitEvent, server } = await renderChat();
+  await userEvent.paste(screen.getByLabelText('Write a message'), 'Draft');
+  server.routes['GET /chats/interest-1'] = () => new Promise(() => {});
+
+  await emitEvent('conversation:closed', {
+    interestId: 'interest-1',
+    profileId: 'profile-maryam',
+    state: buildChatState({ sendRestriction: 'closed' }),
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Send', disabled: true }),
+  ).toBeVisible();
+  expect(screen.getByDisplayValue('Draft')).toBeVisible();
+});
+
+test.each([
+  [true, false, 'Your guardian can read this chat'],
+  [false, true, 'Yusuf’s guardian can read this chat'],
+  [true, true, 'Your guardian and Yusuf’s can read this chat'],
+])(
+  'own access %s and other access %s show "%s"',
+  async (canOwnGuardianRead, canOtherGuardianRead, expectedText) => {
+    await renderChat(
+      buildChat({ state: { canOwnGuardianRead, canOtherGuardianRead } }),
+    );
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);
+
+test.each([
+  ['Manage', 'Privacy', undefined],
+  ['Open Yusuf’s profile', 'ProfileDetail', { profileId: 'profile-yusuf' }],
+])('"%s" opens %s', async (name, screenName, params) => {
+  const { onNavigate } = await renderChat(
+    buildChat({ state: { canOwnGuardianRead: true } }),
+  );
+
+  await userEvent.press(screen.getByRole('button', { name }));
+
+  expect(onNavigate).toHaveBeenCalledWith(screenName, params);
+});
+
+test('a notice names the member whose guardian access changed', async () => {
+  const notice = buildMessage(1, { kind: 'guardian_access_ended', body: null });
+
+  await renderChat(buildChat({ messages: [notice] }));
+
+  expect(
+    screen.getByText('Yusuf’s guardian can no longer read this chat'),
+  ).toBeOnTheScreen();
+});
+
+test('prevents screen capture', async () => {
+  const { services } = await renderChat();
+
+  expect(services.screenCapture.preventCapture).toHaveBeenCalled();
+});
+
+test('typing renders no row', async () => {
+  await renderChat();
+  MessageBubble.mockClear();
+
+  await userEvent.type(screen.getByLabelText('Write a message'), 'Salaam');
+
+  expect(listRenderedBodies()).toEqual([]);
+});
+
+test('an incoming message renders only its own row', async () => {
+  const { emitEvent } = await renderChat();
+  MessageBubble.mockClear();
+
+  await emitEvent('message:new', buildMessageEvent(2));
+
+  await screen.findByText('Message 2');
+  expect(listRenderedBodies()).toEqual(['Message 2']);
+});
+
+describe('for a guardian', () => {
+  const chat = buildChat({ state: { sendRestriction: 'guardian_read_only' } });
+
+  test('has no composer', async () => {
+    await renderChat(chat, buildGuardianOptions());
+
+    expect(screen.queryByLabelText('Write a message')).toBeNull();
+  });
+
+  test('names the candidate in the opening line', async () => {
+    await renderChat(chat, buildGuardianOptions());
+
+    expect(
+      screen.getByText('Maryam accepted Yusuf’s interest.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('sends no receipt', async () => {
+    const { emitEvent, server } = await renderChat(
+      chat,
+      buildGuardianOptions(),
+    );
+
+    await emitEvent('message:new', buildMessageEvent(2));
+
+    await screen.findByText('Message 2');
+    expect(server.listRequests('message:delivered')).toEqual([]);
+    expect(server.listRequests('message:read')).toEqual([]);
+  });
+
+  test('the end of access erases the cached thread', async () => {
+    const { emitEvent, store } = await renderChat(chat, buildGuardianOptions());
+
+    await emitEvent('chat:access', {
+      profileId: 'profile-maryam',
+      isAllowed: false,
+    });
+
+    expect(await screen.findByText('Maryam’s chats are private')).toBeVisible();
+    expect(JSON.stringify(store.getState())).not.toContain('Message 1');
+  });
+});

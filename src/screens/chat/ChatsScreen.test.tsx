@@ -1,0 +1,79 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import {
+  buildChatSummary,
+  buildGuardianOptions,
+  buildMessage,
+  buildMessageEvent,
+} from '../../../test-support/factories/chat';
+import { buildProfileCard } from '../../../test-support/factories/members';
+import { renderScreen } from '../../../test-support/renderScreen';
+import ProfileAvatar from '../shared/ProfileAvatar';
+import ChatsScreen from './ChatsScreen';
+
+jest.mock('../shared/ProfileAvatar', () => jest.fn(() => null));
+
+const HAMZA_CHAT = buildChatSummary({
+  id: 'conversation-2',
+  interestId: 'interest-2',
+  otherProfile: buildProfileCard({ id: 'profile-hamza', displayName: 'Hamza' }),
+  lastMessage: null,
+});
+
+function renderChats(items, options = {}) {
+  return renderScreen(ChatsScreen, {
+    routes: {
+      'GET /chats': { items, nextCursor: null },
+      'message:delivered': {},
+    },
+    ...options,
+  });
+}
+
+test('shows the empty state', async () => {
+  await renderChats([]);
+
+  expect(await screen.findByText('No chats yet')).toBeVisible();
+});
+
+test('a row opens its thread', async () => {
+  const { onNavigate } = await renderChats([
+    buildChatSummary({ unreadCount: 2 }),
+  ]);
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: /^Yusuf, 2 unread messages/ }),
+  );
+
+  expect(onNavigate).toHaveBeenCalledWith('Chat', { interestId: 'interest-1' });
+});
+
+test('a preview shows markup and placeholders literally', async () => {
+  const body = '<b>100%</b> "{{count}}" $t(common.retry)';
+  const lastMessage = buildMessage(1, { body, senderUserId: 'user-maryam' });
+
+  await renderChats([buildChatSummary({ lastMessage })]);
+
+  expect(await screen.findByText(`You: ${body}`)).toBeOnTheScreen();
+});
+
+test('an incoming message renders only the row of its chat', async () => {
+  const { server } = await renderChats([HAMZA_CHAT, buildChatSummary()]);
+  await screen.findByText('Message 1');
+  ProfileAvatar.mockClear();
+
+  await act(async () =>
+    server.emitServerEvent('message:new', buildMessageEvent(2)),
+  );
+
+  await screen.findByText('Message 2');
+  expect(ProfileAvatar.mock.calls.map(([{ card }]) => card.id)).toEqual([
+    'profile-yusuf',
+  ]);
+});
+
+test('a guardian without access gets an explanation and makes no request', async () => {
+  const { server } = await renderChats([], buildGuardianOptions(false));
+
+  expect(await screen.findByText('Maryam’s chats are private')).toBeVisible();
+  expect(server.listRequests('GET /chats')).toEqual([]);
+});
