@@ -27,7 +27,7 @@ type Viewer = { actorQuery: ActorQuery; userId: string; isGuardian: boolean };
 type CacheUpdate = {
   interestId: string;
   updateThread(chat: ChatResponse, viewer: Viewer): void;
-  updateSummary?(summary: ChatSummary, viewer: Viewer, pages: ChatPage[]): void;
+  updateSummary?(summary: ChatSummary, viewer: Viewer): void;
   updateBadge?(badgeCounts: BadgeCounts, viewer: Viewer): void;
 };
 
@@ -43,13 +43,12 @@ export function cacheMessage({
     updateThread(chat) {
       chat.messages = mergeMessages(chat.messages, [message]);
     },
-    updateSummary(summary, viewer, pages) {
+    updateSummary(summary, viewer) {
       const lastSequenceNumber = summary.lastMessage?.sequenceNumber ?? 0;
       if (isText && message.sequenceNumber > lastSequenceNumber) {
         summary.lastMessage = message;
         summary.lastActivityAt = message.sentAt;
         summary.unreadCount += isUnread(viewer) ? 1 : 0;
-        moveToFront(pages, summary);
       }
     },
     updateBadge({ unreadConversationIds }, viewer) {
@@ -157,7 +156,7 @@ function writeUpdate(update: CacheUpdate): AppThunk {
         updateQueryData('listChats', actorQuery, ({ pages }) => {
           const summary = findSummary(pages, interestId);
           if (summary !== undefined) {
-            update.updateSummary?.(summary, viewer, pages);
+            update.updateSummary?.(summary, viewer);
           }
         }),
       );
@@ -196,13 +195,6 @@ function findSummary(
   return pages
     .flatMap(page => page.items)
     .find(summary => summary.interestId === interestId);
-}
-
-function moveToFront(pages: ChatPage[], summary: ChatSummary): void {
-  for (const page of pages) {
-    page.items = page.items.filter(item => item.id !== summary.id);
-  }
-  pages[0]?.items.unshift(summary);
 }
 
 function advanceReceipt(

@@ -15,6 +15,9 @@ const formatOptions = {
   dayAndMonth: { day: 'numeric', month: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Constructing a formatter is slow, and each chat bubble formats a time. */
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
 /** Parses YYYY-MM-DD as local midnight; `new Date(text)` would parse it as UTC. */
 export function parseCalendarDate(calendarDate: string): Date {
   return parseISO(calendarDate);
@@ -37,7 +40,7 @@ export function calculateAge(birthDate: string, today = new Date()): number {
 function formatIsoDate(
   isoDate: string,
   language: Language,
-  options: Intl.DateTimeFormatOptions,
+  formatName: keyof typeof formatOptions,
 ): string {
   const deviceLocale = getLocales().find(
     locale => locale.languageCode === language,
@@ -45,16 +48,22 @@ function formatIsoDate(
   const localeTag = `${
     deviceLocale?.languageTag ?? language
   }-u-ca-gregory-nu-latn`;
-  return new Intl.DateTimeFormat(localeTag, options).format(parseISO(isoDate));
+  // A formatter keeps the time zone in which it was constructed.
+  const cacheKey = `${localeTag} ${formatName} ${new Date().getTimezoneOffset()}`;
+  const formatter =
+    formatters.get(cacheKey) ??
+    new Intl.DateTimeFormat(localeTag, formatOptions[formatName]);
+  formatters.set(cacheKey, formatter);
+  return formatter.format(parseISO(isoDate));
 }
 
 export function formatTime(timestamp: string, language: Language): string {
-  return formatIsoDate(timestamp, language, formatOptions.time);
+  return formatIsoDate(timestamp, language, 'time');
 }
 
 /** `isoDate` is a timestamp or a calendar date. */
 export function formatDate(isoDate: string, language: Language): string {
-  return formatIsoDate(isoDate, language, formatOptions.date);
+  return formatIsoDate(isoDate, language, 'date');
 }
 
 /** Like formatDate, without the year when it is the current one. */
@@ -64,7 +73,7 @@ export function formatShortDate(isoDate: string, language: Language): string {
   return formatIsoDate(
     isoDate,
     language,
-    isCurrentYear ? formatOptions.dayAndMonth : formatOptions.date,
+    isCurrentYear ? 'dayAndMonth' : 'date',
   );
 }
 

@@ -8,13 +8,13 @@ export type SequenceGap = {
   beforeSequenceNumber: number;
 };
 
-/** Returns the union in sequence order. An object in `cachedMessages` keeps its identity. */
+/** Returns the union in sequence order. */
 export function mergeMessages(
   cachedMessages: MessageResponse[],
   newMessages: MessageResponse[],
 ): MessageResponse[] {
   const messagesByNumber = new Map(
-    [...newMessages, ...cachedMessages].map(message => [
+    [...cachedMessages, ...newMessages].map(message => [
       message.sequenceNumber,
       message,
     ]),

@@ -227,3 +227,12 @@ def test_invalid_field_is_refused(conversation, sender_socket, overrides, expect
 @pytest.mark.parametrize("payload", [None, "text", 5, [[]]])
 def test_payload_that_is_not_an_object_is_refused(sender_socket, payload):
     assert sender_socket.emit_event("message:send", payload)["error"]["code"] == "invalid_input"
+
+
+def test_recipient_gets_one_push_despite_replay(adapters, conversation, recipient, sender_socket):
+    recipient.user.push_token = "recipient-device"
+
+    for _ in range(2):
+        send_message(sender_socket, conversation, clientId="replayed-id")
+
+    assert [push.push_token for push in adapters.push_sender.sent_messages] == ["recipient-device"]

@@ -56,19 +56,21 @@ test('a preview shows markup and placeholders literally', async () => {
   expect(await screen.findByText(`You: ${body}`)).toBeOnTheScreen();
 });
 
+async function receiveMessage(server) {
+  const event = buildMessageEvent(2, { sentAt: '2027-01-03T12:00:00Z' });
+  await act(async () => server.emitServerEvent('message:new', event));
+  await screen.findByText('Message 2');
+}
+
 test('an incoming message renders only the row of its chat', async () => {
   const { server } = await renderChats([HAMZA_CHAT, buildChatSummary()]);
   await screen.findByText('Message 1');
   ProfileAvatar.mockClear();
 
-  await act(async () =>
-    server.emitServerEvent('message:new', buildMessageEvent(2)),
-  );
+  await receiveMessage(server);
 
-  await screen.findByText('Message 2');
-  expect(ProfileAvatar.mock.calls.map(([{ card }]) => card.id)).toEqual([
-    'profile-yusuf',
-  ]);
+  const renderedIds = ProfileAvatar.mock.calls.map(([{ card }]) => card.id);
+  expect(renderedIds).toEqual(['profile-yusuf']);
 });
 
 test('a guardian without access gets an explanation and makes no request', async () => {

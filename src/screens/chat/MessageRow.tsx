@@ -9,6 +9,7 @@ import { radii, spacing, tones } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import MessageBubble from './MessageBubble';
 import type { ThreadRow } from './threadRows';
+import type { MemberValues } from './useChatMembers';
 
 type Props = ThreadRow & {
   senderName: string;
@@ -27,6 +28,7 @@ export default memo(function MessageRow({
 }: Props) {
   const { t } = useTranslation();
   const { formatDayLabel } = useDateFormat();
+  const sender: MemberValues = { name: senderName, context: senderGender };
 
   return (
     <View style={styles.row}>
@@ -48,10 +50,7 @@ export default memo(function MessageRow({
           icon={UsersRound}
           label={t(
             `chat.notice.${row.kind}.${isFromViewer ? 'own' : 'named'}`,
-            {
-              name: senderName,
-              context: senderGender,
-            },
+            sender,
           )}
           size="compact"
           weight="medium"

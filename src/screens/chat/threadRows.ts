@@ -47,7 +47,7 @@ export function buildThreadRows(
 
   return [...storedRows, ...queuedRows].map((row, index, rows) => ({
     ...row,
-    isFirstOfDay: index === 0 || isLaterDay(row.sentAt, rows[index - 1].sentAt),
+    isFirstOfDay: isFirstOfDay(row, rows[index - 1]),
   }));
 }
 
@@ -91,9 +91,12 @@ function getStatus(
     : 'sent';
 }
 
-/** A queued message can be older than the stored one above it. */
-function isLaterDay(timestamp: string, previousTimestamp: string): boolean {
-  const date = parseISO(timestamp);
-  const previousDate = parseISO(previousTimestamp);
+function isFirstOfDay(row: ThreadRow, previousRow?: ThreadRow): boolean {
+  if (previousRow === undefined) {
+    return true;
+  }
+  const date = parseISO(row.sentAt);
+  const previousDate = parseISO(previousRow.sentAt);
+  // A queued message can be older than the stored one above it.
   return date > previousDate && !isSameDay(date, previousDate);
 }

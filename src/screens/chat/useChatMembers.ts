@@ -2,8 +2,11 @@ import type { ChatResponse, Gender } from '../../api/schema.generated';
 import { useActor } from '../../hooks/useActor';
 import { getCardName } from '../../utils/profileCards';
 
-/** The translation values of a sentence about one member. */
-export type MemberValues = { name: string; context: Gender };
+/**
+ * The translation values of a sentence about one member. i18next's types accept a required
+ * `context` only for keys that have variants in English.
+ */
+export type MemberValues = { name: string; context?: Gender };
 
 export type ChatMembers = {
   isGuardian: boolean;

@@ -1,0 +1,136 @@
+import {
+  createChat,
+  createMessages,
+  getBubble,
+  getComposer,
+  getSendButton,
+  sendMessage,
+} from '../support/chat';
+import { expect, test } from '../support/fixtures';
+
+/** Returns an array that receives the path of each later API request. Images are not counted. */
+function recordApiRequests(page) {
+  const paths = [];
+  page.on('request', request => {
+    if (request.resourceType() === 'xhr') {
+      paths.push(new URL(request.url()).pathname);
+    }
+  });
+  return paths;
+}
+
+function buildNumberedBodies(count) {
+  return Array.from({ length: count }, (_, index) => `Message ${index + 1}`);
+}
+
+test('acceptance 3: chat gate', async ({ api, openApp, t }) => {
+  const sender = await api.createCandidate('male', 'Yusuf');
+  const recipient = await api.createCandidate('female', 'Maryam');
+  const interest = await api.sendInterest(sender, recipient);
+
+  const page = await openApp(sender, `/chat/${interest.id}`);
+
+  await expect(page.getByText('Chat opens after acceptance')).toBeVisible();
+  await expect(getComposer(page, t)).not.toBeEditable();
+  await expect(getSendButton(page, t)).toBeDisabled();
+});
+
+test('acceptance unlocks an open thread', async ({ api, openApp, t }) => {
+  const sender = await api.createCandidate('male', 'Yusuf');
+  const recipient = await api.createCandidate('female', 'Maryam');
+  const interest = await api.sendInterest(sender, recipient);
+  const page = await openApp(sender, `/chat/${interest.id}`);
+  await expect(getComposer(page, t)).not.toBeEditable();
+
+  await api.sendRequest('POST', `/interests/${interest.id}/accept`, recipient);
+
+  await expect(getComposer(page, t)).toBeEditable();
+});
+
+test('a message is sent, then delivered, then read', async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const { maryam, yusuf, chatPath } = await createChat(api);
+  const senderPage = await openApp(yusuf, chatPath);
+  const bubble = getBubble(senderPage, 'Assalamu alaikum');
+
+  await sendMessage(senderPage, t, 'Assalamu alaikum');
+  await expect(bubble).toContainText('Sent');
+
+  const recipientPage = await openApp(maryam, '/chats');
+  await expect(bubble).toContainText('Delivered');
+
+  await recipientPage.getByRole('button', { name: /^Yusuf, 1 unread/ }).click();
+  await expect(bubble).toContainText('Read');
+
+  await recipientPage.getByRole('button', { name: 'Back' }).click();
+  await expect(
+    recipientPage.getByRole('tab', { name: 'Chats', exact: true }),
+  ).toBeVisible();
+});
+
+test('an incoming message updates list and badge without a request', async ({
+  api,
+  openApp,
+}) => {
+  const { maryam, yusuf, interestId } = await createChat(api);
+  await api.createAcceptedInterest(
+    await api.createCandidate('male', 'Hamza'),
+    maryam,
+  );
+  const page = await openApp(maryam, '/chats');
+  const firstRowBox = await page
+    .getByRole('button', { name: /^Hamza/ })
+    .boundingBox();
+  const requestedPaths = recordApiRequests(page);
+
+  await createMessages(yusuf, interestId, ['Salaam', 'How is your family?']);
+
+  const row = page.getByRole('button', {
+    name: 'Yusuf, 2 unread messages, How is your family?',
+  });
+  await expect
+    .poll(async () => (await row.boundingBox()).y)
+    .toBe(firstRowBox.y);
+  await expect(page.getByRole('tab', { name: 'Chats, 1' })).toBeVisible();
+  expect(requestedPaths).toEqual([]);
+});
+
+test('opening Chat costs one API request and an incoming message none', async ({
+  api,
+  openApp,
+}) => {
+  const { maryam, yusuf, interestId } = await createChat(api);
+  await createMessages(yusuf, interestId, buildNumberedBodies(60));
+  const page = await openApp(maryam, '/chats');
+  const row = page.getByRole('button', { name: /^Yusuf/ });
+  await expect(row).toBeVisible();
+  const requestedPaths = recordApiRequests(page);
+
+  await row.click();
+  await expect(getBubble(page, 'Message 60')).toBeInViewport();
+  await createMessages(yusuf, interestId, ['A live message']);
+
+  await expect(getBubble(page, 'A live message')).toBeInViewport({ ratio: 1 });
+  expect(requestedPaths).toEqual([`/chats/${interestId}`]);
+});
+
+test('scrolling up loads the history and keeps few rows mounted', async ({
+  api,
+  openApp,
+}) => {
+  const { maryam, yusuf, interestId, chatPath } = await createChat(api);
+  await createMessages(yusuf, interestId, buildNumberedBodies(110));
+  const page = await openApp(maryam, chatPath);
+  await getBubble(page, 'Message 110').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(getBubble(page, 'Message 1')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  await expect(page.getByText('You accepted Yusuf’s interest.')).toBeVisible();
+  expect(await page.getByRole('article').count()).toBeLessThan(50);
+});
