@@ -29,7 +29,7 @@ class SignInCodeDeliveryError(ApiError):
 class SignInCodeCooldownError(ApiError):
     status_code = HTTPStatus.TOO_MANY_REQUESTS
     code = "sign_in_code_cooldown"
-    message_template = "We have just sent you a code. Wait half a minute before asking for another."
+    message_template = "We have just sent you a code. You can ask for another in {seconds} sec."
 
 
 class SignInCodeHourlyLimitError(ApiError):

@@ -4,6 +4,7 @@ import hmac
 import logging
 import secrets
 from datetime import timedelta
+from math import ceil
 
 from sqlalchemy import BigInteger, cast, delete, func, select
 
@@ -87,8 +88,8 @@ def _reserve_request(identifier: str) -> SignInCode:
     ).all()
     if len(request_times) >= MAX_REQUESTS_PER_WINDOW:
         raise errors.SignInCodeHourlyLimitError
-    if request_times and now - max(request_times) < RESEND_DELAY:
-        raise errors.SignInCodeCooldownError
+    if request_times and (resend_time := max(request_times) + RESEND_DELAY) > now:
+        raise errors.SignInCodeCooldownError(seconds=ceil((resend_time - now).total_seconds()))
 
     sign_in_code = SignInCode(identifier_hash=identifier_hash, created_at=now)
     db.session.add(sign_in_code)

@@ -107,6 +107,13 @@ def test_resend_requires_30_seconds(test_client, clock, seconds, expected_status
     assert request_code(test_client).status_code == expected_status
 
 
+def test_cooldown_error_states_remaining_seconds(test_client, clock):
+    request_code(test_client)
+    clock.shift(timedelta(seconds=12.5))
+
+    assert request_code(test_client).json["messageParameters"] == {"seconds": 18}
+
+
 def test_cooldown_applies_to_every_spelling_of_identifier(test_client, clock):
     request_code(test_client, PHONE_NUMBER)
 

@@ -32,7 +32,7 @@ export default function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
       backdrop={<AuthBackdrop />}
       gutter="wide"
       contentStyle={styles.content}
-      header={<Header onBack={navigation.goBack} />}
+      header={<Header backButtonVariant="surface" onBack={navigation.goBack} />}
     >
       {!isShortScreen && (
         <View style={styles.iconRing}>
@@ -66,6 +66,8 @@ export default function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
         <Button
           label={t(form.canRetry ? 'common.retry' : 'common.continue')}
           isBusy={form.isSubmitting}
+          // Submitting a rejected code again would use up an attempt.
+          isDisabled={form.isRejected}
           onPress={() => form.submitCode(form.code)}
         />
         <ResendCodeRow

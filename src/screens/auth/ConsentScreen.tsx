@@ -140,6 +140,6 @@ export default function ConsentScreen({
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingBottom: spacing.sm },
   heading: { gap: spacing.xs },
-  declaration: { paddingHorizontal: spacing.lg, paddingVertical: 6 },
+  declaration: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footer: { gap: spacing.md },
 });

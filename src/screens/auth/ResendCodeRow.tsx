@@ -22,7 +22,7 @@ export default function ResendCodeRow({
 
   return (
     <View style={styles.row}>
-      <AppText variant="bodyLarge" color="textMuted">
+      <AppText variant="label" weight="regular" color="textMuted">
         {t('auth.code.resendQuestion')}
       </AppText>
       {remainingSeconds > 0 ? (

@@ -9,7 +9,12 @@ import {
   useGetSignInMethodsQuery,
   useRequestCodeMutation,
 } from '../../api/authApi';
-import { getErrorMessage, isTransportError } from '../../api/errors';
+import {
+  getErrorMessage,
+  hasErrorCode,
+  isResponseError,
+  isTransportError,
+} from '../../api/errors';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -64,10 +69,17 @@ export default function SignInForm() {
       ? { phoneOrEmail, country }
       : { phoneOrEmail };
     const { data, error } = await requestCode({ ...identifier, language });
-    if (error) {
-      setErrorMessage(getErrorMessage(error));
-    } else {
+    if (!error) {
       navigation.navigate('Code', { ...identifier, ...data });
+    } else if (
+      isResponseError(error) &&
+      hasErrorCode(error, 'sign_in_code_cooldown')
+    ) {
+      // A code has just been sent: the member navigated back, or the response was lost.
+      const resendDelaySeconds = Number(error.messageParameters.seconds);
+      navigation.navigate('Code', { ...identifier, resendDelaySeconds });
+    } else {
+      setErrorMessage(getErrorMessage(error));
     }
   }
 

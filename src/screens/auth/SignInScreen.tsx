@@ -6,6 +6,7 @@ import Screen from '../../components/Screen';
 import TwoColorHeading from '../../components/TwoColorHeading';
 import Wordmark from '../../components/Wordmark';
 import { spacing } from '../../constants/theme';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import AuthBackdrop from './AuthBackdrop';
 import BrandHeader from './BrandHeader';
 import DocumentLinks from './DocumentLinks';
@@ -14,7 +15,8 @@ import { useIsShortScreen } from './useIsShortScreen';
 
 export default function SignInScreen() {
   const { t } = useTranslation();
-  const isShortScreen = useIsShortScreen();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = useIsShortScreen() || isKeyboardVisible;
 
   return (
     <Screen
@@ -23,9 +25,9 @@ export default function SignInScreen() {
       backdrop={<AuthBackdrop />}
       gutter="wide"
       contentStyle={styles.content}
-      header={isShortScreen && <BrandHeader />}
+      header={isCompact && <BrandHeader />}
     >
-      {!isShortScreen && (
+      {!isCompact && (
         <View style={styles.brand}>
           <LogoMark size={94} />
           <Wordmark fontSize={38} />

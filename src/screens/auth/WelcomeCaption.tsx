@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
 } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import RichText from '../../components/RichText';
 import {
@@ -27,7 +26,8 @@ type Props = {
 export default function WelcomeCaption({ pageName, isVisible }: Props) {
   const { t } = useTranslation();
   const { lineHeightScale } = typefaces[useLanguage()];
-  const scale = Math.min(useSafeAreaFrame().width / FULL_SIZE_SCREEN_WIDTH, 1);
+  const { width } = useWindowDimensions();
+  const scale = Math.min(width / FULL_SIZE_SCREEN_WIDTH, 1);
   const { fontSize, lineHeight } = textVariants.display;
   const message = t(`auth.welcome.${pageName}.message`);
   const fadeStyle = useAnimatedStyle(

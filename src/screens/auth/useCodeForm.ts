@@ -88,7 +88,9 @@ export function useCodeForm(identifier: Identifier): CodeForm {
     errorMessage,
     resendCount,
     canRetry: isTransportError(verification.error),
-    isRejected: isResponseError(verification.error),
+    isRejected:
+      isResponseError(verification.error) &&
+      verification.error.validationErrors.length > 0,
     isResending: codeRequest.isLoading,
     isSubmitting,
     changeCode,

@@ -1,0 +1,36 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderScreen } from '../../../test-support/renderScreen';
+import WelcomeScreen from './WelcomeScreen';
+
+function pressButton(name) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+test('exposes only the current page to screen readers', async () => {
+  await renderScreen(WelcomeScreen);
+
+  await pressButton('Next');
+
+  expect(
+    screen.getByRole('heading', { name: /Your photos/ }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: /verified/ })).toBeNull();
+});
+
+test('opens sign-in after the last page', async () => {
+  const { onNavigate } = await renderScreen(WelcomeScreen);
+  await pressButton('Next');
+  await pressButton('Next');
+
+  await pressButton('Get started');
+
+  expect(onNavigate).toHaveBeenCalledWith('SignIn', undefined);
+});
+
+test('opens sign-in on Skip', async () => {
+  const { onNavigate } = await renderScreen(WelcomeScreen);
+
+  await pressButton('Skip');
+
+  expect(onNavigate).toHaveBeenCalledWith('SignIn', undefined);
+});
