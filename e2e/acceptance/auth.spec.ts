@@ -25,8 +25,9 @@ async function openCodeScreen(openApp, t, emailAddress) {
 
 test('a swipe shows the next Welcome page', async ({ openApp }) => {
   const page = await openApp(null);
-  await page.getByRole('heading', { name: 'verified' }).hover();
+  await expect(page.getByRole('img', { name: 'Page 1 of 3' })).toBeVisible();
 
+  await page.mouse.move(340, 600);
   await page.mouse.down();
   await page.mouse.move(30, 600, { steps: 10 });
   await page.mouse.up();
