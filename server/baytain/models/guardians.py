@@ -3,10 +3,14 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ARRAY, ForeignKey, Index, Text, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from baytain.clock import get_current_time
+from baytain.models.accounts import User
 from baytain.models.base import Model
+
+INVITE_CODE_LENGTH = 8
+MAX_CANDIDATE_COUNT = 5
 
 
 class GuardianLinkStatus(StrEnum):
@@ -81,4 +85,17 @@ class GuardianActivity(Model):
         ForeignKey("profiles.id", ondelete="SET NULL"), index=True
     )
     changed_fields: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    guardian: Mapped[User | None] = relationship()
+
+
+class InviteCodeAttempt(Model):
+    """One entry of an unknown, used or expired invite code by guardian_id."""
+
+    __tablename__ = "invite_code_attempts"
+
+    guardian_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,9 +1,24 @@
+"""The log in which a candidate sees what their guardians did."""
+
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import exists, select
+from sqlalchemy.orm import joinedload
+
+from baytain.clock import get_current_time
 from baytain.database import db
 from baytain.models.guardians import GuardianAction, GuardianActivity
-from baytain.policies.actors import Actor
+from baytain.models.profiles import Profile
+from baytain.pagination import Page, fetch_page
+from baytain.policies.actors import Actor, resolve_actor
+from baytain.realtime.publishing import emit_event
+from baytain.schemas.common import PageQuery
+from baytain.schemas.guardians import GuardianActivityEvent
+
+# One view of a chat takes several requests, which share a log entry within this interval.
+CHAT_VIEW_INTERVAL = timedelta(minutes=1)
 
 
 def record_guardian_activity(
@@ -15,9 +30,13 @@ def record_guardian_activity(
 ) -> None:
     """Add action to the candidate's activity log if actor is a guardian.
 
-    changed_fields holds the camelCase names of the edited profile fields.
+    changed_fields holds the camelCase names of the edited profile fields. Raises
+    GuardianLinkInactiveError if the link ended while the request waited for a lock or an upload.
     """
     if not actor.is_guardian:
+        return
+    resolve_actor(actor.user, actor.profile.id)
+    if action is GuardianAction.CHAT_VIEWED and _has_recent_chat_view(actor, other_profile_id):
         return
     db.session.add(
         GuardianActivity(
@@ -28,3 +47,24 @@ def record_guardian_activity(
             changed_fields=list(changed_fields),
         )
     )
+    emit_event([actor.profile.user_id], GuardianActivityEvent())
+
+
+def list_guardian_activity(profile: Profile, query: PageQuery) -> Page[GuardianActivity]:
+    statement = (
+        select(GuardianActivity)
+        .filter_by(profile_id=profile.id)
+        .options(joinedload(GuardianActivity.guardian))
+    )
+    return fetch_page(statement, GuardianActivity.created_at, GuardianActivity.id, query)
+
+
+def _has_recent_chat_view(actor: Actor, other_profile_id: UUID | None) -> bool:
+    condition = exists().where(
+        GuardianActivity.profile_id == actor.profile.id,
+        GuardianActivity.created_at > get_current_time() - CHAT_VIEW_INTERVAL,
+        GuardianActivity.guardian_id == actor.user.id,
+        GuardianActivity.action == GuardianAction.CHAT_VIEWED,
+        GuardianActivity.other_profile_id == other_profile_id,
+    )
+    return db.session.execute(select(condition)).scalar_one()

@@ -1,0 +1,96 @@
+"""Lists and ends guardian links. Every change of a link holds the lock of its candidate."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from baytain.database import db
+from baytain.errors.common import NotFoundError
+from baytain.models.accounts import User
+from baytain.models.guardians import GuardianLink, GuardianLinkStatus
+from baytain.models.notifications import NotificationKind
+from baytain.models.profiles import Profile
+from baytain.operations.conversation_state import add_guardian_access_notices
+from baytain.operations.locks import lock_row, lock_rows
+from baytain.operations.notifications import send_notification
+from baytain.operations.profile_access_events import emit_profile_access_event
+from baytain.policies.actors import select_guardian_ids
+from baytain.policies.chat_access import load_participants
+from baytain.realtime.publishing import emit_event
+from baytain.schemas.guardians import GuardianLinkUpdateEvent, GuardianUnlinkEvent
+
+
+def list_linked_guardians(profile: Profile) -> list[tuple[GuardianLink, User]]:
+    """Include suspended guardians, whose links the candidate can still revoke."""
+    rows = db.session.execute(
+        select(GuardianLink, User)
+        .join(User, User.id == GuardianLink.guardian_id)
+        .where(
+            GuardianLink.candidate_id == profile.id,
+            GuardianLink.status == GuardianLinkStatus.ACTIVE,
+        )
+        .order_by(GuardianLink.linked_at, GuardianLink.id)
+    )
+    return [(link, guardian) for link, guardian in rows]
+
+
+def revoke_link(user: User, link_id: UUID) -> None:
+    """End a link of which user is the candidate or the guardian. A replay changes nothing."""
+    link = db.session.scalar(
+        select(GuardianLink).where(GuardianLink.id == link_id, _build_membership_condition(user))
+    )
+    if link is None:
+        raise NotFoundError
+    _end_link(user, link)
+
+
+def revoke_all_links(user: User) -> None:
+    """End every link and invite code of user. Call this before user.status changes."""
+    own_profile_ids = [user.profile.id] if user.profile else []
+    # The lock precedes the query, so that no invite code of a candidate is created in between.
+    lock_rows(Profile, own_profile_ids)
+    links = db.session.scalars(
+        select(GuardianLink).where(
+            _build_membership_condition(user), GuardianLink.status != GuardianLinkStatus.REVOKED
+        )
+    ).all()
+    lock_rows(Profile, [link.candidate_id for link in links])
+    for link in links:
+        _end_link(user, link)
+
+
+@contextmanager
+def publish_link_change(profile: Profile) -> Iterator[None]:
+    """Update the chat banners and the guardian badge after the block changes a link of profile."""
+    could_guardian_read = _can_guardian_read(profile)
+    yield
+    if _can_guardian_read(profile) != could_guardian_read:
+        add_guardian_access_notices(profile, is_started=not could_guardian_read)
+    emit_event([profile.user_id], GuardianLinkUpdateEvent())
+    emit_profile_access_event(profile)
+
+
+def _end_link(user: User, link: GuardianLink) -> None:
+    profile = lock_row(Profile, link.candidate_id)
+    if lock_row(GuardianLink, link.id).status is GuardianLinkStatus.REVOKED:
+        return
+    with publish_link_change(profile):
+        link.status = GuardianLinkStatus.REVOKED
+        if not db.session.scalar(select(select_guardian_ids(profile.id).exists())):
+            profile.guardian_chat_access = False
+    if link.guardian_id is not None:
+        emit_event([link.guardian_id], GuardianUnlinkEvent(profile_id=profile.id))
+    if link.guardian_id == user.id:
+        send_notification(profile, NotificationKind.GUARDIAN_LEFT, guardian_id=user.id)
+
+
+def _build_membership_condition(user: User) -> ColumnElement[bool]:
+    if user.profile is None:
+        return GuardianLink.guardian_id == user.id
+    return GuardianLink.candidate_id == user.profile.id
+
+
+def _can_guardian_read(profile: Profile) -> bool:
+    return load_participants([profile.id])[profile.id].can_guardian_read

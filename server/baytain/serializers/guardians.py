@@ -1,0 +1,105 @@
+from uuid import UUID
+
+from baytain.clock import get_current_time
+from baytain.models.accounts import User
+from baytain.models.guardians import MAX_CANDIDATE_COUNT, GuardianActivity, GuardianLink
+from baytain.models.profiles import AccountStatus, Profile
+from baytain.operations.linked_candidates import CandidateSummary
+from baytain.policies.actors import Actor
+from baytain.policies.pairs import load_pairs
+from baytain.policies.profile_access import ProfileAccess, get_profile_access
+from baytain.schemas.guardians import (
+    CandidateLink,
+    GuardianActivityResponse,
+    GuardianInvite,
+    GuardianLinksResponse,
+    LinkedCandidate,
+    LinkedCandidatesResponse,
+    LinkedGuardian,
+)
+from baytain.serializers.guardian_names import get_guardian_name
+from baytain.serializers.profile_cards import get_visible_name, serialize_photo
+
+
+def serialize_guardian_links(
+    invite: GuardianLink | None, links: list[tuple[GuardianLink, User]]
+) -> GuardianLinksResponse:
+    return GuardianLinksResponse(
+        invite=_serialize_invite(invite) if invite else None,
+        guardians=[
+            LinkedGuardian(
+                link_id=link.id,
+                display_name=guardian.display_name,
+                relationship=link.relationship,
+                linked_at=link.linked_at,
+            )
+            for link, guardian in links
+        ],
+    )
+
+
+def serialize_candidate_link(link: GuardianLink, profile: Profile) -> CandidateLink:
+    return CandidateLink(link_id=link.id, display_name=profile.display_name, gender=profile.gender)
+
+
+def serialize_linked_candidates(
+    guardian: User, summaries: list[CandidateSummary]
+) -> LinkedCandidatesResponse:
+    return LinkedCandidatesResponse(
+        candidates=[
+            _serialize_candidate(guardian, summary)
+            for summary in summaries
+            if summary.profile.account_status is AccountStatus.ACTIVE
+        ],
+        suspended_links=[
+            serialize_candidate_link(summary.link, summary.profile)
+            for summary in summaries
+            if summary.profile.account_status is not AccountStatus.ACTIVE
+        ],
+        max_candidate_count=MAX_CANDIDATE_COUNT,
+    )
+
+
+def serialize_guardian_activities(
+    actor: Actor, activities: list[GuardianActivity]
+) -> list[GuardianActivityResponse]:
+    """Name another member only if actor may now see their profile or shares a thread with them."""
+    pairs = load_pairs(actor, {row.other_profile_id for row in activities if row.other_profile_id})
+    visible_names: dict[UUID | None, str | None] = {
+        profile_id: get_visible_name(pair)
+        for profile_id, pair in pairs.items()
+        if pair.is_accepted or get_profile_access(pair) is not ProfileAccess.NONE
+    }
+    return [
+        GuardianActivityResponse(
+            id=activity.id,
+            action=activity.action,
+            guardian_name=get_guardian_name(activity.guardian),
+            other_member_name=visible_names.get(activity.other_profile_id),
+            changed_fields=activity.changed_fields,
+            created_at=activity.created_at,
+        )
+        for activity in activities
+    ]
+
+
+def _serialize_invite(invite: GuardianLink) -> GuardianInvite:
+    remaining_seconds = int((invite.expires_at - get_current_time()).total_seconds())
+    return GuardianInvite(
+        id=invite.id, code=invite.code, remaining_seconds=max(remaining_seconds, 0)
+    )
+
+
+def _serialize_candidate(guardian: User, summary: CandidateSummary) -> LinkedCandidate:
+    profile, photo_id = summary.profile, summary.main_photo_id
+    return LinkedCandidate(
+        **dict(serialize_candidate_link(summary.link, profile)),
+        profile_id=profile.id,
+        relationship=summary.link.relationship,
+        age=profile.age,
+        city=profile.city,
+        verification=profile.verification,
+        main_photo=serialize_photo(photo_id, profile, guardian) if photo_id else None,
+        guardian_chat_access=profile.guardian_chat_access,
+        pending_interest_count=summary.pending_interest_count,
+    )
