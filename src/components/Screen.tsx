@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing, type ColorName } from '../constants/theme';
 import ScreenStatusBar from './ScreenStatusBar';
+import { TopBarHeightContext } from './TopBarHeightContext';
 
 const gutters = { none: 0, regular: spacing.lg, wide: spacing.xl };
 
@@ -49,6 +50,7 @@ export default function Screen({
 }: Props) {
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const topBarHeight = use(TopBarHeightContext) ?? 0;
   const paddingTop = edges.includes('top') ? insets.top : 0;
   const paddingBottom =
     edges.includes('bottom') && !hasTabBar ? insets.bottom : 0;
@@ -66,7 +68,7 @@ export default function Screen({
       {/* Edge-to-edge Android does not resize the window, so both platforms pad. The keyboard covers the bottom inset. */}
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-paddingBottom}
+        keyboardVerticalOffset={topBarHeight - paddingBottom}
         style={[styles.fill, { paddingTop }]}
       >
         {header}

@@ -1,6 +1,7 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { use } from 'react';
 import { StatusBar } from 'react-native';
+import { TopBarHeightContext } from './TopBarHeightContext';
 
 type Props = { contentColor: 'dark' | 'light' };
 
@@ -12,6 +13,9 @@ function FocusedStatusBar({ contentColor }: Props) {
 export default function ScreenStatusBar({ contentColor }: Props) {
   const isInNavigator = use(NavigationContext) !== undefined;
 
+  if (use(TopBarHeightContext) !== undefined) {
+    return null;
+  }
   return isInNavigator ? (
     <FocusedStatusBar contentColor={contentColor} />
   ) : (

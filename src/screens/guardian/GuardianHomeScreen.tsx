@@ -1,5 +1,75 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useListLinkedCandidatesQuery } from '../../api/linkedCandidatesApi';
 import Screen from '../../components/Screen';
+import { colors, spacing } from '../../constants/theme';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import QueryView from '../shared/QueryView';
+import StaleDataNote from '../shared/StaleDataNote';
+import CardsSkeleton from './CardsSkeleton';
+import GuardianHomeHeader, { CARD_OVERLAP } from './GuardianHomeHeader';
+import LinkedCandidateList from './LinkedCandidateList';
 
 export default function GuardianHomeScreen() {
-  return <Screen />;
+  const insets = useSafeAreaInsets();
+  const linksQuery = useListLinkedCandidatesQuery();
+  const refreshControl = useRefreshControl(linksQuery.refetch);
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  return (
+    <Screen
+      background="backgroundGrouped"
+      edges={['bottom']}
+      gutter="none"
+      statusBarStyle="light"
+    >
+      <ScrollView
+        tabIndex={0}
+        refreshControl={refreshControl}
+        scrollEventThrottle={16}
+        onScroll={event =>
+          setIsScrolled(event.nativeEvent.contentOffset.y !== 0)
+        }
+        contentContainerStyle={styles.content}
+      >
+        <GuardianHomeHeader links={linksQuery.currentData} />
+        <QueryView
+          query={linksQuery}
+          skeleton={
+            <View style={styles.cards}>
+              <CardsSkeleton cardCount={2} avatarSize={84} />
+            </View>
+          }
+        >
+          {links => (
+            <View style={styles.cards}>
+              <StaleDataNote query={linksQuery} />
+              <LinkedCandidateList links={links} />
+            </View>
+          )}
+        </QueryView>
+      </ScrollView>
+      {/* Keeps the light status bar legible once the gradient has moved away. */}
+      {isScrolled && (
+        <View style={[styles.statusBarBackground, { height: insets.top }]} />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.lg },
+  cards: {
+    gap: spacing.md,
+    marginTop: -CARD_OVERLAP,
+    paddingHorizontal: spacing.lg,
+  },
+  statusBarBackground: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    backgroundColor: colors.primaryDark,
+  },
+});

@@ -1,5 +1,81 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  useGetGuardianLinksQuery,
+  useListGuardianActivityInfiniteQuery,
+} from '../../api/guardianLinksApi';
+import Header from '../../components/Header';
+import IconCircle from '../../components/IconCircle';
+import MemberRow from '../../components/MemberRow';
 import Screen from '../../components/Screen';
+import SettingsGroup from '../../components/SettingsGroup';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import type { ScreenProps } from '../../navigation/types';
+import QueryView from '../shared/QueryView';
+import StaleDataNote from '../shared/StaleDataNote';
+import CardsSkeleton from './CardsSkeleton';
+import GuardianPermissions from './GuardianPermissions';
+import InviteCard from './InviteCard';
+import LinkedGuardianRow from './LinkedGuardianRow';
+import RecentActivity from './RecentActivity';
 
-export default function GuardianLinkScreen() {
-  return <Screen />;
+export default function GuardianLinkScreen({
+  navigation,
+}: ScreenProps<'GuardianLink'>) {
+  const { t } = useTranslation();
+  const linksQuery = useGetGuardianLinksQuery();
+  const activityQuery = useListGuardianActivityInfiniteQuery();
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([linksQuery.refetch(), activityQuery.refetch()]),
+  );
+
+  return (
+    <Screen
+      isScrollable
+      refreshControl={refreshControl}
+      contentStyle={styles.content}
+      header={
+        <Header title={t('guardian.link.title')} onBack={navigation.goBack} />
+      }
+    >
+      <QueryView
+        query={linksQuery}
+        skeleton={<CardsSkeleton cardCount={3} avatarSize={44} />}
+      >
+        {({ invite, guardians }) => (
+          <>
+            <StaleDataNote query={linksQuery} />
+            <InviteCard
+              invite={invite}
+              receivedAt={linksQuery.fulfilledTimeStamp ?? 0}
+            />
+            <SettingsGroup title={t('guardian.link.guardiansHeading')}>
+              {guardians.map(guardian => (
+                <LinkedGuardianRow key={guardian.linkId} guardian={guardian} />
+              ))}
+              {guardians.length === 0 && (
+                <MemberRow
+                  avatar={
+                    <IconCircle icon={UsersRound} tone="neutral" size={44} />
+                  }
+                  title={t('guardian.link.noGuardians')}
+                  subtitle={t('guardian.link.noGuardiansMessage')}
+                />
+              )}
+            </SettingsGroup>
+            <GuardianPermissions />
+            <RecentActivity
+              query={activityQuery}
+              onOpenLog={() => navigation.navigate('GuardianActivity')}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 20 },
+});

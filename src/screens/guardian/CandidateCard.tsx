@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { LinkedCandidate } from '../../api/schema.generated';
+import AppText from '../../components/AppText';
+import Avatar from '../../components/Avatar';
+import Card from '../../components/Card';
+import Divider from '../../components/Divider';
+import Icon from '../../components/Icon';
+import StatusPill from '../../components/StatusPill';
+import Touchable from '../../components/Touchable';
+import VerifiedPill from '../../components/VerifiedPill';
+import { iconSizes, spacing } from '../../constants/theme';
+import type { SearchScreenParams } from '../../navigation/types';
+import WriteStatusNote from '../safety/WriteStatusNote';
+import CandidateShortcuts from './CandidateShortcuts';
+import { useLinkRevocation } from './useLinkRevocation';
+
+/** Maps what the guardian is to the candidate to what the candidate is to the guardian. */
+const INVERSE_RELATIONSHIPS = {
+  father: 'child',
+  mother: 'child',
+  brother: 'sibling',
+  sister: 'sibling',
+  grandparent: 'grandchild',
+  uncle: 'siblingChild',
+  aunt: 'siblingChild',
+  other_relative: 'relative',
+  appointed_wali: 'ward',
+} as const;
+
+type Props = { candidate: LinkedCandidate };
+
+export default function CandidateCard({ candidate }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { write } = useLinkRevocation(candidate);
+  const { gender, pendingInterestCount, profileId, verification } = candidate;
+  const relation = t(
+    `guardian.relations.${INVERSE_RELATIONSHIPS[candidate.relationship]}`,
+    { context: gender },
+  );
+
+  function openCandidateArea(destination: SearchScreenParams) {
+    navigation.navigate('CandidateArea', { profileId, ...destination });
+  }
+
+  return (
+    <Card isPadded={false}>
+      <Touchable
+        onPress={() =>
+          openCandidateArea({ screen: 'Tabs', params: { screen: 'Profile' } })
+        }
+        style={styles.summary}
+      >
+        <Avatar
+          photo={candidate.mainPhoto}
+          gender={gender}
+          profileId={profileId}
+          size={84}
+          shape="square"
+        />
+        <View style={styles.text}>
+          <View style={styles.titleRow}>
+            <AppText variant="header" style={styles.title}>
+              {t('common.nameAndAge', {
+                name: candidate.displayName,
+                age: candidate.age,
+              })}
+            </AppText>
+            <Icon icon={ChevronRight} size={iconSizes.lg} color="textMuted" />
+          </View>
+          <AppText variant="secondary" color="textMuted">
+            {t('guardian.home.relationAndCity', {
+              relation,
+              city: candidate.city,
+            })}
+          </AppText>
+          <View style={styles.pills}>
+            {verification === 'verified' ? (
+              <VerifiedPill />
+            ) : (
+              <StatusPill
+                tone="warning"
+                label={t(`options.verification.${verification}`)}
+              />
+            )}
+            {pendingInterestCount > 0 ? (
+              <StatusPill
+                tone="solid"
+                label={t('guardian.home.pendingInterests', {
+                  count: pendingInterestCount,
+                })}
+              />
+            ) : (
+              <StatusPill label={t('guardian.home.noPendingInterests')} />
+            )}
+          </View>
+        </View>
+      </Touchable>
+      <Divider />
+      <CandidateShortcuts candidate={candidate} onOpen={openCandidateArea} />
+      <WriteStatusNote write={write} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: spacing.md, padding: 14 },
+  text: { flex: 1, gap: 2, paddingTop: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flex: 1 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+});

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { LinkedCandidatesResponse } from '../../api/schema.generated';
+import AppText from '../../components/AppText';
+import LatticeBackground from '../../components/LatticeBackground';
+import LogoMark from '../../components/LogoMark';
+import QuotaBar from '../../components/QuotaBar';
+import UserText from '../../components/UserText';
+import { colors, spacing } from '../../constants/theme';
+import { useMe } from '../../hooks/useMe';
+
+/** The height of the gradient that the first card covers. */
+export const CARD_OVERLAP = 50;
+
+type Props = { links?: LinkedCandidatesResponse };
+
+export default function GuardianHomeHeader({ links }: Props) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { user } = useMe();
+  const linkCount = links
+    ? links.candidates.length + links.suspendedLinks.length
+    : 0;
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + 20 }]}>
+      <LatticeBackground />
+      <View style={styles.row}>
+        <View accessible role="heading" style={styles.greeting}>
+          <AppText variant="bodyLarge" color="onPrimary">
+            {t('guardian.home.greeting')}
+          </AppText>
+          <UserText variant="title" color="onPrimary">
+            {user.displayName ?? ''}
+          </UserText>
+        </View>
+        <LogoMark size={44} variant="onPrimary" />
+      </View>
+      <View style={styles.row}>
+        {links && (
+          <>
+            <AppText variant="label" color="onPrimary" style={styles.count}>
+              {t('guardian.home.candidateCount', {
+                current: linkCount,
+                maximum: links.maxCandidateCount,
+              })}
+            </AppText>
+            <QuotaBar
+              filledCount={linkCount}
+              totalCount={links.maxCandidateCount}
+              isOnPrimary
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.xl,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: CARD_OVERLAP + spacing.lg,
+    backgroundColor: colors.primary,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 21,
+  },
+  greeting: { flex: 1, alignItems: 'flex-start' },
+  count: { flex: 1 },
+});
