@@ -76,6 +76,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "invite_code_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("guardian_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["guardian_id"],
+            ["users.id"],
+            name=op.f("fk_invite_code_attempts_guardian_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite_code_attempts")),
+    )
+    op.create_index(
+        op.f("ix_invite_code_attempts_guardian_id"),
+        "invite_code_attempts",
+        ["guardian_id"],
+        unique=False,
+    )
+    op.create_table(
         "notification_preferences",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1163,6 +1182,8 @@ def downgrade() -> None:
     )
     op.drop_table("profiles")
     op.drop_table("notification_preferences")
+    op.drop_index(op.f("ix_invite_code_attempts_guardian_id"), table_name="invite_code_attempts")
+    op.drop_table("invite_code_attempts")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_last_used_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
