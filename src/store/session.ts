@@ -1,7 +1,7 @@
 import { clearAllListeners } from '@reduxjs/toolkit';
 import { Image } from 'expo-image';
 import { persistStore, purgeStoredState, type Persistor } from 'redux-persist';
-import { httpRequestSettled, type Transports } from '../api/baseApi';
+import { baseApi, httpRequestSettled, type Transports } from '../api/baseApi';
 import { hasErrorCode } from '../api/errors';
 import { cachePersistConfig } from './cache/cachePersistence';
 import { createStore, type AppStore } from './createStore';
@@ -34,6 +34,10 @@ export async function startSession(
       effect({ payload }) {
         if (hasErrorCode(payload.error, 'invalid_session')) {
           onInvalidSession();
+        }
+        // While the socket is disconnected, this is the first sign that a link has ended.
+        if (hasErrorCode(payload.error, 'guardian_link_inactive')) {
+          dispatch(baseApi.util.invalidateTags(['LinkedCandidates']));
         }
       },
     }),

@@ -11,6 +11,7 @@ from baytain.operations import guardian_invites
 from dev.factories.guardians import create_invite
 from dev.factories.members import create_candidate, create_guardian, create_staff
 from tests.support.clients import call_server, run_concurrently
+from tests.support.notifications import list_notification_kinds
 
 UNKNOWN_CODE = "ZZZZ9999"
 
@@ -105,9 +106,7 @@ def test_valid_code_activates_link(test_client, female_candidate, guardian, invi
 def test_activation_notifies_candidate(test_client, female_candidate, guardian, invite):
     redeem_code(test_client, guardian, invite.code)
 
-    [notification] = test_client.get("/notifications", female_candidate).json["items"]
-
-    assert notification["kind"] == "guardian_linked"
+    assert list_notification_kinds(test_client, female_candidate) == ["guardian_linked"]
 
 
 def test_activation_reaches_both_sockets(test_client, female_candidate, guardian, invite):

@@ -15,6 +15,7 @@ from dev.factories.pairs import create_conversation
 from tests.support.chat import list_stored_messages
 from tests.support.clients import run_concurrently
 from tests.support.guardians import get_link_path
+from tests.support.notifications import list_notification_kinds
 
 
 def list_message_kinds():
@@ -62,8 +63,7 @@ def test_candidate_is_notified_only_when_guardian_leaves(
 ):
     test_client.delete(link_path, request.getfixturevalue(member_name))
 
-    notifications = test_client.get("/notifications", candidate).json["items"]
-    assert [notification["kind"] for notification in notifications] == expected_kinds
+    assert list_notification_kinds(test_client, candidate) == expected_kinds
 
 
 def test_revocation_reaches_guardian_socket(test_client, candidate, guardian, link_path):

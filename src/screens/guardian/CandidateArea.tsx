@@ -1,16 +1,12 @@
-import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { httpRequestSettled } from '../../api/baseApi';
-import { hasErrorCode } from '../../api/errors';
 import { useListLinkedCandidatesQuery } from '../../api/linkedCandidatesApi';
 import { useGetMeQuery } from '../../api/meApi';
 import SkeletonRows from '../../components/SkeletonRows';
 import { TopBarHeightContext } from '../../components/TopBarHeightContext';
 import { ActorQueryContext } from '../../hooks/useActor';
-import { useAppDispatch } from '../../hooks/useAppStore';
-import { addAppListener } from '../../store/listeners';
 import QueryView from '../shared/QueryView';
 import ActingForBar from './ActingForBar';
 import LinkEndedView from './LinkEndedView';
@@ -20,17 +16,15 @@ type Props = PropsWithChildren<{ profileId: string; onClose: () => void }>;
 /** Renders `children` on behalf of the candidate `profileId`, for as long as the link is active. */
 export default function CandidateArea({ profileId, onClose, children }: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const actorQuery = useMemo(
     () => ({ actingProfileId: profileId }),
     [profileId],
   );
   const meQuery = useGetMeQuery(actorQuery);
-  const { data: links, refetch: refetchLinks } = useListLinkedCandidatesQuery(
-    undefined,
-    { refetchOnMountOrArgChange: false },
-  );
+  const { data: links } = useListLinkedCandidatesQuery(undefined, {
+    refetchOnMountOrArgChange: false,
+  });
   const candidate = links?.candidates.find(
     item => item.profileId === profileId,
   );
@@ -41,22 +35,6 @@ export default function CandidateArea({ profileId, onClose, children }: Props) {
     meQuery.currentData?.profile?.displayName ??
     initialName ??
     t('guardian.area.unknownCandidate');
-
-  // While the socket is disconnected, a refused request is the first sign that a link has ended.
-  useEffect(
-    () =>
-      dispatch(
-        addAppListener({
-          actionCreator: httpRequestSettled,
-          effect({ payload }) {
-            if (hasErrorCode(payload.error, 'guardian_link_inactive')) {
-              refetchLinks();
-            }
-          },
-        }),
-      ),
-    [dispatch, refetchLinks],
-  );
 
   if (links !== undefined && candidate === undefined) {
     return <LinkEndedView name={name} onClose={onClose} />;

@@ -83,7 +83,7 @@ export default function CandidateCard({ candidate }: Props) {
             ) : (
               <StatusPill
                 tone="warning"
-                label={t(`options.verification.${verification}`)}
+                label={t('options.verification.none')}
               />
             )}
             {pendingInterestCount > 0 ? (

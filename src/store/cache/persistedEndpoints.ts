@@ -13,6 +13,8 @@ export const DETAIL_ENDPOINT_NAMES: EndpointNames = new Set([
 /** The queries whose responses are stored on the phone. */
 export const PERSISTED_ENDPOINT_NAMES: EndpointNames = new Set([
   'getMe',
+  'getGuardianLinks',
+  'listLinkedCandidates',
   'listSuggestions',
   'listShortlist',
   'listInterests',
