@@ -20,3 +20,15 @@ export function failRequests(page, path) {
     route.fulfill({ status: 502 }),
   );
 }
+
+/** Returns a list that receives "<method> <path>" for each later API request, images excepted. */
+export function recordApiRequests(page) {
+  const requests = [];
+  page.on('request', request => {
+    const { origin, pathname } = new URL(request.url());
+    if (origin === API_URL && request.resourceType() !== 'image') {
+      requests.push(`${request.method()} ${pathname}`);
+    }
+  });
+  return requests;
+}

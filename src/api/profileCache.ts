@@ -1,4 +1,4 @@
-import type { AppThunk } from '../store/types';
+import type { AppThunk, RootState } from '../store/types';
 import type { VisibleProfileCard } from '../utils/profileCards';
 import type { ActorQuery } from './baseApi';
 import { profilesApi } from './profilesApi';
@@ -19,11 +19,7 @@ export function patchProfileCard(
   }
 
   return (dispatch, getState) => {
-    const suggestionQueries = selectCachedArgsForQuery(
-      getState(),
-      'listSuggestions',
-    ).filter(query => query.actingProfileId === actorQuery.actingProfileId);
-    for (const query of suggestionQueries) {
+    for (const query of selectSuggestionQueries(getState(), actorQuery)) {
       dispatch(
         updateQueryData('listSuggestions', query, ({ pages }) =>
           pages.flatMap(page => page.items).forEach(patchCard),
@@ -43,4 +39,29 @@ export function patchProfileCard(
       ),
     );
   };
+}
+
+/** Removes the cached card of `profileId` from Discover. */
+export function removeSuggestion(
+  actorQuery: ActorQuery,
+  profileId: string,
+): AppThunk {
+  return (dispatch, getState) => {
+    for (const query of selectSuggestionQueries(getState(), actorQuery)) {
+      dispatch(
+        updateQueryData('listSuggestions', query, ({ pages }) => {
+          for (const page of pages) {
+            page.items = page.items.filter(card => card.id !== profileId);
+          }
+        }),
+      );
+    }
+  };
+}
+
+/** Discover has one cache entry for each combination of filters. */
+function selectSuggestionQueries(state: RootState, actorQuery: ActorQuery) {
+  return selectCachedArgsForQuery(state, 'listSuggestions').filter(
+    query => query.actingProfileId === actorQuery.actingProfileId,
+  );
 }

@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/errors';
+import { removeSuggestion } from '../../api/profileCache';
 import {
   signedUrlRefreshOptions,
   useGetProfileQuery,
@@ -7,6 +9,7 @@ import {
 import unavailableIllustration from '../../assets/images/illustrations/account-closed.webp';
 import StatusView from '../../components/StatusView';
 import { useActor, useActorQuery } from '../../hooks/useActor';
+import { useAppDispatch } from '../../hooks/useAppStore';
 import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtection';
 import type { ScreenProps } from '../../navigation/types';
 import UnverifiedView from '../shared/UnverifiedView';
@@ -18,17 +21,28 @@ type Props = ScreenProps<'ProfileDetail'>;
 
 function ProfileLoader({ navigation, route }: Props) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const actorQuery = useActorQuery();
   const { profileId } = route.params;
   const query = useGetProfileQuery(
-    { ...useActorQuery(), profileId },
+    { ...actorQuery, profileId },
     signedUrlRefreshOptions,
   );
-
   // The server answers invalid_input to a link with a malformed profileId.
-  if (
+  const isUnavailable =
     hasErrorCode(query.error, 'not_found') ||
-    hasErrorCode(query.error, 'invalid_input')
-  ) {
+    hasErrorCode(query.error, 'invalid_input');
+  const isHiddenFromDiscover =
+    isUnavailable ||
+    (!query.isFetching && query.currentData?.card.access === 'locked');
+
+  useEffect(() => {
+    if (isHiddenFromDiscover) {
+      dispatch(removeSuggestion(actorQuery, profileId));
+    }
+  }, [actorQuery, dispatch, isHiddenFromDiscover, profileId]);
+
+  if (isUnavailable) {
     return (
       <ProfileStatusScreen>
         <StatusView

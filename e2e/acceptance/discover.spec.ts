@@ -1,0 +1,157 @@
+import { expect, test } from '../support/fixtures';
+import { abortRequests, recordApiRequests } from '../support/network';
+
+/** Returns a viewer and the member who ranks first in the viewer's Discover. */
+async function createPair(api, memberName) {
+  return {
+    viewer: await api.createCandidate('male', 'Idris'),
+    member: await api.createCandidate('female', memberName, {
+      photoVisibility: 'all',
+    }),
+  };
+}
+
+function getCards(page) {
+  return page.getByRole('button', { name: /shared values/ });
+}
+
+function getCard(page, displayName) {
+  return getCards(page).filter({ hasText: displayName });
+}
+
+test('acceptance 2: unverified Discover', async ({ api, openApp }) => {
+  await api.createCandidate('female', 'Nusaybah');
+  const viewer = await api.createCandidate('male', 'Idris', {
+    verification: 'pending',
+  });
+
+  const page = await openApp(viewer, '/discover');
+
+  await expect(page.getByText('Your verification is in review')).toBeVisible();
+  await expect(getCards(page)).toHaveCount(0);
+});
+
+test('opening Discover costs one API request', async ({ api, openApp }) => {
+  const { viewer } = await createPair(api, 'Barirah');
+  const page = await openApp(viewer, '/profile');
+  await page.waitForLoadState('networkidle');
+  const requests = recordApiRequests(page);
+
+  await page.getByRole('tab', { name: 'Discover' }).click();
+
+  await expect(getCard(page, 'Barirah')).toBeVisible();
+  expect(requests).toEqual(['GET /discover']);
+});
+
+test('opening Profile Detail costs one API request', async ({
+  api,
+  openApp,
+}) => {
+  const { viewer, member } = await createPair(api, 'Juwayriya');
+  const page = await openApp(viewer);
+  await expect(getCard(page, 'Juwayriya')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  const requests = recordApiRequests(page);
+
+  await getCard(page, 'Juwayriya').click();
+
+  await expect(page.getByText('You share 6 of 6 values')).toBeVisible();
+  expect(requests).toEqual([`GET /profiles/${member.profileId}`]);
+});
+
+test('scrolling loads the next page', async ({ api, openApp }) => {
+  const viewer = await api.createSession('yusuf@example.com');
+  const { items } = await api.sendRequest(
+    'GET',
+    '/discover?pageSize=22',
+    viewer,
+  );
+  const { displayName, age } = items.at(-1);
+  const page = await openApp(viewer);
+  await getCards(page).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 700);
+    await expect(page.getByText(`${displayName}, ${age}`).first()).toBeAttached(
+      { timeout: 500 },
+    );
+  }).toPass({ intervals: [0] });
+});
+
+test('age and country filters narrow the suggestions', async ({
+  api,
+  openApp,
+}) => {
+  const { viewer } = await createPair(api, 'Rufayda');
+  await api.createCandidate('female', 'Suhayla', { country: 'IS' });
+  await api.createCandidate('female', 'Rabab', {
+    country: 'IS',
+    dob: '1960-01-01',
+  });
+  const page = await openApp(viewer);
+
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('slider', { name: 'Youngest' }).click();
+  await page.getByRole('button', { name: 'Countries' }).click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('Iceland');
+  await page.getByRole('checkbox', { name: 'Iceland' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Apply' }).click();
+
+  await expect(getCards(page)).toHaveText([/^Rabab/]);
+});
+
+test('cached suggestions and profiles open after an offline restart', async ({
+  api,
+  openApp,
+}) => {
+  const { viewer } = await createPair(api, 'Shaymaa');
+  const page = await openApp(viewer);
+  await getCard(page, 'Shaymaa').click();
+  await page.waitForFunction(() =>
+    JSON.stringify(localStorage).includes('getProfile'),
+  );
+
+  await abortRequests(page, '/');
+  await page.goto('/discover');
+  await getCard(page, 'Shaymaa').click();
+
+  await expect(page.getByText('About Shaymaa')).toBeVisible();
+});
+
+test('a suggestion that turns out to be locked leaves Discover', async ({
+  api,
+  openApp,
+}) => {
+  const { viewer, member } = await createPair(api, 'Lubabah');
+  const page = await openApp(viewer);
+  await expect(getCard(page, 'Lubabah')).toBeVisible();
+  await api.sendRequest('PATCH', '/privacy', member, { locked: true });
+
+  await getCard(page, 'Lubabah').click();
+  await expect(page.getByText('This profile is locked')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(getCards(page).first()).not.toContainText('Lubabah');
+});
+
+test('a profile shortlisted offline is saved after reconnecting', async ({
+  api,
+  openApp,
+}) => {
+  const { viewer } = await createPair(api, 'Umaymah');
+  const page = await openApp(viewer);
+  await expect(getCard(page, 'Umaymah')).toBeVisible();
+  await page.context().setOffline(true);
+
+  await page
+    .getByRole('button', { name: 'Add Umaymah to the shortlist' })
+    .click();
+  await expect(
+    page.getByRole('button', { name: /waiting for a connection/ }),
+  ).toBeVisible();
+  await page.context().setOffline(false);
+  await page.getByRole('tab', { name: 'Shortlist' }).click();
+
+  await expect(page.getByText('Added by you')).toBeVisible();
+});
