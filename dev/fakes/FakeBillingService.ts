@@ -16,14 +16,17 @@ export const PURCHASE_OUTCOMES = [
 
 export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
 
+const STORE = 'app_store';
+
 const PLAN: BillingPlan = {
   productId: 'app.baytain.premium.monthly',
-  localizedPrice: '$9.99',
+  localizedPrice: '£9.99',
   period: 'month',
 };
 
 /** Issues the receipts that the development server's fake verifier accepts or rejects. */
 export class FakeBillingService implements BillingService {
+  readonly store = STORE;
   private nextOutcome: PurchaseOutcome = 'completed';
   private lastCompletedReceipt: StoreReceipt | null = null;
 
@@ -60,5 +63,5 @@ export class FakeBillingService implements BillingService {
 }
 
 function createReceipt(receipt: string): StoreReceipt {
-  return { store: 'app_store', receipt };
+  return { store: STORE, receipt };
 }

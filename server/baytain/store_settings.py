@@ -4,7 +4,6 @@ from pathlib import Path
 from typing import Annotated
 
 import jwt
-from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import BaseModel, BeforeValidator, Field, InstanceOf, ValidationInfo, field_validator
 from pydantic_core import from_json
 from pydantic_settings import NoDecode
@@ -23,10 +22,13 @@ def _read_file(path: str) -> str:
 
 
 def _load_signing_key(pem: object, algorithm: str) -> jwt.Key:
+    # Key.load also accepts a public key, which cannot sign.
+    if "PRIVATE KEY" not in str(pem):
+        raise ValueError("must contain a PEM private key")
     try:
-        return jwt.Key.load(load_pem_private_key(str(pem).encode(), password=None), algorithm)
+        return jwt.Key.load(str(pem), algorithm)
     except (TypeError, ValueError, jwt.InvalidKeyError) as error:
-        raise ValueError(f"must contain an unencrypted PEM private key for {algorithm}") from error
+        raise ValueError(f"must contain an unencrypted key for {algorithm}") from error
 
 
 class ServiceAccountKey(BaseModel):

@@ -90,9 +90,12 @@ export type StoreReceipt = {
 
 export type PurchaseResult =
   | { status: 'completed'; storeReceipt: StoreReceipt }
-  | { status: 'pending' | 'cancelled' | 'failed' };
+  /** Google Play issues the receipt before the payment completes; the App Store does not. */
+  | { status: 'pending'; storeReceipt?: StoreReceipt }
+  | { status: 'cancelled' | 'failed' };
 
 export type BillingService = {
+  store: StoreReceipt['store'];
   getPlan(): Promise<BillingPlan>;
   /** Passes `userId` to the store as appAccountToken or obfuscatedExternalAccountId. */
   purchase(userId: string): Promise<PurchaseResult>;

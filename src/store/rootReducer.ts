@@ -7,8 +7,9 @@ import { connectionSlice } from './connectionSlice';
 import { discoverFiltersSlice } from './discoverFiltersSlice';
 import { outboxPersistConfig } from './outbox/outboxPersistence';
 import { outboxSlice } from './outbox/outboxSlice';
+import { purchasePersistConfig, purchaseSlice } from './purchaseSlice';
 
-/** `api` and `outbox` are stored on the phone; the other keys are discarded at exit. */
+/** `api`, `outbox` and `purchase` are stored on the phone; the other keys are discarded at exit. */
 export function createRootReducer(storedOutbox: PersistedState) {
   return combineReducers({
     api: persistReducer(cachePersistConfig, reduceCache),
@@ -19,5 +20,6 @@ export function createRootReducer(storedOutbox: PersistedState) {
       { ...outboxPersistConfig, getStoredState: async () => storedOutbox },
       outboxSlice.reducer,
     ),
+    purchase: persistReducer(purchasePersistConfig, purchaseSlice.reducer),
   });
 }

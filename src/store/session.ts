@@ -13,6 +13,7 @@ import {
   readStoredOutbox,
 } from './outbox/outboxPersistence';
 import { startOutbox } from './outbox/startOutbox';
+import { purchasePersistConfig } from './purchaseSlice';
 
 /** One sign-in. Each has its own store, so that no state or late response reaches the next account. */
 export type Session = {
@@ -61,6 +62,7 @@ export async function eraseAccountData(): Promise<void> {
   await Promise.all([
     purgeStoredState(cachePersistConfig),
     purgeStoredState(outboxPersistConfig),
+    purgeStoredState(purchasePersistConfig),
     Image.clearDiskCache(),
     Image.clearMemoryCache(),
   ]);

@@ -1,5 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useGetPremiumSummaryQuery } from '../../api/purchasesApi';
+import Header from '../../components/Header';
 import Screen from '../../components/Screen';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
+import { useMe } from '../../hooks/useMe';
+import type { ScreenProps } from '../../navigation/types';
+import QueryView from '../shared/QueryView';
+import BenefitTable from './BenefitTable';
+import PremiumPlanCard from './PremiumPlanCard';
+import PremiumSkeleton from './PremiumSkeleton';
+import PurchaseActions from './PurchaseActions';
+import PurchaseNotice from './PurchaseNotice';
+import { useAvailableBilling, useBillingPlan } from './useBillingPlan';
 
-export default function PremiumScreen() {
-  return <Screen />;
+export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
+  const { t } = useTranslation();
+  const { user } = useMe();
+  const billing = useAvailableBilling();
+  const planQuery = useBillingPlan(billing);
+  const summaryQuery = useGetPremiumSummaryQuery();
+  const summary = summaryQuery.currentData;
+  // With large text, a fixed footer would cover most of a small screen.
+  const isFooterFixed =
+    useWindowDimensions().fontScale <= COMPACT_MAX_FONT_SCALE;
+
+  function renderFooter() {
+    if (summary === undefined) {
+      return null;
+    }
+    if (billing === null) {
+      return user.isPremium ? null : <PurchaseNotice name="unavailable" />;
+    }
+    return (
+      <PurchaseActions
+        billing={billing}
+        planQuery={planQuery}
+        isPaymentPending={summary.isPaymentPending}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={summary !== undefined}
+      header={<Header title={t('premium.title')} onBack={navigation.goBack} />}
+      footer={isFooterFixed && renderFooter()}
+      hasFooterBorder={false}
+      contentStyle={styles.content}
+    >
+      <QueryView query={summaryQuery} skeleton={<PremiumSkeleton />}>
+        {data => (
+          <>
+            <PremiumPlanCard
+              activeUntil={user.isPremium ? user.premiumUntil : null}
+              planQuery={planQuery}
+            />
+            <BenefitTable summary={data} />
+            {!isFooterFixed && renderFooter()}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingBottom: spacing.sm },
+});

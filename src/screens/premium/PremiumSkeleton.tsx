@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Skeleton from '../../components/Skeleton';
+import { radii, spacing } from '../../constants/theme';
+
+export default function PremiumSkeleton() {
+  const { t } = useTranslation();
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.column}
+    >
+      <Skeleton height={256} radius={radii.section} style={styles.planCard}>
+        <Skeleton width={64} height={64} color="skeletonStrong" />
+        <Skeleton width={210} height={24} color="skeletonStrong" />
+        <Skeleton width={150} height={40} color="skeletonStrong" />
+      </Skeleton>
+      <Skeleton height={266} radius={radii.section} style={styles.table}>
+        {(['35%', '90%', '100%', '80%', '95%'] as const).map(width => (
+          <Skeleton
+            key={width}
+            width={width}
+            height={14}
+            color="skeletonStrong"
+          />
+        ))}
+      </Skeleton>
+      <Skeleton height={52} radius={radii.control} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, gap: spacing.lg, overflow: 'hidden' },
+  planCard: { alignItems: 'center', justifyContent: 'space-evenly' },
+  table: { justifyContent: 'space-around', paddingHorizontal: spacing.lg },
+});
