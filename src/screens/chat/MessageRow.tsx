@@ -13,7 +13,7 @@ import type { MemberValues } from './useChatMembers';
 
 type Props = ThreadRow & {
   senderName: string;
-  senderGender: Gender;
+  senderGender?: Gender;
   /** False for a guardian, who reads the candidate's name in place of "you". */
   isFromViewer: boolean;
   onShowFailure: (outboxItemId: string) => void;
