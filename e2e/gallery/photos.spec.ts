@@ -1,0 +1,69 @@
+import { Buffer } from 'node:buffer';
+import { expect, test } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
+import {
+  createDraftCandidate,
+  getPortraitPath,
+  pickPhoto,
+  pressButton,
+} from '../support/profileSetup';
+
+test('photo manager', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(await createDraftCandidate(api, 4));
+  await expect(page.getByText(t('photos.emptySubtitle'))).toBeVisible();
+  await captureScreen(page, 'photos-empty');
+
+  for (const portraitName of ['female-01', 'female-01-b']) {
+    await pickPhoto(page, t, getPortraitPath(portraitName));
+  }
+  await expect(page.getByTestId('member-photo')).toHaveCount(2);
+  await captureScreen(page, 'photos');
+
+  await pressButton(page, t('photos.numberedPhoto', { number: 2 }));
+  await expect(page.getByText(t('common.cancel'))).toBeInViewport();
+  await captureScreen(page, 'photos-menu');
+
+  await pressButton(page, t('photos.menu.remove'));
+  await expect(page.getByText(t('photos.removal.title'))).toBeVisible();
+  await captureScreen(page, 'photos-removal-dialog');
+  await pressButton(page, t('common.remove'));
+  await expect(page.getByTestId('member-photo')).toHaveCount(1);
+
+  await page
+    .getByText(t('photos.guidelines.footnote'))
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'photos-guidelines');
+});
+
+test('photo upload states', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(
+    await api.createCandidate('female', 'Maryam'),
+    '/profile',
+  );
+  await pressButton(page, t('profile.changePhotos'));
+  await failRequests(page, '/photos');
+  await pickPhoto(page, t, getPortraitPath('female-01-b'));
+  await expect(page.getByText(t('photos.uploadFailed'))).toBeVisible();
+  await stallRequests(page, '/photos');
+  await pickPhoto(page, t, getPortraitPath('female-01-c'));
+  await expect(
+    page.getByRole('progressbar', { name: t('photos.uploading') }),
+  ).toBeVisible();
+  await captureScreen(page, 'photos-uploads');
+
+  await pressButton(page, t('common.back'));
+  await captureScreen(page, 'photos-unsent-dialog');
+});
+
+test('file that is not a photo', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(await createDraftCandidate(api, 4));
+
+  await pickPhoto(page, t, {
+    name: 'scan.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('%PDF-1.7'),
+  });
+
+  await expect(page.getByText(t('photos.uploadFailed'))).toBeVisible();
+  await captureScreen(page, 'photos-refused');
+});

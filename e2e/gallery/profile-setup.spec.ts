@@ -1,0 +1,98 @@
+import { expect, test } from '../support/fixtures';
+import { abortRequests } from '../support/network';
+import {
+  createDraftCandidate,
+  fillAboutStep,
+  fillBasicsStep,
+  fillCareerStep,
+  fillFaithStep,
+  getProfileSelect,
+  getProfileTextField,
+  getStepIndicator,
+  openProfileSection,
+  pickBirthDate,
+  pressButton,
+} from '../support/profileSetup';
+
+test('setup steps', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(await createDraftCandidate(api, 0));
+  const steps = {
+    basics: fillBasicsStep,
+    faith: fillFaithStep,
+    career: fillCareerStep,
+    about: fillAboutStep,
+  };
+
+  for (const [step, fillStep] of Object.entries(steps)) {
+    await fillStep(page, t);
+    await captureScreen(page, `setup-${step}`);
+    await pressButton(page, t('common.continue'));
+  }
+});
+
+test('setup errors', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(await createDraftCandidate(api, 0));
+  await expect(getStepIndicator(page, t, 1)).toBeVisible();
+  await captureScreen(page, 'setup-empty');
+
+  await pickBirthDate(page, t, `${new Date().getFullYear() - 17}-01-01`);
+  await pressButton(page, t('common.continue'));
+  await expect(page.getByRole('alert')).toHaveCount(4);
+  await captureScreen(page, 'setup-field-errors');
+
+  await fillBasicsStep(page, t);
+  await abortRequests(page, '/profile');
+  await pressButton(page, t('common.continue'));
+  await expect(page.getByText(t('errors.network'))).toBeVisible();
+  await captureScreen(page, 'setup-offline');
+
+  await getProfileSelect(page, t, 'country').click();
+  await expect(
+    page.getByRole('dialog').getByRole('radio').first(),
+  ).toBeInViewport();
+  await captureScreen(page, 'setup-country-sheet');
+});
+
+test('edit profile', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(
+    await api.createCandidate('female', 'Maryam'),
+    '/profile',
+  );
+  await pressButton(page, t('profileSetup.edit.title'));
+  await captureScreen(page, 'edit-profile');
+
+  await openProfileSection(page, t, 'basics');
+  await getProfileTextField(page, t, 'displayName').fill('Mariam');
+  await captureScreen(page, 'edit-profile-step');
+
+  await pressButton(page, t('common.back'));
+  await captureScreen(page, 'edit-profile-unsaved-dialog');
+  await pressButton(page, t('profile.leave.cancel'));
+
+  await pressButton(page, t('common.save'));
+  await captureScreen(page, 'edit-profile-identity-dialog');
+
+  await page.context().setOffline(true);
+  await pressButton(page, t('profileSetup.edit.identityWarning.confirm'));
+  await expect(page.getByText(t('profileSetup.edit.waiting'))).toBeVisible();
+  await captureScreen(page, 'edit-profile-waiting');
+});
+
+test('refused edit', async ({ api, captureScreen, openApp, t }) => {
+  const member = await api.createCandidate('female', 'Maryam', {
+    verification: 'pending',
+  });
+  const page = await openApp(member, '/profile');
+  await pressButton(page, t('profileSetup.edit.title'));
+  await openProfileSection(page, t, 'basics');
+  await getProfileTextField(page, t, 'displayName').fill('1234');
+  await pressButton(page, t('common.save'));
+  await expect(
+    page.getByText(t('profileSetup.edit.failed'), { exact: true }),
+  ).toBeVisible();
+  await captureScreen(page, 'edit-profile-failed');
+
+  await openProfileSection(page, t, 'basics');
+  await expect(getProfileTextField(page, t, 'displayName')).toHaveValue('1234');
+  await captureScreen(page, 'edit-profile-server-error');
+});

@@ -1,0 +1,103 @@
+import { expect, test } from '../support/fixtures';
+import { abortRequests, failRequests, stallRequests } from '../support/network';
+import { getStageMessage, pressButton } from '../support/profileSetup';
+
+function createApplicant(api) {
+  return api.createCandidate('female', 'Maryam', { verification: 'none' });
+}
+
+test('capture and upload', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(await createApplicant(api));
+  await expect(getStageMessage(page, t, 'not_started')).toBeVisible();
+  await captureScreen(page, 'verification-intro');
+
+  for (const [type, screenName] of [
+    ['idImage', 'id'],
+    ['selfie', 'selfie'],
+  ]) {
+    await pressButton(page, t(`verification.documents.${type}.open`));
+    await expect(
+      page.getByText(t(`verification.documents.${type}.instruction`)),
+    ).toBeVisible();
+    await captureScreen(page, `verification-${screenName}-camera`);
+    await pressButton(page, t('verification.camera.capture'));
+    await expect(
+      page.getByText(t(`verification.documents.${type}.review`)),
+    ).toBeVisible();
+    await captureScreen(page, `verification-${screenName}-review`);
+    await pressButton(page, t('verification.camera.accept'));
+  }
+  await captureScreen(page, 'verification-ready');
+
+  await abortRequests(page, '/verification');
+  await pressButton(page, t('verification.submit'));
+  await expect(page.getByText(t('verification.uploadFailed'))).toBeVisible();
+  await captureScreen(page, 'verification-upload-failed');
+
+  await stallRequests(page, '/verification');
+  await pressButton(page, t('common.retry'));
+  await captureScreen(page, 'verification-uploading');
+});
+
+for (const [login, stage] of [
+  ['pending', 'in_review'],
+  ['rejected', 'rejected'],
+  ['maryam', 'verified'],
+]) {
+  test(`stage ${stage}`, async ({ api, captureScreen, openApp, t }) => {
+    const page = await openApp(
+      await api.createSession(`${login}@example.com`),
+      '/verification',
+    );
+
+    await expect(getStageMessage(page, t, stage)).toBeVisible();
+    await captureScreen(page, `verification-${stage.replace('_', '-')}`);
+  });
+}
+
+test('re-verification', async ({ api, captureScreen, openApp, t }) => {
+  const member = await api.createCandidate('female', 'Maryam');
+  await api.sendRequest('PATCH', '/profile', member, { displayName: 'Mariam' });
+
+  const page = await openApp(member, '/verification');
+
+  await expect(getStageMessage(page, t, 'resubmission_required')).toBeVisible();
+  await captureScreen(page, 'verification-resubmission');
+});
+
+test('loading, error and offline', async ({
+  api,
+  captureScreen,
+  openApp,
+  t,
+}) => {
+  const page = await openApp(await createApplicant(api), '/', newPage =>
+    failRequests(newPage, '/verification'),
+  );
+  await expect(page.getByText(t('errors.unavailable'))).toBeVisible();
+  await captureScreen(page, 'verification-error');
+
+  await abortRequests(page, '/verification');
+  await pressButton(page, t('common.retry'));
+  await expect(page.getByText(t('common.offlineView.title'))).toBeVisible();
+  await captureScreen(page, 'verification-offline');
+
+  await stallRequests(page, '/verification');
+  await pressButton(page, t('common.retry'));
+  await captureScreen(page, 'verification-loading');
+});
+
+test.describe('without camera access', () => {
+  test.use({ permissions: [] });
+
+  test('permission denied', async ({ api, captureScreen, openApp, t }) => {
+    const page = await openApp(await createApplicant(api));
+
+    await pressButton(page, t('verification.documents.idImage.open'));
+
+    await expect(
+      page.getByText(t('verification.permission.title')),
+    ).toBeVisible();
+    await captureScreen(page, 'verification-permission-denied');
+  });
+});
