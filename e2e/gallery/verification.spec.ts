@@ -87,6 +87,19 @@ test('loading, error and offline', async ({
   await captureScreen(page, 'verification-loading');
 });
 
+test('camera failure', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(await createApplicant(api));
+  await pressButton(page, t('verification.documents.idImage.open'));
+  await page.locator('video').evaluate(video => {
+    video.play = () => Promise.reject(new Error('Camera is in use'));
+  });
+
+  await pressButton(page, t('verification.camera.capture'));
+
+  await expect(page.getByText(t('verification.camera.failed'))).toBeVisible();
+  await captureScreen(page, 'verification-camera-failure');
+});
+
 test.describe('without camera access', () => {
   test.use({ permissions: [] });
 

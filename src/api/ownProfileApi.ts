@@ -45,6 +45,7 @@ export const ownProfileApi = baseApi.injectEndpoints({
         url: `/profile/steps/${step}`,
         data: values,
       }),
+      onQueryStarted: (_, lifecycle) => cacheProfile({}, lifecycle),
     }),
     editProfile: build.mutation<OwnProfile, EditArguments>({
       query: ({ changes, ...params }) => ({

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
   empty: {
     borderWidth: 1.5,
     borderStyle: 'dashed',
-    borderColor: colors.borderInput,
+    borderColor: colors.primaryDisabled,
   },
   next: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 });

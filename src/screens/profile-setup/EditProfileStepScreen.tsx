@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useOwnerWording } from '../profile/useOwnerWording';
 import LeaveConfirmation from '../shared/LeaveConfirmation';
 import {
+  createFormValues,
   hasStepChanges,
   pickChangedFields,
   showRequestError,
@@ -32,7 +33,10 @@ export default function EditProfileStepScreen({
   // Comparing with the profile at opening keeps another editor's later changes out of the request.
   const [initialProfile] = useState(editedProfile);
   const [failedEdits] = useState(() => listEdits(step, 'failed'));
-  const form = useProfileForm(step, applyEdits(initialProfile, failedEdits));
+  const form = useProfileForm(
+    step,
+    createFormValues(applyEdits(initialProfile, failedEdits)),
+  );
   const [unconfirmedChanges, setUnconfirmedChanges] =
     useState<ProfileChanges>();
   const [isSaved, setIsSaved] = useState(false);

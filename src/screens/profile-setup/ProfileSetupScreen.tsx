@@ -1,76 +1,41 @@
-import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { getCountry } from 'react-native-localize';
-import { useSaveSetupStepMutation } from '../../api/ownProfileApi';
-import type { ProfileChanges } from '../../api/schema.generated';
-import Button from '../../components/Button';
 import { PROFILE_STEPS, type ProfileStep } from '../../constants/profileSteps';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useMe } from '../../hooks/useMe';
-import { useOwnProfileQuery } from '../../hooks/useOwnProfileQuery';
-import { showRequestError } from './profileForm';
-import SetupProgressHeader from './SetupProgressHeader';
-import StepForm from './StepForm';
-import { useProfileForm } from './useProfileForm';
+import { createFormValues, type ProfileFormValues } from './profileForm';
+import SetupStep from './SetupStep';
+
+type UnsavedValuesByStep = Partial<Record<ProfileStep, ProfileFormValues>>;
 
 export default function ProfileSetupScreen() {
-  const { t } = useTranslation();
   const { profile } = useMe();
-  const { refetch } = useOwnProfileQuery();
-  const [saveSetupStep] = useSaveSetupStepMutation();
-  const [step, setStep] = useState<ProfileStep>(
-    PROFILE_STEPS[profile?.completedSteps ?? 0] ?? 'basics',
-  );
-  const form = useProfileForm(step, profile ?? { country: getCountry() });
-  const { getValues, reset } = form;
-  const { errors, isSubmitting } = form.formState;
-
+  const [selectedStep, setSelectedStep] = useState<ProfileStep>();
+  const [unsavedValues, setUnsavedValues] = useState<UnsavedValuesByStep>({});
+  // Derived on each render, because the cached profile at startup can be behind the server's.
+  const step =
+    selectedStep ?? PROFILE_STEPS[profile?.completedSteps ?? 0] ?? 'about';
   const stepIndex = PROFILE_STEPS.indexOf(step);
-  const previousStep = PROFILE_STEPS[stepIndex - 1];
-  const nextStep = PROFILE_STEPS[stepIndex + 1];
-  const openPreviousStep = previousStep && (() => setStep(previousStep));
-  useHardwareBack(openPreviousStep);
+  const savedValues = createFormValues(profile ?? { country: getCountry() });
 
-  // Keeps the values, and suspends validation until the new step is submitted.
-  useEffect(() => reset(getValues()), [getValues, reset, step]);
-
-  async function saveStep(values: ProfileChanges) {
-    const { error } = await saveSetupStep({ step, values });
-    if (error) {
-      showRequestError(form, step, error);
-    } else if (nextStep) {
-      setStep(nextStep);
-    } else {
-      await finishSetup();
-    }
-  }
-
-  /** The navigator replaces this screen once GET /me returns the complete profile. */
-  async function finishSetup() {
-    const { error } = await refetch();
-    if (error) {
-      showRequestError(form, step, error);
-    }
+  function leaveStep(targetIndex: number, valuesToKeep?: ProfileFormValues) {
+    setUnsavedValues({ ...unsavedValues, [step]: valuesToKeep });
+    setSelectedStep(PROFILE_STEPS[targetIndex]);
   }
 
   return (
-    <StepForm
+    <SetupStep
       key={step}
-      form={form}
       step={step}
-      header={
-        <SetupProgressHeader
-          stepNumber={stepIndex + 1}
-          onBack={openPreviousStep}
-        />
+      // The saved gender selects the hijab or the beard question.
+      initialValues={{
+        ...savedValues,
+        ...unsavedValues[step],
+        gender: savedValues.gender,
+      }}
+      onBack={
+        stepIndex > 0 ? values => leaveStep(stepIndex - 1, values) : undefined
       }
-      submitButton={
-        <Button
-          label={t(errors.root ? 'common.retry' : 'common.continue')}
-          isBusy={isSubmitting}
-          onPress={form.handleSubmit(saveStep)}
-        />
-      }
+      onSaved={() => leaveStep(stepIndex + 1)}
     />
   );
 }

@@ -18,7 +18,7 @@ import OnboardingHeader from '../profile-setup/OnboardingHeader';
 
 /** The stages that ask for photos use less height, which keeps both rows in view. */
 const illustrationsByStage = {
-  not_started: { source: introImage, maxHeight: 210 },
+  not_started: { source: introImage, maxHeight: 230 },
   resubmission_required: { source: introImage, maxHeight: 190 },
   rejected: { source: rejectedImage, maxHeight: 160 },
   in_review: { source: pendingImage, maxHeight: 290 },
