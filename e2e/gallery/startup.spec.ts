@@ -27,3 +27,14 @@ test('first start without a network', async ({
   await expect(page.getByText(t('common.offlineView.title'))).toBeVisible();
   await captureScreen(page, 'startup-offline');
 });
+
+test('recovery', async ({ api, captureScreen, openApp, t }) => {
+  const member = await api.createCandidate('female', 'Maryam');
+
+  const page = await openApp(member, '/', newPage =>
+    newPage.route('**/me', route => route.fulfill({ json: {} })),
+  );
+
+  await expect(page.getByText(t('errors.recovery.title'))).toBeVisible();
+  await captureScreen(page, 'startup-recovery');
+});

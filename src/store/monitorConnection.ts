@@ -54,7 +54,11 @@ export function monitorConnection(): AppThunk<() => void> {
     );
 
     socket.onConnect(isReconnection =>
-      dispatch(isReconnection ? connectionRestored() : serverResponded()),
+      dispatch(
+        isReconnection || isOffline()
+          ? connectionRestored()
+          : serverResponded(),
+      ),
     );
     socket.onRejection(() => {
       // If the session was revoked, this refetch gets a 401, which signs the member out.
