@@ -4,6 +4,7 @@ import {
   pressDialogButton,
   writeInterestNote,
 } from '../support/interests';
+import { abortRequests } from '../support/network';
 
 const NOTE =
   'Assalamu alaikum. Your words about a calm, generous home stayed with me.';
@@ -63,11 +64,20 @@ test('daily limit', async ({ api, captureScreen, t }) => {
   await captureScreen(page, 'send-interest-limit');
 });
 
-test('queued, then refused', async ({ api, captureScreen, t }) => {
-  await page.context().setOffline(true);
+test('queued', async ({ captureScreen, t }) => {
+  await abortRequests(page, '/interests');
+
   await submitInterest(t, 'waiting');
   await captureScreen(page, 'send-interest-waiting');
 
+  await pressDialogButton(page, t('common.done'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'send-interest-profile-waiting');
+});
+
+test('queued, then refused', async ({ api, captureScreen, t }) => {
+  await page.context().setOffline(true);
+  await submitInterest(t, 'waiting');
   await pressDialogButton(page, t('common.done'));
   await exhaustDailyLimit(api, sender);
   await page.context().setOffline(false);

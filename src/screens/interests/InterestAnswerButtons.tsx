@@ -25,7 +25,7 @@ export default function InterestAnswerButtons(props: Props) {
         {...props}
         action="accept"
         variant="success"
-        icon={Check}
+        icon={props.size === 'compact' ? Check : undefined}
       />
     </ButtonRow>
   );

@@ -22,7 +22,7 @@ import InterestAnswerButtons from './InterestAnswerButtons';
 import InterestExpiryPill from './InterestExpiryPill';
 import InterestNote from './InterestNote';
 
-const PHOTO_ASPECT_RATIO = 10 / 7;
+const PHOTO_ASPECT_RATIO = 4 / 3;
 
 type Props = {
   interest: InterestResponse;

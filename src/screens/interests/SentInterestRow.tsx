@@ -36,10 +36,18 @@ export default function SentInterestRow({ interest }: Props) {
       : t('interests.sentAgo', { time });
   }
 
+  const statusPill = (
+    <StatusPill
+      label={t(`interests.status.${interest.status}`)}
+      tone={isPending ? 'warning' : 'neutral'}
+    />
+  );
+
   return (
     <Card style={interestRowStyles.card}>
       <ProfileRow
         card={card}
+        trailing={!isPending && statusPill}
         style={interestRowStyles.member}
         onPress={() =>
           navigation.navigate('ProfileDetail', { profileId: card.id })
@@ -50,32 +58,26 @@ export default function SentInterestRow({ interest }: Props) {
         </AppText>
       </ProfileRow>
       {isPending && <InterestNote note={interest.note} />}
-      {write ? (
-        <InterestWriteStatus write={write} />
-      ) : (
+      {write && <InterestWriteStatus write={write} />}
+      {isPending && !write && (
         <View style={styles.footer}>
-          <StatusPill
-            label={t(`interests.status.${interest.status}`)}
-            tone={isPending ? 'warning' : 'neutral'}
-          />
-          {isPending && interest.readAt !== null && (
+          {statusPill}
+          {interest.readAt !== null && (
             <StatusPill
               icon={CheckCheck}
               label={t('interests.seen')}
               tone="info"
             />
           )}
-          {isPending && (
-            <ResolveInterestButton
-              key={interest.id}
-              action="withdraw"
-              variant="neutral"
-              size="compact"
-              card={card}
-              interestId={interest.id}
-              style={styles.withdrawButton}
-            />
-          )}
+          <ResolveInterestButton
+            key={interest.id}
+            action="withdraw"
+            variant="neutral"
+            size="compact"
+            card={card}
+            interestId={interest.id}
+            style={styles.withdrawButton}
+          />
         </View>
       )}
     </Card>

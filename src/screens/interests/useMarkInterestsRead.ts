@@ -8,6 +8,7 @@ import type {
 } from '../../api/schema.generated';
 import { useActor } from '../../hooks/useActor';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
 
 type ViewabilityChange = { viewableItems: ViewToken<InterestResponse>[] };
 
@@ -15,11 +16,12 @@ type ViewabilityChange = { viewableItems: ViewToken<InterestResponse>[] };
 export function useMarkInterestsRead(pages: InterestPage[] | undefined) {
   const { isGuardian } = useActor();
   const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
   const isOffline = useAppSelector(state => state.connection.isOffline);
   const [markInterestsRead] = useMarkInterestsReadMutation();
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
   const markedIdsRef = useRef(new Set<string>());
-  const canMarkRead = isFocused && !isGuardian && !isOffline;
+  const canMarkRead = isFocused && isAppActive && !isGuardian && !isOffline;
 
   useEffect(() => {
     const markedIds = markedIdsRef.current;

@@ -8,11 +8,11 @@ import {
   useMarkAllNotificationsReadMutation,
 } from '../../api/notificationsApi';
 import emptyNotificationsImage from '../../assets/images/illustrations/empty-notifications.webp';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
-import SectionHeading from '../../components/SectionHeading';
 import SkeletonRows from '../../components/SkeletonRows';
 import TabHeader from '../../components/TabHeader';
 import { spacing } from '../../constants/theme';
@@ -75,9 +75,9 @@ export default function NotificationsScreen() {
         ListHeaderComponent={
           unreadCount > 0 ? (
             <View style={styles.toolbar}>
-              <SectionHeading
-                title={t('notifications.unreadCount', { count: unreadCount })}
-              />
+              <AppText variant="label" color="textMuted">
+                {t('notifications.unreadCount', { count: unreadCount })}
+              </AppText>
               <Button
                 label={t('notifications.markAllRead')}
                 variant="text"

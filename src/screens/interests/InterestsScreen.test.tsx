@@ -1,0 +1,179 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  buildInterest,
+  createInterestListRoute,
+} from '../../../test-support/factories/interests';
+import { buildMe } from '../../../test-support/factories/members';
+import {
+  buildErrorResult,
+  NETWORK_ERROR_RESULT,
+} from '../../../test-support/fakeTransports';
+import { renderScreen } from '../../../test-support/renderScreen';
+import InterestsScreen from './InterestsScreen';
+
+const ACCEPT_ROUTE = 'POST /interests/interest-1/accept';
+const REFUSAL = buildErrorResult('verification_required', 'Verify first.');
+const GUARDIAN_OPTIONS = {
+  me: buildMe({ user: { role: 'guardian' } }),
+  actorQuery: { actingProfileId: 'profile-maryam' },
+};
+
+function renderInterests(lists, { routes, ...options } = {}) {
+  return renderScreen(InterestsScreen, {
+    routes: {
+      'GET /interests': createInterestListRoute(lists),
+      'POST /interests/read': {},
+      ...routes,
+    },
+    ...options,
+  });
+}
+
+/** An open dialog's button follows the button of the same name that opened it. */
+async function pressButton(name) {
+  await userEvent.press(
+    (await screen.findAllByRole('button', { name })).at(-1),
+  );
+}
+
+function selectTab(name) {
+  return userEvent.press(screen.getByRole('tab', { name }));
+}
+
+async function acceptInterest(response, options) {
+  const result = await renderInterests(
+    { received: [buildInterest()] },
+    { routes: { [ACCEPT_ROUTE]: response }, ...options },
+  );
+  await pressButton('Accept');
+  return result;
+}
+
+test('one request provides the counts of every tab', async () => {
+  const { server } = await renderInterests({ accepted: [buildInterest()] });
+
+  await screen.findByRole('tab', { name: 'Accepted, 1' });
+
+  expect(server.listRequests('GET /interests')).toHaveLength(1);
+});
+
+test('prevents screen capture', async () => {
+  const { services } = await renderInterests({});
+
+  await screen.findByText('No interests yet');
+
+  expect(services.screenCapture.preventCapture).toHaveBeenCalled();
+});
+
+test('interest:update adds a received interest to the open list', async () => {
+  const { server } = await renderInterests({});
+  await screen.findByText('No interests yet');
+  const interest = buildInterest({ note: 'Salaam' });
+  server.routes['GET /interests'] = createInterestListRoute({
+    received: [interest],
+  });
+
+  act(() =>
+    server.emitServerEvent('interest:update', {
+      profileId: 'profile-maryam',
+      otherProfileId: 'profile-yusuf',
+      interest,
+    }),
+  );
+
+  expect(await screen.findByText('Salaam')).toBeOnTheScreen();
+});
+
+test('an acceptance without a network is shown as waiting', async () => {
+  await acceptInterest(NETWORK_ERROR_RESULT);
+
+  expect(await screen.findByText('Waiting to accept')).toBeOnTheScreen();
+});
+
+test('a refused acceptance shows its reason', async () => {
+  await acceptInterest(REFUSAL);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Verify first/);
+});
+
+test('Retry sends a refused acceptance again', async () => {
+  const { server } = await acceptInterest(REFUSAL);
+  await screen.findByRole('alert');
+  server.routes[ACCEPT_ROUTE] = buildInterest({ status: 'accepted' });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText(/The chat is now open/)).toBeOnTheScreen();
+});
+
+test('Discard restores the buttons after a refusal', async () => {
+  await acceptInterest(REFUSAL);
+
+  await pressButton('Discard');
+
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+});
+
+test('a guardian must confirm an acceptance, which names the candidate', async () => {
+  const { server } = await acceptInterest(buildInterest(), GUARDIAN_OPTIONS);
+
+  expect(screen.getByText(/accepting for .?Maryam/)).toBeOnTheScreen();
+  expect(server.listRequests(ACCEPT_ROUTE)).toEqual([]);
+});
+
+test('a confirmed withdrawal of a guardian carries actingProfileId', async () => {
+  const route = 'POST /interests/interest-1/withdraw';
+  const { server } = await renderInterests(
+    { sent: [buildInterest({ direction: 'sent' })] },
+    {
+      ...GUARDIAN_OPTIONS,
+      routes: { [route]: buildInterest({ status: 'withdrawn' }) },
+    },
+  );
+  await selectTab(/Sent/);
+
+  await pressButton('Withdraw');
+  await pressButton('Withdraw');
+
+  await waitFor(() =>
+    expect(server.listRequests(route)).toMatchObject([
+      { params: GUARDIAN_OPTIONS.actorQuery },
+    ]),
+  );
+});
+
+test.each([
+  [{ readAt: '2027-01-02T12:00:00Z' }, 'Seen'],
+  [{ status: 'expired' }, 'Expired'],
+  [{ isSentByGuardian: true, sentByGuardianName: 'Imran' }, /Sent by .?Imran/],
+  [{ isSentByGuardian: true }, /Sent by a guardian/],
+])('a sent interest with %j shows %s', async (overrides, expectedText) => {
+  await renderInterests({ sent: [buildInterest(overrides)] });
+
+  await selectTab(/Sent/);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  ['a candidate', 'Chat', { interestId: 'interest-1' }, {}],
+  [
+    'a guardian without chat access',
+    'ProfileDetail',
+    { profileId: 'profile-yusuf' },
+    GUARDIAN_OPTIONS,
+  ],
+])(
+  'for %s an accepted interest opens %s',
+  async (_, expectedScreen, expectedParams, options) => {
+    const { onNavigate } = await renderInterests(
+      { accepted: [buildInterest({ status: 'accepted' })] },
+      options,
+    );
+    await selectTab(/Accepted/);
+
+    await pressButton(/Yusuf/);
+
+    expect(onNavigate).toHaveBeenCalledWith(expectedScreen, expectedParams);
+  },
+);
