@@ -68,3 +68,25 @@ test('loading', async ({ api, captureScreen, openApp, t }) => {
   ).toBeVisible();
   await captureScreen(page, 'notifications-loading');
 });
+
+test('guardian', async ({ api, captureScreen, openApp, t }) => {
+  const candidate = await api.createCandidate('female', 'Maryam');
+  const guardian = await api.createGuardian('Imran Siddiqui', [candidate]);
+  await api.createAcceptedInterest(
+    candidate,
+    await api.createCandidate('male', 'Hamza'),
+  );
+  await api.sendInterest(await api.createCandidate('male', 'Yusuf'), candidate);
+  const page = await openApp(guardian);
+
+  await page.getByRole('tab', { name: t('common.tabs.notifications') }).click();
+  const notification = page.getByRole('button', { name: 'Yusuf' });
+  await expect(notification).toBeVisible();
+  await captureScreen(page, 'notifications-guardian');
+
+  await notification.click();
+  await page
+    .getByRole('button', { name: t('interests.actions.accept'), exact: true })
+    .click();
+  await captureScreen(page, 'interests-guardian-accept-dialog');
+});
