@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { abortRequests } from '../support/network';
 import { createNewAccount } from '../support/signIn';
 
 test('candidate settings', async ({ api, captureScreen, openApp, t }) => {
@@ -11,6 +12,22 @@ test('candidate settings', async ({ api, captureScreen, openApp, t }) => {
   await page.getByRole('button', { name: t('settings.signOut') }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'settings-sign-out');
+});
+
+test('unsent items', async ({ api, captureScreen, openApp, t }) => {
+  const member = await api.createCandidate('female', 'Maryam');
+  const page = await openApp(member, '/settings');
+  await page.getByRole('button', { name: t('settings.privacy') }).click();
+  await abortRequests(page, '/privacy');
+  await page.getByRole('switch', { name: t('privacy.lock.title') }).click();
+  await page.getByRole('button', { name: t('common.back') }).click();
+
+  await expect(page.getByText(t('settings.unsentItems'))).toBeVisible();
+  await captureScreen(page, 'settings-unsent-items');
+
+  await page.getByRole('button', { name: t('settings.signOut') }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'settings-sign-out-unsent-items');
 });
 
 test('settings before a role', async ({ api, captureScreen, openApp, t }) => {
