@@ -39,7 +39,7 @@ export default function BenefitTable({ summary }: Props) {
   }
 
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={styles.table}>
       <View style={styles.row}>
         <AppText role="heading" variant="section" style={styles.benefit}>
           {t('premium.benefits.title')}
@@ -105,7 +105,8 @@ function renderValue(
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', minHeight: 53 },
+  table: { flexGrow: 1 },
+  row: { flexGrow: 1, flexDirection: 'row', minHeight: 42 },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.borderCard },
   benefit: {
     flex: 1,

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import lanternImage from '../../assets/images/illustrations/lantern.webp';
 import crownImage from '../../assets/images/illustrations/premium-crown.webp';
 import AppText from '../../components/AppText';
@@ -25,6 +25,9 @@ const LANTERN_LAYOUTS = [
   { end: 0, width: '25%' },
 ] as const;
 
+const MAX_CROWN_HEIGHT = 74;
+const CROWN_TO_WINDOW_HEIGHT_RATIO = 0.09;
+
 type Props = { activeUntil: string | null; planQuery: BillingPlanQuery };
 
 export default function PremiumPlanCard({
@@ -33,6 +36,10 @@ export default function PremiumPlanCard({
 }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
+  const crownHeight = Math.min(
+    MAX_CROWN_HEIGHT,
+    useWindowDimensions().height * CROWN_TO_WINDOW_HEIGHT_RATIO,
+  );
 
   function renderStatus() {
     if (activeUntil !== null) {
@@ -87,7 +94,10 @@ export default function PremiumPlanCard({
       </View>
       <View style={styles.heading}>
         <View aria-hidden>
-          <Image source={crownImage} style={styles.crown} />
+          <Image
+            source={crownImage}
+            style={[styles.crown, { height: crownHeight }]}
+          />
         </View>
         <RichText
           role="heading"
@@ -110,18 +120,18 @@ export default function PremiumPlanCard({
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
     alignItems: 'center',
-    gap: spacing.lg,
+    justifyContent: 'space-evenly',
+    gap: spacing.xs,
     overflow: 'hidden',
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xl,
-    paddingBottom: 30,
+    padding: spacing.md,
     borderRadius: radii.section,
     backgroundColor: colors.primary,
   },
   lantern: { position: 'absolute', top: 0, aspectRatio: 4 / 5 },
   heading: { alignItems: 'center', gap: 2 },
-  crown: { width: 88, height: 74, marginBottom: spacing.sm },
+  crown: { aspectRatio: 6 / 5, marginBottom: spacing.sm },
   price: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -134,6 +144,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     maxWidth: '100%',
+    marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radii.sheet,

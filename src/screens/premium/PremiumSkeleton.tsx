@@ -13,12 +13,12 @@ export default function PremiumSkeleton() {
       aria-label={t('common.loading')}
       style={styles.column}
     >
-      <Skeleton height={256} radius={radii.section} style={styles.planCard}>
+      <Skeleton radius={radii.section} style={styles.planCard}>
         <Skeleton width={64} height={64} color="skeletonStrong" />
         <Skeleton width={210} height={24} color="skeletonStrong" />
         <Skeleton width={150} height={40} color="skeletonStrong" />
       </Skeleton>
-      <Skeleton height={266} radius={radii.section} style={styles.table}>
+      <Skeleton radius={radii.section} style={styles.table}>
         {(['35%', '90%', '100%', '80%', '95%'] as const).map(width => (
           <Skeleton
             key={width}
@@ -34,7 +34,11 @@ export default function PremiumSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, gap: spacing.lg, overflow: 'hidden' },
-  planCard: { alignItems: 'center', justifyContent: 'space-evenly' },
-  table: { justifyContent: 'space-around', paddingHorizontal: spacing.lg },
+  column: { flex: 1, gap: spacing.lg, paddingBottom: 96 },
+  planCard: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
+  table: {
+    flex: 1,
+    justifyContent: 'space-around',
+    paddingHorizontal: spacing.lg,
+  },
 });
