@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildMe } from '../../../test-support/factories/members';
@@ -28,7 +29,8 @@ async function renderPremium({
 } = {}) {
   const billing = {
     store: 'app_store',
-    getPlan: async () => PLAN,
+    // A microtask would update the screen before renderScreen returns, outside act().
+    getPlan: () => setImmediate(PLAN),
     purchase: jest.fn(async () => ({
       status: 'completed',
       storeReceipt: RECEIPT,
@@ -205,7 +207,10 @@ test.each([
 test('Retry loads the price after the store failed', async () => {
   const getPlan = jest
     .fn()
-    .mockRejectedValueOnce(new Error('offline'))
+    .mockImplementationOnce(async () => {
+      await setImmediate();
+      throw new Error('offline');
+    })
     .mockResolvedValue(PLAN);
   await renderPremium({ billing: { getPlan } });
 
