@@ -39,6 +39,12 @@ textarea {
   field-sizing: content;
 }
 
+/* A covered stack screen keeps its layout on a phone. Without one, a list loses its scroll position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .camera-video {
   position: absolute;
   width: 100%;

@@ -11,12 +11,39 @@ async function createPair(api, memberName) {
   };
 }
 
+/** Registering the push token is the last request of a cold start. */
+async function openAppAndWaitForStartup(openApp, member, path) {
+  let registration;
+  const page = await openApp(member, path, newPage => {
+    registration = newPage.waitForResponse('**/push-token');
+  });
+  await registration;
+  return page;
+}
+
 function getCards(page) {
   return page.getByRole('button', { name: /shared values/ });
 }
 
 function getCard(page, displayName) {
   return getCards(page).filter({ hasText: displayName });
+}
+
+/** Scrolls until the card at `index` is mounted, and returns it. */
+async function scrollToSuggestion(api, page, viewer, index) {
+  const { items } = await api.sendRequest(
+    'GET',
+    '/discover?pageSize=50',
+    viewer,
+  );
+  const { displayName, age } = items[index];
+  const card = getCard(page, `${displayName}, ${age}`).first();
+  await getCards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 700);
+    await expect(card).toBeAttached({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+  return card;
 }
 
 test('acceptance 2: unverified Discover', async ({ api, openApp }) => {
@@ -33,8 +60,7 @@ test('acceptance 2: unverified Discover', async ({ api, openApp }) => {
 
 test('opening Discover costs one API request', async ({ api, openApp }) => {
   const { viewer } = await createPair(api, 'Barirah');
-  const page = await openApp(viewer, '/profile');
-  await page.waitForLoadState('networkidle');
+  const page = await openAppAndWaitForStartup(openApp, viewer, '/profile');
   const requests = recordApiRequests(page);
 
   await page.getByRole('tab', { name: 'Discover' }).click();
@@ -48,9 +74,8 @@ test('opening Profile Detail costs one API request', async ({
   openApp,
 }) => {
   const { viewer, member } = await createPair(api, 'Juwayriya');
-  const page = await openApp(viewer);
+  const page = await openAppAndWaitForStartup(openApp, viewer, '/discover');
   await expect(getCard(page, 'Juwayriya')).toBeVisible();
-  await page.waitForLoadState('networkidle');
   const requests = recordApiRequests(page);
 
   await getCard(page, 'Juwayriya').click();
@@ -61,21 +86,25 @@ test('opening Profile Detail costs one API request', async ({
 
 test('scrolling loads the next page', async ({ api, openApp }) => {
   const viewer = await api.createSession('yusuf@example.com');
-  const { items } = await api.sendRequest(
-    'GET',
-    '/discover?pageSize=22',
-    viewer,
-  );
-  const { displayName, age } = items.at(-1);
   const page = await openApp(viewer);
-  await getCards(page).first().hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 700);
-    await expect(page.getByText(`${displayName}, ${age}`).first()).toBeAttached(
-      { timeout: 500 },
-    );
-  }).toPass({ intervals: [0] });
+  const card = await scrollToSuggestion(api, page, viewer, 21);
+
+  await expect(card).toBeVisible();
+});
+
+test('going back from a profile keeps the scroll position', async ({
+  api,
+  openApp,
+}) => {
+  const viewer = await api.createSession('yusuf@example.com');
+  const page = await openApp(viewer);
+  const card = await scrollToSuggestion(api, page, viewer, 5);
+  await card.click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(card).toBeInViewport();
 });
 
 test('age and country filters narrow the suggestions', async ({

@@ -64,10 +64,9 @@ const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'flex-start',
     columnGap: spacing.sm,
   },
-  title: { maxWidth: '100%', paddingVertical: 2 },
+  title: { flexGrow: 1, flexBasis: '45%', paddingVertical: 2 },
   shortlistButton: { position: 'absolute', top: 7, end: 7 },
 });

@@ -1,8 +1,8 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Calendar from 'lucide-react-native/icons/calendar';
-import Gem from 'lucide-react-native/icons/gem';
 import Globe from 'lucide-react-native/icons/globe';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -58,7 +58,7 @@ export default function ProfileSections({ card, details, isPreview }: Props) {
       value: details.beard && t(`options.beard.${details.beard}`),
     },
     {
-      icon: Gem,
+      icon: HeartHandshake,
       label: t('profileDetail.fields.maritalHistory'),
       value: t(`options.maritalHistory.${details.maritalHistory}`),
     },
