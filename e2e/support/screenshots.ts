@@ -12,13 +12,20 @@ export async function saveScreenshots(page, language, screenName) {
   const outputDirectory = join(__dirname, '../screenshots', language);
   await mkdir(outputDirectory, { recursive: true });
   for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
+    await resizeViewport(page, viewport);
     const fileName = `${screenName}-${viewport.width}.png`;
     await writeFile(
       join(outputDirectory, fileName),
       await captureStableScreenshot(page),
     );
   }
+}
+
+/** An open sheet moves only when its own size changes, so the width changes after the new height has rendered. */
+async function resizeViewport(page, { width, height }) {
+  await page.setViewportSize({ width: width + 1, height });
+  await captureStableScreenshot(page);
+  await page.setViewportSize({ width, height });
 }
 
 /** Captures until two consecutive images are equal. A spinner never is, hence the limit. */
