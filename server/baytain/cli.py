@@ -1,10 +1,13 @@
 """Operator commands: `python -m baytain.cli --help`."""
 
+from datetime import UTC, datetime
+
 import click
 
 from baytain.database import commit_transaction
 from baytain.errors.common import ApiError
 from baytain.operations.account_setup import create_staff_account
+from baytain.operations.audit_log import stream_audit_log
 from baytain.production import create_production_app
 from baytain.schemas.identifiers import normalize_identifier
 
@@ -26,6 +29,20 @@ def create_staff(phone_or_email: str, name: str | None) -> None:
             raise click.ClickException(f"{phone_or_email}: {error}") from error
         commit_transaction()
         click.echo(f"{user.phone_or_email} can sign in as staff.")
+
+
+@run_cli.command("print-audit-log")
+@click.option("--since", type=click.DateTime(), help="The earliest time to print, in UTC.")
+@click.option("--account", help="The phone number or e-mail address of a staff member or member.")
+def print_audit_log(since: datetime | None, account: str | None) -> None:
+    """Print what staff viewed and decided, oldest first, as one JSON object per line."""
+    try:
+        identifier = None if account is None else normalize_identifier(account)
+    except ApiError as error:
+        raise click.BadParameter(str(error), param_hint="--account") from error
+    with create_production_app().app_context():
+        for entry in stream_audit_log(since.replace(tzinfo=UTC) if since else None, identifier):
+            click.echo(entry.model_dump_json(exclude_none=True))
 
 
 if __name__ == "__main__":

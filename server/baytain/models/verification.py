@@ -45,10 +45,12 @@ class VerificationSubmission(Model):
     id_image_key: Mapped[str | None] = mapped_column(unique=True)
     selfie_key: Mapped[str | None] = mapped_column(unique=True)
     status: Mapped[SubmissionStatus] = mapped_column(default=SubmissionStatus.PENDING)
+    # While pending, the reviewer who opened it last, at opened_at; afterwards, the one who decided.
     reviewer_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     reason: Mapped[RejectReason | None]
     note: Mapped[str | None]
     submitted_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    opened_at: Mapped[datetime | None]
     decided_at: Mapped[datetime | None]

@@ -5,8 +5,9 @@ from uuid import UUID
 
 from flask_socketio import SocketIO, disconnect
 
-from baytain.database import run_after_commit
-from baytain.models.profiles import Profile
+from baytain.database import db, run_after_commit
+from baytain.models.accounts import User
+from baytain.models.profiles import AccountStatus, Profile
 from baytain.policies.actors import list_acting_user_ids
 from baytain.schemas.common import ServerEvent
 
@@ -25,6 +26,12 @@ def emit_event(recipient_ids: Iterable[UUID], event: ServerEvent) -> None:
         payload = event.model_dump(mode="json")
         # The type stubs omit the list form of `to`, which python-socketio documents.
         run_after_commit(lambda: socketio.emit(event.event_name, payload, to=rooms))  # type: ignore[arg-type]
+
+
+def emit_user_event(user_id: UUID, event: ServerEvent) -> None:
+    """Emit event to user_id, unless that account is blocked or deleted."""
+    if db.session.get_one(User, user_id).status is AccountStatus.ACTIVE:
+        emit_event([user_id], event)
 
 
 def emit_profile_event(profile: Profile, event: ServerEvent) -> None:

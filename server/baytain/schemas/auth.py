@@ -17,18 +17,21 @@ class SignInMethods(Schema):
     can_send_sms: bool
 
 
-class SendCodeRequest(Schema):
+class IdentifierRequest(Schema):
     # Declared first, because the validator of phone_or_email reads it.
     country: str | None = Field(
         None, pattern=r"^[A-Z]{2}$", description="The country of a number in national format."
     )
     phone_or_email: str = Field(max_length=320)
-    language: Language | None = None
 
     @field_validator("phone_or_email")
     @classmethod
     def normalize_phone_or_email(cls, text: str, info: ValidationInfo) -> str:
         return normalize_identifier(text, info.data.get("country"))
+
+
+class SendCodeRequest(IdentifierRequest):
+    language: Language | None = None
 
 
 class SendCodeResponse(Schema):

@@ -1,7 +1,5 @@
 """Photo requests, blocks and reports."""
 
-from uuid import uuid4
-
 from sqlalchemy import ColumnElement, and_, select, update
 
 from baytain.database import db
@@ -9,9 +7,8 @@ from baytain.models.chat import Conversation, Message, MessageKind
 from baytain.models.notifications import NotificationKind
 from baytain.models.photo_requests import PhotoRequestStatus
 from baytain.models.profiles import Profile
-from baytain.models.reports import Report, ReportedMessage
 from dev.factories.pairs import create_block, create_photo_request
-from dev.factories.rows import insert_row
+from dev.factories.reports import create_report
 from dev.seed.notifications import seed_notification
 from dev.seed.records import BlockRecord, PhotoRequestRecord, ReportRecord
 
@@ -43,23 +40,12 @@ def seed_block(record: BlockRecord, profiles: dict[str, Profile]) -> None:
 def seed_report(record: ReportRecord, profiles: dict[str, Profile]) -> None:
     """Create an open report that attaches the pair's messages, if they have any."""
     reporter, target = profiles[record.reporter], profiles[record.target]
-    report = insert_row(
-        Report(
-            reporter_user_id=reporter.user_id,
-            target_profile_id=target.id,
-            client_id=uuid4().hex,
-            reason=record.reason,
-            text=record.text,
-            created_at=record.created_at,
-        )
-    )
     message_ids = db.session.scalars(
         select(Message.id)
         .join(Conversation)
         .where(_build_pair_filter(reporter, target), Message.kind == MessageKind.TEXT)
     )
-    for message_id in message_ids.all():
-        insert_row(ReportedMessage(report_id=report.id, message_id=message_id))
+    create_report(reporter, target, message_ids.all(), reason=record.reason, text=record.text, created_at=record.created_at)
 
 
 def _build_pair_filter(profile: Profile, other_profile: Profile) -> ColumnElement[bool]:

@@ -897,6 +897,7 @@ def upgrade() -> None:
         ),
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["profile_id"],
@@ -939,6 +940,78 @@ def upgrade() -> None:
         ["submitted_at", "id"],
         unique=False,
         postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "audit_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "submission_viewed",
+                "id_image_viewed",
+                "selfie_viewed",
+                "submission_approved",
+                "submission_rejected",
+                "report_viewed",
+                "report_dismissed",
+                "photo_removed",
+                "account_viewed",
+                "account_not_found",
+                "account_blocked",
+                "account_unblocked",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("staff_user_id", sa.Uuid(), nullable=True),
+        sa.Column("member_user_id", sa.Uuid(), nullable=True),
+        sa.Column("submission_id", sa.Uuid(), nullable=True),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_user_id"],
+            ["users.id"],
+            name=op.f("fk_audit_records_member_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_audit_records_report_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_user_id"],
+            ["users.id"],
+            name=op.f("fk_audit_records_staff_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["submission_id"],
+            ["verification_submissions.id"],
+            name=op.f("fk_audit_records_submission_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_records")),
+        sa.UniqueConstraint("sequence_number", name=op.f("uq_audit_records_sequence_number")),
+    )
+    op.create_index(
+        op.f("ix_audit_records_created_at"), "audit_records", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_records_member_user_id"), "audit_records", ["member_user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_records_report_id"), "audit_records", ["report_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_records_staff_user_id"), "audit_records", ["staff_user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_records_submission_id"), "audit_records", ["submission_id"], unique=False
     )
     op.create_table(
         "conversations",
@@ -1080,6 +1153,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_conversations_profile_b_id"), table_name="conversations")
     op.drop_index(op.f("ix_conversations_profile_a_id"), table_name="conversations")
     op.drop_table("conversations")
+    op.drop_index(op.f("ix_audit_records_submission_id"), table_name="audit_records")
+    op.drop_index(op.f("ix_audit_records_staff_user_id"), table_name="audit_records")
+    op.drop_index(op.f("ix_audit_records_report_id"), table_name="audit_records")
+    op.drop_index(op.f("ix_audit_records_member_user_id"), table_name="audit_records")
+    op.drop_index(op.f("ix_audit_records_created_at"), table_name="audit_records")
+    op.drop_table("audit_records")
     op.drop_index(
         op.f("ix_verification_submissions_submitted_at_id"),
         table_name="verification_submissions",

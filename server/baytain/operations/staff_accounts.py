@@ -1,0 +1,82 @@
+"""Account lookup, and the staff block. A block deletes nothing, so that it can be reversed."""
+
+from contextlib import ExitStack
+from uuid import UUID
+
+from sqlalchemy import select
+
+from baytain.database import db
+from baytain.errors.common import NotFoundError
+from baytain.errors.staff import StaffAccountProtectedError
+from baytain.models.accounts import Role, User
+from baytain.models.audit import AuditAction
+from baytain.models.profiles import AccountStatus, Profile
+from baytain.operations.audit_log import record_staff_action
+from baytain.operations.conversation_state import emit_conversation_updates
+from baytain.operations.guardian_links import publish_link_change
+from baytain.operations.linked_candidates import list_candidate_links
+from baytain.operations.locks import lock_row, lock_rows
+from baytain.operations.profile_access_events import emit_profile_access_event
+from baytain.policies.actors import select_guardian_ids
+from baytain.policies.staff_access import can_change_account_status
+from baytain.realtime.publishing import emit_event
+from baytain.schemas.guardians import GuardianLinkUpdateEvent, GuardianUnlinkEvent
+from baytain.schemas.me import AccountUpdateEvent
+
+
+def find_account(staff: User, identifier: str) -> User | None:
+    user = db.session.scalar(select(User).filter_by(phone_or_email=identifier))
+    if user is None:
+        record_staff_action(staff, AuditAction.ACCOUNT_NOT_FOUND, member_user_id=None)
+    else:
+        record_staff_action(staff, AuditAction.ACCOUNT_VIEWED, user.id)
+    return user
+
+
+def block_account(staff: User, user_id: UUID, report_id: UUID | None = None) -> User:
+    user = _change_status(user_id, AccountStatus.BLOCKED)
+    record_staff_action(staff, AuditAction.ACCOUNT_BLOCKED, user.id, report_id=report_id)
+    return user
+
+
+def unblock_account(staff: User, user_id: UUID) -> User:
+    user = _change_status(user_id, AccountStatus.ACTIVE)
+    record_staff_action(staff, AuditAction.ACCOUNT_UNBLOCKED, user.id)
+    return user
+
+
+def _change_status(user_id: UUID, status: AccountStatus) -> User:
+    user = lock_row(User, user_id)
+    if not can_change_account_status(user):
+        raise StaffAccountProtectedError if user.role is Role.STAFF else NotFoundError
+    if user.status is status:
+        return user
+    if user.profile is not None:
+        _change_candidate_status(lock_row(Profile, user.profile.id), status)
+    elif user.role is Role.GUARDIAN:
+        _change_guardian_status(user, status)
+    else:
+        user.set_status(status)
+    emit_event([user.id], AccountUpdateEvent())
+    return user
+
+
+def _change_candidate_status(profile: Profile, status: AccountStatus) -> None:
+    guardian_ids = db.session.scalars(select_guardian_ids(profile.id)).all()
+    if status is AccountStatus.BLOCKED:
+        emit_profile_access_event(profile)
+        profile.user.set_status(status)
+        emit_event(guardian_ids, GuardianUnlinkEvent(profile_id=profile.id))
+    else:
+        profile.user.set_status(status)
+        emit_profile_access_event(profile)
+        emit_event(guardian_ids, GuardianLinkUpdateEvent())
+    emit_conversation_updates(profile)
+
+
+def _change_guardian_status(guardian: User, status: AccountStatus) -> None:
+    candidate_ids = [profile.id for _, profile in list_candidate_links(guardian)]
+    with ExitStack() as link_changes:
+        for profile in lock_rows(Profile, candidate_ids):
+            link_changes.enter_context(publish_link_change(profile))
+        guardian.set_status(status)
