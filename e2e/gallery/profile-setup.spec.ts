@@ -96,3 +96,23 @@ test('refused edit', async ({ api, captureScreen, openApp, t }) => {
   await expect(getProfileTextField(page, t, 'displayName')).toHaveValue('1234');
   await captureScreen(page, 'edit-profile-server-error');
 });
+
+test('editing as a guardian', async ({ api, captureScreen, openApp, t }) => {
+  const candidate = await api.createCandidate('female', 'Maryam');
+  const page = await openApp(
+    await api.createGuardian('Imran Siddiqui', [candidate]),
+  );
+  await page
+    .getByRole('button', { name: t('guardian.home.editProfile') })
+    .click();
+  await openProfileSection(page, t, 'faith');
+  await captureScreen(page, 'edit-profile-guardian-step');
+  await page
+    .getByRole('button', { name: t('common.back'), exact: true })
+    .last()
+    .click();
+
+  await page.getByRole('button', { name: t('photos.title') }).click();
+  await expect(page.getByText(t('photos.subtitle'))).toBeVisible();
+  await captureScreen(page, 'photos-guardian');
+});
