@@ -117,3 +117,27 @@ for (const [verification, stage] of [
     await captureScreen(page, `discover-verification-${verification}`);
   });
 }
+
+test('as a guardian', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(await api.createSession('guardian@example.com'));
+  await page
+    .getByRole('button', { name: t('common.tabs.shortlist') })
+    .first()
+    .click();
+  await expect(page.getByText(t('shortlist.addedByYou')).first()).toBeVisible();
+  await captureScreen(page, 'shortlist-guardian');
+
+  await page.getByRole('tab', { name: t('common.tabs.discover') }).click();
+  const placeholder = page.getByTestId('photo-placeholder');
+  const card = page.getByRole('button').filter({ has: placeholder }).first();
+  await expect(card).toBeVisible();
+  await captureScreen(page, 'discover-guardian');
+
+  await card.click();
+  const valueRow = page.getByRole('listitem').first();
+  await expect(valueRow).toBeVisible();
+  await captureScreen(page, 'profile-detail-guardian');
+
+  await valueRow.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-detail-guardian-values');
+});

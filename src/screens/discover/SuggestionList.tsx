@@ -7,7 +7,6 @@ import {
 } from '../../api/profilesApi';
 import type { FullProfileCard } from '../../api/schema.generated';
 import emptyIllustration from '../../assets/images/illustrations/empty-discover.webp';
-import { spacing } from '../../constants/theme';
 import { useActorQuery } from '../../hooks/useActor';
 import { EMPTY_FILTERS } from '../../store/discoverFiltersSlice';
 import InterestQuotaRow from '../interests/InterestQuotaRow';
