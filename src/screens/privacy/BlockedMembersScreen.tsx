@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useListBlocksInfiniteQuery } from '../../api/blocksApi';
-import emptyIllustration from '../../assets/images/illustrations/welcome-privacy.webp';
+import emptyIllustration from '../../assets/images/illustrations/locked-profile.webp';
 import AppText from '../../components/AppText';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
-import SkeletonRows from '../../components/SkeletonRows';
 import { spacing } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/types';
 import PagedList from '../shared/PagedList';
 import BlockedMemberCard from './BlockedMemberCard';
+import BlockedMembersSkeleton from './BlockedMembersSkeleton';
 
 export default function BlockedMembersScreen({
   navigation,
@@ -29,7 +29,7 @@ export default function BlockedMembersScreen({
     >
       <PagedList
         query={query}
-        skeleton={<SkeletonRows rowCount={3} style={styles.skeleton} />}
+        skeleton={<BlockedMembersSkeleton />}
         emptyState={{
           illustration: emptyIllustration,
           title: t('privacy.blockedMembers.emptyTitle'),
@@ -51,5 +51,4 @@ export default function BlockedMembersScreen({
 
 const styles = StyleSheet.create({
   introduction: { padding: spacing.xs, paddingBottom: spacing.lg },
-  skeleton: { padding: spacing.lg },
 });

@@ -1,15 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import SwitchRow from '../../components/SwitchRow';
+import { spacing } from '../../constants/theme';
+import { useActor } from '../../hooks/useActor';
 import WriteStatusNote from '../safety/WriteStatusNote';
 import { usePrivacySetting } from './usePrivacySetting';
 
 export default function GuardianChatAccessSwitch() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { value, setValue, write } = usePrivacySetting('guardianChatAccess');
+  const { profile } = useActor();
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
+  const isUnavailable = !value && !profile.hasGuardian;
 
   // Allowing access discloses the history and leaves a permanent notice, so it is confirmed first.
   function changeAccess(isAllowed: boolean) {
@@ -30,10 +38,24 @@ export default function GuardianChatAccessSwitch() {
       <SwitchRow
         icon={UsersRound}
         title={t('privacy.guardianChatAccess.title')}
-        description={t('privacy.guardianChatAccess.description')}
+        description={t(
+          isUnavailable
+            ? 'privacy.guardianChatAccess.withoutGuardian'
+            : 'privacy.guardianChatAccess.description',
+        )}
         value={value}
+        isDisabled={isUnavailable}
         onChange={changeAccess}
       />
+      {isUnavailable && (
+        <Button
+          label={t('privacy.guardianChatAccess.linkGuardian')}
+          variant="outline"
+          size="compact"
+          onPress={() => navigation.navigate('GuardianLink')}
+          style={styles.linkButton}
+        />
+      )}
       <WriteStatusNote write={write} />
       <ConfirmDialog
         isOpen={isConfirmationOpen}
@@ -47,3 +69,7 @@ export default function GuardianChatAccessSwitch() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  linkButton: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+});

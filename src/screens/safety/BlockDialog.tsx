@@ -6,6 +6,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import { showSuccessToast } from '../../utils/toast';
 import BlockEffects from './BlockEffects';
+import BlockStatusNote from './BlockStatusNote';
 import { useBlockWrite } from './useBlockWrite';
 import { useTrackedWrite } from './useTrackedWrite';
 
@@ -17,7 +18,7 @@ type Props = {
   onClose: () => void;
 };
 
-/** Stays open until the write is applied or delayed; BlockStatusNote then shows a delayed one. */
+/** Closes when the server confirms. Closing it earlier leaves the write queued. */
 export default function BlockDialog({
   action,
   profileId,
@@ -30,6 +31,7 @@ export default function BlockDialog({
   const previousWrite = useBlockWrite(profileId);
   const { status, errorMessage, submitWrite, stopTracking } = useTrackedWrite();
   const isBlocked = action === 'block';
+  const isWaiting = status === 'sending' || status === 'delayed';
 
   function closeDialog() {
     stopTracking();
@@ -47,15 +49,15 @@ export default function BlockDialog({
     });
   }
 
-  const handleStatusChange = useEffectEvent(() => {
-    if (status === 'applied') {
-      showSuccessToast(t(`safety.${action}.applied`, { name }));
-    }
-    if (status === 'applied' || status === 'delayed') {
-      closeDialog();
-    }
+  const handleApplied = useEffectEvent(() => {
+    showSuccessToast(t(`safety.${action}.applied`, { name }));
+    closeDialog();
   });
-  useEffect(() => handleStatusChange(), [status]);
+  useEffect(() => {
+    if (status === 'applied') {
+      handleApplied();
+    }
+  }, [status]);
 
   return (
     <ConfirmDialog
@@ -65,12 +67,17 @@ export default function BlockDialog({
       message={t(`safety.${action}.message`)}
       confirmLabel={t(`safety.${action}.confirm`)}
       isDestructive={isBlocked}
-      isBusy={status === 'sending'}
+      cancelLabel={t(isWaiting ? 'common.close' : 'common.cancel')}
+      isBusy={isWaiting}
       error={errorMessage}
       onConfirm={submitBlock}
       onClose={closeDialog}
     >
-      {isBlocked && <BlockEffects />}
+      {status === 'delayed' ? (
+        <BlockStatusNote profileId={profileId} isFullBleed={false} />
+      ) : (
+        isBlocked && <BlockEffects />
+      )}
     </ConfirmDialog>
   );
 }

@@ -1,10 +1,11 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   reportReasonValues,
   type ReportReason,
 } from '../../api/schema.generated';
-import FieldError from '../../components/FieldError';
+import FormField from '../../components/FormField';
 import RadioRow from '../../components/RadioRow';
 import SettingsGroup from '../../components/SettingsGroup';
 import TextField from '../../components/TextField';
@@ -19,6 +20,7 @@ type Props = { control: Control<ReportValues> };
 
 export default function ReportFields({ control }: Props) {
   const { t } = useTranslation();
+  const reasonLabel = t('safety.report.reasonLabel');
   const reason = useController({
     control,
     name: 'reason',
@@ -36,18 +38,21 @@ export default function ReportFields({ control }: Props) {
 
   return (
     <>
-      <FieldError message={reason.fieldState.error?.message} />
-      <SettingsGroup title={t('safety.report.reasonLabel')} role="radiogroup">
-        {reportReasonValues.map(value => (
-          <RadioRow
-            key={value}
-            title={t(`options.reportReason.${value}`)}
-            description={t(`safety.report.reasonDescriptions.${value}`)}
-            isSelected={reason.field.value === value}
-            onPress={() => reason.field.onChange(value)}
-          />
-        ))}
-      </SettingsGroup>
+      <FormField label={reasonLabel} error={reason.fieldState.error?.message}>
+        <View role="radiogroup" aria-label={reasonLabel}>
+          <SettingsGroup>
+            {reportReasonValues.map(value => (
+              <RadioRow
+                key={value}
+                title={t(`options.reportReason.${value}`)}
+                description={t(`safety.report.reasonDescriptions.${value}`)}
+                isSelected={reason.field.value === value}
+                onPress={() => reason.field.onChange(value)}
+              />
+            ))}
+          </SettingsGroup>
+        </View>
+      </FormField>
       <TextField
         ref={text.field.ref}
         label={t('safety.report.noteLabel')}

@@ -7,8 +7,9 @@ const DELAY_THRESHOLD_MS = 800;
 /** True while `write` is waiting, except for the moment that a fast network needs to confirm it. */
 export function useIsWriteDelayed(write?: OutboxItem): boolean {
   const isOffline = useAppSelector(state => state.connection.isOffline);
-  const [delayedWriteId, setDelayedWriteId] = useState<string>();
   const waitingWriteId = write?.status === 'waiting' ? write.id : undefined;
+  // A write that was queued before the component mounted counts as delayed at once.
+  const [delayedWriteId, setDelayedWriteId] = useState(waitingWriteId);
 
   useEffect(() => {
     if (waitingWriteId === undefined) {

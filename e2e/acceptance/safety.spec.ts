@@ -1,0 +1,190 @@
+import { expect, test } from '../support/fixtures';
+import {
+  chooseSafetyAction,
+  confirmBlockDialog,
+  getButton,
+} from '../support/safety';
+
+// These names are absent from the seed, so each identifies one card in Discover.
+function getDiscoverCard(page, name) {
+  return page.getByText(name).filter({ visible: true }).first();
+}
+
+async function sendMessage(page, body) {
+  await page.getByRole('textbox', { name: 'Write a message' }).fill(body);
+  await getButton(page, 'Send').click();
+}
+
+test('acceptance 6: photo on request', async ({ api, openApp }) => {
+  const requester = await api.createCandidate('male', 'Luqman');
+  const owner = await api.createCandidate('female', 'Tasnim', {
+    photoVisibility: 'request',
+  });
+  const ownerPage = await openApp(owner, '/privacy');
+  const requesterPage = await openApp(
+    requester,
+    `/profiles/${owner.profileId}`,
+  );
+  const placeholder = requesterPage
+    .getByTestId('photo-placeholder')
+    .filter({ visible: true });
+  const coverPhoto = getButton(requesterPage, 'View photo full screen')
+    .locator('img')
+    .first();
+  await expect(placeholder).toBeVisible();
+  await expect(ownerPage.getByText('No requests yet')).toBeVisible();
+
+  await getButton(requesterPage, 'Request photos').click();
+  await ownerPage.getByRole('button', { name: /^Grant/ }).click();
+
+  await expect(placeholder).toBeHidden();
+  await expect
+    .poll(() => coverPhoto.evaluate(image => image.naturalWidth))
+    .toBeGreaterThan(0);
+
+  await ownerPage.getByRole('button', { name: /^Revoke/ }).click();
+  await getButton(ownerPage, 'Revoke').click();
+
+  await expect(placeholder).toBeVisible();
+  await expect(coverPhoto).toBeHidden();
+});
+
+test('acceptance 7: profile lock', async ({ api, openApp }) => {
+  const owner = await api.createCandidate('female', 'Wafiqa');
+  await api.createCandidate('female', 'Barakah');
+  const stranger = await api.createCandidate('male', 'Luqman');
+  const acceptedMember = await api.createCandidate('male', 'Thabit');
+  await api.createAcceptedInterest(acceptedMember, owner);
+  const strangerPage = await openApp(stranger, '/discover');
+  await expect(getDiscoverCard(strangerPage, 'Wafiqa')).toBeVisible();
+  const ownerPage = await openApp(owner, '/privacy');
+
+  const confirmation = ownerPage.waitForResponse(
+    response => response.request().method() === 'PATCH',
+  );
+  await ownerPage.getByRole('switch', { name: 'Lock my profile' }).click();
+  await confirmation;
+
+  await strangerPage.reload();
+  await expect(getDiscoverCard(strangerPage, 'Barakah')).toBeVisible();
+  await expect(getDiscoverCard(strangerPage, 'Wafiqa')).toBeHidden();
+  await strangerPage.goto(`/profiles/${owner.profileId}`);
+  await expect(strangerPage.getByText('This profile is locked')).toBeVisible();
+  const acceptedPage = await openApp(
+    acceptedMember,
+    `/profiles/${owner.profileId}`,
+  );
+  await expect(
+    acceptedPage.getByRole('heading', { name: /About .Wafiqa/ }),
+  ).toBeVisible();
+  await expect(getButton(acceptedPage, 'View photo full screen')).toBeVisible();
+});
+
+test('acceptance 10: block', async ({ api, openApp, t }) => {
+  const blocker = await api.createCandidate('female', 'Juwayriya');
+  const blocked = await api.createCandidate('male', 'Miqdad');
+  const interest = await api.createAcceptedInterest(blocked, blocker);
+  const blockerPage = await openApp(blocker, '/discover');
+  const blockedPage = await openApp(blocked, '/discover');
+  const sides = [
+    { page: blockerPage, otherName: 'Miqdad' },
+    { page: blockedPage, otherName: 'Juwayriya' },
+  ];
+  for (const { page, otherName } of sides) {
+    await expect(getDiscoverCard(page, otherName)).toBeVisible();
+    await page.goto(`/chat/${interest.id}`);
+  }
+  await sendMessage(blockedPage, 'Assalamu alaikum');
+  await expect(blockerPage.getByText('Assalamu alaikum')).toBeVisible();
+
+  await chooseSafetyAction(blockerPage, t, 'block');
+  await confirmBlockDialog(blockerPage, t, 'block', 'Miqdad');
+
+  for (const { page, otherName } of sides) {
+    await expect(page.getByText('This chat is closed')).toBeVisible();
+    await expect(page.getByText('Assalamu alaikum')).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: 'Send', exact: true, disabled: false }),
+    ).toBeHidden();
+    await getButton(page, 'Back').click();
+    await expect(page.getByText('shared values').first()).toBeVisible();
+    await expect(getDiscoverCard(page, otherName)).toBeHidden();
+  }
+});
+
+test('unblocking reopens the chat of the other member', async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const blocker = await api.createCandidate('female', 'Tasnim');
+  const blocked = await api.createCandidate('male', 'Thabit');
+  const interest = await api.createAcceptedInterest(blocked, blocker);
+  await api.sendRequest('PUT', `/blocks/${blocked.profileId}`, blocker);
+  const blockedPage = await openApp(blocked, `/chat/${interest.id}`);
+  await expect(blockedPage.getByText('This chat is closed')).toBeVisible();
+  const blockerPage = await openApp(blocker, '/privacy');
+
+  await getButton(blockerPage, 'Blocked members').click();
+  await blockerPage.getByRole('button', { name: /^Unblock/ }).click();
+  await confirmBlockDialog(blockerPage, t, 'unblock', 'Thabit');
+
+  await expect(
+    blockerPage.getByText('You have not blocked anyone'),
+  ).toBeVisible();
+  await expect(blockedPage.getByText('This chat is closed')).toBeHidden();
+});
+
+test('a lock set offline is applied after reconnecting', async ({
+  api,
+  openApp,
+}) => {
+  const member = await api.createCandidate('female', 'Tasnim');
+  const page = await openApp(member, '/privacy');
+  const lockSwitch = page.getByRole('switch', { name: 'Lock my profile' });
+  await expect(lockSwitch).toBeVisible();
+
+  await page.context().setOffline(true);
+  await lockSwitch.click();
+  await expect(page.getByText('Not applied yet')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect(page.getByText('Not applied yet')).toBeHidden();
+  const { profile } = await api.sendRequest('GET', '/me', member);
+  expect(profile.locked).toBe(true);
+});
+
+test('a report from a chat attaches it and offers Block', async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const reporter = await api.createCandidate('female', 'Tasnim');
+  const target = await api.createCandidate('male', 'Thabit');
+  const interest = await api.createAcceptedInterest(target, reporter);
+  await sendMessage(
+    await openApp(target, `/chat/${interest.id}`),
+    'Please send me money',
+  );
+  const page = await openApp(reporter, `/chat/${interest.id}`);
+  await expect(page.getByText('Please send me money')).toBeVisible();
+
+  await chooseSafetyAction(page, t, 'report');
+  await expect(
+    page.getByText(/latest messages of this chat go with your report/),
+  ).toBeVisible();
+  await page.getByRole('radio', { name: 'Abusive behaviour' }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('He asked for money.');
+  const request = page.waitForRequest(/\/reports$/);
+  await getButton(page, 'Submit report').click();
+
+  await expect(page.getByText('Thank you for telling us')).toBeVisible();
+  expect((await request).postDataJSON()).toMatchObject({
+    interestId: interest.id,
+    reason: 'abusive',
+    text: 'He asked for money.',
+  });
+  await page.getByRole('button', { name: /^Block/ }).click();
+  await confirmBlockDialog(page, t, 'block', 'Thabit');
+  await expect(page.getByText('This chat is closed')).toBeVisible();
+});

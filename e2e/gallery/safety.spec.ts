@@ -1,0 +1,76 @@
+import { expect, test } from '../support/fixtures';
+import { stallRequests } from '../support/network';
+import {
+  chooseSafetyAction,
+  confirmBlockDialog,
+  getButton,
+} from '../support/safety';
+
+async function openProfile(api, openApp) {
+  const { profileId } = await api.createCandidate('male', 'Kamran', {
+    photoVisibility: 'all',
+    portraitNumber: 9,
+  });
+  return openApp(
+    await api.createCandidate('female', 'Maryam'),
+    `/profiles/${profileId}`,
+  );
+}
+
+async function submitReport(page, t) {
+  await page
+    .getByRole('radio', { name: t('options.reportReason.abusive') })
+    .click();
+  await getButton(page, t('safety.report.submit')).click();
+}
+
+test('safety menu and report', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openProfile(api, openApp);
+
+  await getButton(page, t('common.moreOptions')).click();
+  await expect(getButton(page, t('common.cancel'))).toBeInViewport();
+  await captureScreen(page, 'safety-menu');
+
+  await getButton(page, t('safety.menu.report')).click();
+  await expect(getButton(page, t('safety.report.submit'))).toBeInViewport();
+  await captureScreen(page, 'safety-report');
+
+  await getButton(page, t('safety.report.submit')).click();
+  await expect(page.getByText(t('safety.report.reasonRequired'))).toBeVisible();
+  await captureScreen(page, 'safety-report-invalid');
+
+  await submitReport(page, t);
+  await expect(page.getByText(t('safety.report.sentTitle'))).toBeVisible();
+  await captureScreen(page, 'safety-report-sent');
+});
+
+test('waiting report', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openProfile(api, openApp);
+  await stallRequests(page, '/reports');
+
+  await chooseSafetyAction(page, t, 'report');
+  await submitReport(page, t);
+
+  await expect(page.getByText(t('safety.report.waitingTitle'))).toBeVisible();
+  await captureScreen(page, 'safety-report-waiting');
+});
+
+test('block', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openProfile(api, openApp);
+  await stallRequests(page, '/blocks');
+
+  await chooseSafetyAction(page, t, 'block');
+  await expect(page.getByText(t('safety.block.message'))).toBeVisible();
+  await captureScreen(page, 'safety-block-dialog');
+
+  await confirmBlockDialog(page, t, 'block', 'Kamran');
+  await expect(
+    page.getByRole('dialog').getByText(t('safety.block.waiting')),
+  ).toBeVisible();
+  await captureScreen(page, 'safety-block-dialog-waiting');
+
+  await getButton(page, t('common.close')).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText(t('safety.block.waiting'))).toBeVisible();
+  await captureScreen(page, 'safety-block-not-applied');
+});

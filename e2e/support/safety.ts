@@ -1,0 +1,30 @@
+export function sendPhotoRequest(api, requester, owner) {
+  return api.sendRequest('POST', '/photo-requests', requester, {
+    toProfileId: owner.profileId,
+  });
+}
+
+export async function answerLatestPhotoRequest(api, owner, action) {
+  const { items } = await api.sendRequest('GET', '/photo-requests', owner);
+  return api.sendRequest(
+    'POST',
+    `/photo-requests/${items[0].id}/${action}`,
+    owner,
+  );
+}
+
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function chooseSafetyAction(page, t, action) {
+  await getButton(page, t('common.moreOptions')).click();
+  await getButton(page, t(`safety.menu.${action}`)).click();
+}
+
+export function confirmBlockDialog(page, t, action, name) {
+  const dialog = page.getByRole('dialog', {
+    name: t(`safety.${action}.title`, { name }),
+  });
+  return getButton(dialog, t(`safety.${action}.confirm`)).click();
+}
