@@ -5,9 +5,9 @@ import {
   getButton,
 } from '../support/safety';
 
-// These names are absent from the seed, so each identifies one card in Discover.
+/** `name` must be absent from the seed and from the other tests. */
 function getDiscoverCard(page, name) {
-  return page.getByText(name).filter({ visible: true }).first();
+  return page.getByText(`${name}, `).filter({ visible: true }).first();
 }
 
 async function sendMessage(page, body) {
@@ -75,7 +75,7 @@ test('acceptance 7: profile lock', async ({ api, openApp }) => {
     `/profiles/${owner.profileId}`,
   );
   await expect(
-    acceptedPage.getByRole('heading', { name: /About .Wafiqa/ }),
+    acceptedPage.getByRole('heading', { name: 'About Wafiqa' }),
   ).toBeVisible();
   await expect(getButton(acceptedPage, 'View photo full screen')).toBeVisible();
 });

@@ -139,7 +139,7 @@ describe('report', () => {
     await renderMenu();
     await submitReport();
 
-    await pressButton(/^Block .Yusuf/);
+    await pressButton(/^Block Yusuf/);
 
     expect(
       await screen.findByText(/never tell a member who blocked/),

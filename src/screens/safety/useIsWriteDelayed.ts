@@ -17,13 +17,10 @@ export function useIsWriteDelayed(write?: OutboxItem): boolean {
     }
     const timeoutId = setTimeout(
       () => setDelayedWriteId(waitingWriteId),
-      DELAY_THRESHOLD_MS,
+      isOffline ? 0 : DELAY_THRESHOLD_MS,
     );
     return () => clearTimeout(timeoutId);
-  }, [waitingWriteId]);
+  }, [isOffline, waitingWriteId]);
 
-  return (
-    waitingWriteId !== undefined &&
-    (isOffline || delayedWriteId === waitingWriteId)
-  );
+  return waitingWriteId !== undefined && delayedWriteId === waitingWriteId;
 }
