@@ -1,22 +1,16 @@
-from sqlalchemy import select
-
 from baytain.database import db
-from baytain.models.photos import Photo
 from baytain.policies.actors import Actor, select_guardian_ids
 from baytain.schemas.own_profile import OwnProfile, OwnProfileAttributes
 from baytain.serializers.own_verification import get_verification_stage
-from baytain.serializers.profile_cards import serialize_photo
+from baytain.serializers.profile_cards import serialize_photos
 
 
 def serialize_own_profile(actor: Actor) -> OwnProfile:
     profile = actor.profile
-    photo_ids = db.session.scalars(
-        select(Photo.id).where(Photo.profile_id == profile.id).order_by(Photo.order)
-    )
     editor = profile.updated_by_user
     return OwnProfile(
         **dict(OwnProfileAttributes.model_validate(profile)),
-        photos=[serialize_photo(photo_id, profile, actor.user) for photo_id in photo_ids],
+        photos=serialize_photos(profile, actor.user),
         updated_by_guardian_name=editor.display_name if editor else None,
         has_guardian=db.session.scalar(select_guardian_ids(profile.id).limit(1)) is not None,
         verification_stage=get_verification_stage(profile),

@@ -45,7 +45,14 @@ def seed_report(record: ReportRecord, profiles: dict[str, Profile]) -> None:
         .join(Conversation)
         .where(_build_pair_filter(reporter, target), Message.kind == MessageKind.TEXT)
     )
-    create_report(reporter, target, message_ids.all(), reason=record.reason, text=record.text, created_at=record.created_at)
+    create_report(
+        reporter,
+        target,
+        message_ids.all(),
+        reason=record.reason,
+        text=record.text,
+        created_at=record.created_at,
+    )
 
 
 def _build_pair_filter(profile: Profile, other_profile: Profile) -> ColumnElement[bool]:

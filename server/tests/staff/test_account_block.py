@@ -87,7 +87,9 @@ def test_guardian_cannot_act_for_blocked_candidate(test_client, block_account, m
     assert response.json["code"] == "guardian_link_inactive"
 
 
-def test_guardian_receives_both_changes(test_client, block_account, unblock_account, male_candidate):
+def test_guardian_receives_both_changes(
+    test_client, block_account, unblock_account, male_candidate
+):
     socket = test_client.connect_socket(create_guardian(male_candidate))
 
     block_account(male_candidate.user)

@@ -7,9 +7,11 @@ from tests.support.staff import list_audit_actions
 
 @pytest.fixture
 def find_account(test_client, staff):
-    return lambda text, country=None: test_client.post(
-        "/staff/accounts/lookup", staff, json={"phoneOrEmail": text, "country": country}
-    ).json
+    return lambda text, country=None: (
+        test_client.post(
+            "/staff/accounts/lookup", staff, json={"phoneOrEmail": text, "country": country}
+        ).json
+    )
 
 
 @pytest.mark.parametrize(

@@ -43,7 +43,9 @@ def test_action_resolves_report(
     assert list_audit_actions() == [expected_audit_action]
 
 
-@pytest.mark.parametrize(("action", "expected_status"), [("dismiss", "dismissed"), ("block", "open")])
+@pytest.mark.parametrize(
+    ("action", "expected_status"), [("dismiss", "dismissed"), ("block", "open")]
+)
 def test_report_of_purged_target_can_only_be_dismissed(
     resolve_report, report, male_candidate, action, expected_status
 ):

@@ -6,6 +6,7 @@ import FormField from '../../../components/FormField';
 import RichText from '../../../components/RichText';
 import SectionHeading from '../../../components/SectionHeading';
 import { spacing } from '../../../constants/theme';
+import { toggleItem } from '../../../utils/arrays';
 import { fieldLimits } from '../stepSchemas';
 import { VALUE_TAG_GROUPS } from './valueTagGroups';
 
@@ -25,14 +26,6 @@ export default function ValueTagPicker({
   const { t } = useTranslation();
   const { minItems, maxItems } = fieldLimits.values;
   const isAtLimit = selectedTags.length >= maxItems;
-
-  function toggleTag(toggledTag: ValueTag) {
-    onChange(
-      selectedTags.includes(toggledTag)
-        ? selectedTags.filter(tag => tag !== toggledTag)
-        : [...selectedTags, toggledTag],
-    );
-  }
 
   return (
     <View style={styles.picker}>
@@ -61,7 +54,7 @@ export default function ValueTagPicker({
                 label={t(`options.valueTag.${tag}`)}
                 isSelected={selectedTags.includes(tag)}
                 isDisabled={isAtLimit && !selectedTags.includes(tag)}
-                onPress={() => toggleTag(tag)}
+                onPress={() => onChange(toggleItem(selectedTags, tag))}
               />
             ))}
           </View>
