@@ -16,7 +16,6 @@ from baytain.operations.profile_access_events import emit_profile_access_event
 from baytain.pagination import Page, fetch_page
 from baytain.policies.actors import Actor
 from baytain.policies.pairs import Pair
-from baytain.policies.profile_access import ProfileAccess, get_profile_access
 from baytain.policies.safety_access import require_ever_visible_target
 from baytain.realtime.publishing import emit_event, emit_profile_event
 from baytain.schemas.common import PageQuery
@@ -36,7 +35,7 @@ def block_profile(actor: Actor, target_id: UUID) -> None:
         Block(
             blocker_profile_id=actor.profile.id,
             blocked_profile_id=target_id,
-            blocked_name=_get_disclosed_name(pair),
+            blocked_name=get_visible_name(pair),
         )
     )
     cancel_pending_interest(pair)
@@ -61,12 +60,6 @@ def unblock_profile(actor: Actor, target_id: UUID) -> None:
 def list_blocks(profile: Profile, query: PageQuery) -> Page[Block]:
     statement = select(Block).filter_by(blocker_profile_id=profile.id)
     return fetch_page(statement, Block.created_at, Block.id, query)
-
-
-def _get_disclosed_name(pair: Pair) -> str | None:
-    """Return the target's name as the actor already sees it, on the profile or in their thread."""
-    is_hidden = get_profile_access(pair) is ProfileAccess.NONE and not pair.is_accepted
-    return None if is_hidden else get_visible_name(pair)
 
 
 def _delete_photo_requests(pair: Pair) -> None:

@@ -50,8 +50,12 @@ def serialize_profile_card(pair: Pair) -> ProfileCard:
 
 
 def get_visible_name(pair: Pair) -> str | None:
-    """Return the target's name, its initial if the profile is locked, or None after deletion."""
-    if pair.target.account_status is AccountStatus.DELETING:
+    """Return the target's name, or its initial if the profile is locked.
+
+    A hidden profile keeps its name only in an existing thread; a deleted one never does.
+    """
+    is_hidden = get_profile_access(pair) is ProfileAccess.NONE and not pair.is_accepted
+    if is_hidden or pair.target.account_status is AccountStatus.DELETING:
         return None
     if is_target_locked(pair):
         return get_initial(pair.target.display_name)

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from baytain.models.guardians import GuardianAction, GuardianActivity
 from baytain.models.notifications import Notification, NotificationKind
 from baytain.models.profile_options import Gender, PhotoVisibility
 from baytain.models.shortlist import ShortlistEntry
@@ -12,7 +13,9 @@ from dev.factories.rows import insert_row
 from tests.support import response_keys as keys
 from tests.support.access_matrix import (
     OWNER_SETTINGS_BY_COLUMN,
+    RESTRICTIONS,
     ROWS,
+    Row,
     create_scenario,
     each_column,
     each_row,
@@ -88,6 +91,36 @@ def test_interest_list(test_client, row, column):
     expected_cards = describe_expected_cards(row, column, is_in_thread=True)
     assert [describe_card(item["otherProfile"]) for item in items] == expected_cards
     assert all(set(item) == keys.INTEREST_KEYS for item in items)
+
+
+@pytest.mark.parametrize("restriction", RESTRICTIONS)
+@pytest.mark.parametrize(("interest", "action"), [("received", "decline"), ("sent", "withdraw")])
+def test_resolving_interest_discloses_no_name_of_hidden_profile(
+    test_client, restriction, interest, action
+):
+    scenario = create_scenario(Row("candidate", interest, None, restriction=restriction))
+
+    response = test_client.post(f"/interests/{scenario.interest_id}/{action}", scenario.viewer)
+
+    assert scenario.owner.display_name not in response.text
+
+
+@each_row
+@pytest.mark.parametrize("column", ["all", "locked"])
+def test_guardian_activity_list(test_client, row, column):
+    scenario = create_scenario(row, column)
+    insert_row(
+        GuardianActivity(
+            profile_id=scenario.candidate.id,
+            action=GuardianAction.INTEREST_SENT,
+            other_profile_id=scenario.owner.id,
+        )
+    )
+
+    response = test_client.get("/guardian-activity", scenario.viewer)
+
+    can_view_name = row.get_card_access(column) == "full" or row.messages is not None
+    assert can_view_name or scenario.owner.display_name not in response.text
 
 
 @each_row

@@ -10,13 +10,15 @@ def test_message_reaches_only_readers_of_open_thread(test_client, row):
     scenario = create_scenario(row)
     viewer_socket = test_client.connect_socket(scenario.viewer)
     owner_socket = test_client.connect_socket(scenario.owner)
+    # Connecting repeats the latest undelivered message.
+    repeated_count = len(viewer_socket.list_payloads("message:new"))
 
     # A deleting owner cannot connect.
     if owner_socket.is_connected:
         send_message(owner_socket, scenario)
 
     is_delivered = row.messages is not None and row.restriction is None
-    payloads = viewer_socket.list_payloads("message:new")
+    payloads = viewer_socket.list_payloads("message:new")[repeated_count:]
     assert [set(payload["message"]) for payload in payloads] == (
         [keys.MESSAGE_KEYS] if is_delivered else []
     )
