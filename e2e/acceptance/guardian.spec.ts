@@ -1,0 +1,225 @@
+import { createChat, createMessages, getBubble } from '../support/chat';
+import { expect, test } from '../support/fixtures';
+import {
+  createInvite,
+  getButton,
+  getVisibleText,
+  openShortcut,
+  returnToFamily,
+  revokeFirstLink,
+  setChatAccess,
+  submitInviteCode,
+} from '../support/guardians';
+
+function readLocalStorage(page) {
+  return page.evaluate('JSON.stringify(localStorage)');
+}
+
+async function revokeGuardian(page) {
+  await page.getByRole('button', { name: /^Revoke .+/ }).click();
+  await getButton(page.getByRole('dialog'), 'Revoke').click();
+}
+
+test('acceptance 8: guardian link and edit', async ({ api, openApp, t }) => {
+  const maryam = await api.createCandidate('female', 'Maryam');
+  const guardian = await api.createGuardian('Imran');
+  const candidatePage = await openApp(maryam, '/guardian-link');
+  const guardianPage = await openApp(guardian);
+
+  await getButton(candidatePage, 'Create invite code').click();
+  const code = await candidatePage
+    .getByRole('img', { name: 'Invite code' })
+    .textContent();
+  await getButton(guardianPage, 'Enter a code').click();
+  await submitInviteCode(guardianPage, t, code);
+  await expect(candidatePage.getByText('Father · linked')).toBeVisible();
+
+  await openShortcut(guardianPage, t, 'guardian.home.editProfile');
+  await guardianPage.getByRole('button', { name: /^Basics/ }).click();
+  await guardianPage.getByRole('textbox', { name: 'City' }).fill('Bradford');
+  await getButton(guardianPage, 'Save').click();
+
+  await expect(
+    candidatePage.getByText('Imran edited your profile'),
+  ).toBeVisible();
+  await candidatePage.goto('/profile');
+  await expect(candidatePage.getByText('Bradford')).toBeVisible();
+  await candidatePage.getByRole('button', { name: 'Edit profile' }).click();
+  await expect(
+    getVisibleText(candidatePage, 'Last edited by Imran'),
+  ).toBeVisible();
+  const { profile } = await api.sendRequest('GET', '/me', maryam);
+  expect(profile.updatedBy).toBe(guardian.userId);
+});
+
+test('acceptance 9: expired code', async ({ api, openApp, t }) => {
+  const maryam = await api.createCandidate('female', 'Maryam');
+  const invite = await createInvite(api, maryam, 49);
+  const page = await openApp(await api.createGuardian('Imran'));
+
+  await getButton(page, 'Enter a code').click();
+  await submitInviteCode(page, t, invite.code);
+
+  await expect(page.getByText('This code has expired')).toBeVisible();
+  const { guardians } = await api.sendRequest('GET', '/guardian-links', maryam);
+  expect(guardians).toEqual([]);
+});
+
+test('a received interest updates the count on Guardian Home', async ({
+  api,
+  openApp,
+}) => {
+  const maryam = await api.createCandidate('female', 'Maryam');
+  const page = await openApp(await api.createGuardian('Imran', [maryam]));
+  await expect(page.getByText('No new interests')).toBeVisible();
+
+  await api.sendInterest(await api.createCandidate('male', 'Yusuf'), maryam);
+
+  await expect(page.getByText('1 interest waiting')).toBeVisible();
+});
+
+test('revoking closes the open candidate area and erases its cache', async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const maryam = await api.createCandidate('female', 'Maryam');
+  await api.sendInterest(
+    await api.createCandidate('male', 'Yusuf'),
+    maryam,
+    'A private note',
+  );
+  const guardianPage = await openApp(
+    await api.createGuardian('Imran', [maryam]),
+  );
+  await openShortcut(guardianPage, t, 'common.tabs.interests');
+  await expect
+    .poll(() => readLocalStorage(guardianPage))
+    .toContain('A private note');
+
+  await revokeGuardian(await openApp(maryam, '/guardian-link'));
+
+  await expect(
+    guardianPage.getByText('You no longer act for Maryam'),
+  ).toBeVisible();
+  await expect(guardianPage.getByText('A private note')).toHaveCount(0);
+  await expect
+    .poll(() => readLocalStorage(guardianPage))
+    .not.toMatch(/Maryam|Yusuf|A private note/);
+  await returnToFamily(guardianPage, t);
+  await expect(guardianPage.getByText('0 of 5 candidates')).toBeVisible();
+});
+
+test('an offline revocation is applied after reconnecting', async ({
+  api,
+  openApp,
+}) => {
+  const maryam = await api.createCandidate('female', 'Maryam');
+  await api.createGuardian('Imran', [maryam]);
+  const page = await openApp(maryam, '/guardian-link');
+  await expect(page.getByText('Father · linked')).toBeVisible();
+  await page.context().setOffline(true);
+  await revokeGuardian(page);
+  await expect(page.getByText('Not applied yet')).toBeVisible();
+
+  await page.context().setOffline(false);
+
+  await expect(page.getByText('No guardian yet')).toBeVisible();
+});
+
+test('both chat parties see the banner appear and disappear', async ({
+  api,
+  openApp,
+}) => {
+  const { maryam, yusuf, chatPath } = await createChat(api);
+  await api.createGuardian('Imran', [maryam]);
+  const maryamPage = await openApp(maryam, chatPath);
+  const yusufPage = await openApp(yusuf, chatPath);
+  const ownBanner = maryamPage.getByText('Your guardian can read this chat');
+  const otherBanner = yusufPage.getByText(
+    'Maryam’s guardian can read this chat',
+  );
+  await expect(maryamPage.getByRole('textbox')).toBeVisible();
+  await expect(yusufPage.getByRole('textbox')).toBeVisible();
+
+  const privacyPage = await openApp(maryam, '/privacy');
+  await privacyPage
+    .getByRole('switch', { name: 'Guardian can read chats' })
+    .click();
+  await getButton(privacyPage, 'Allow').click();
+  await expect(ownBanner).toBeVisible();
+  await expect(otherBanner).toBeVisible();
+
+  await revokeFirstLink(api, maryam);
+  await expect(ownBanner).toBeHidden();
+  await expect(otherBanner).toBeHidden();
+});
+
+test('turning chat access off closes the chat that a guardian reads', async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const { maryam, yusuf, interestId } = await createChat(api);
+  const guardian = await api.createGuardian('Imran', [maryam]);
+  await setChatAccess(api, maryam, true);
+  await createMessages(yusuf, interestId, ['How is your family?']);
+  const page = await openApp(guardian);
+  await openShortcut(page, t, 'common.tabs.chats');
+  await page.getByRole('button', { name: 'Yusuf' }).click();
+  await expect(getBubble(page, 'How is your family?')).toBeVisible();
+
+  await setChatAccess(api, maryam, false);
+
+  await expect(
+    getVisibleText(page, 'Maryam’s chats are private'),
+  ).toBeVisible();
+  await expect(page.getByText('How is your family?')).toHaveCount(0);
+  expect(await readLocalStorage(page)).not.toContain('How is your family?');
+});
+
+test('a candidate and their guardian share one shortlist', async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const maryam = await api.createCandidate('female', 'Maryam');
+  await api.createCandidate('male', 'Luqman');
+  const haris = await api.createCandidate('male', 'Haris');
+  await api.sendRequest('PUT', `/shortlist/${haris.profileId}`, maryam);
+  const candidatePage = await openApp(maryam, '/shortlist');
+  const guardianPage = await openApp(
+    await api.createGuardian('Imran', [maryam]),
+  );
+  await expect(candidatePage.getByText('Added by you')).toBeVisible();
+
+  await openShortcut(guardianPage, t, 'common.tabs.discover');
+  await guardianPage.getByLabel('Add Luqman to the shortlist').first().click();
+
+  await expect(candidatePage.getByText('Added by Imran')).toBeVisible();
+  await guardianPage.getByRole('tab', { name: 'Shortlist' }).click();
+  await expect(guardianPage.getByText('Added by Maryam')).toBeVisible();
+});
+
+test('Discover filters do not pass from one candidate to another', async ({
+  api,
+  openApp,
+  t,
+}) => {
+  const candidates = [
+    await api.createCandidate('female', 'Maryam'),
+    await api.createCandidate('female', 'Amina'),
+  ];
+  const page = await openApp(await api.createGuardian('Imran', candidates));
+  await openShortcut(page, t, 'common.tabs.discover');
+  await getButton(page, 'Filters').click();
+  await page.getByRole('checkbox', { name: 'Sunni' }).click();
+  await getButton(page, 'Apply').click();
+  await expect(getButton(page, 'Remove Sunni')).toBeVisible();
+
+  await returnToFamily(page, t);
+  await openShortcut(page, t, 'common.tabs.discover', 'Amina');
+
+  await expect(getButton(page, 'Filters')).toBeVisible();
+  await expect(getButton(page, 'Remove Sunni')).toBeHidden();
+});

@@ -1,0 +1,201 @@
+import { expect, test as baseTest } from '../support/fixtures';
+import {
+  getButton,
+  getVisibleText,
+  openShortcut,
+  returnToFamily,
+  revokeFirstLink,
+} from '../support/guardians';
+import { abortRequests } from '../support/network';
+
+const test = baseTest.extend({
+  page: async ({ api, openApp }, provide) =>
+    provide(await openApp(await api.createSession('guardian@example.com'))),
+
+  /** Waits for `text`, checks that the bar names the candidate, and captures the screen. */
+  captureArea: ({ captureScreen, page, t }, provide) =>
+    provide(async (screenName, text, name = 'Maryam') => {
+      const barText = t('guardian.area.actingFor', { name }).replace(
+        /<\/?bold>/g,
+        '',
+      );
+      await expect(getVisibleText(page, text)).toBeVisible();
+      await expect(page.getByText(barText)).toBeVisible();
+      await captureScreen(page, `guardian-area-${screenName}`);
+    }),
+});
+
+/** The one expected photo is the candidate's, in the bar. */
+function expectNoOtherPhoto(page) {
+  return expect(
+    page.getByTestId('member-photo').filter({ visible: true }),
+  ).toHaveCount(1);
+}
+
+function clickFirstButton(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+test('Discover', async ({ captureArea, page, t }) => {
+  await openShortcut(page, t, 'common.tabs.discover');
+  await captureArea('discover', t('discover.photoPlaceholder.hidden'));
+  await expectNoOtherPhoto(page);
+
+  await clickFirstButton(page, t('discover.filters.title'));
+  await captureArea(
+    'filters',
+    t('discover.filters.useCandidatePreferences', { name: 'Maryam' }),
+  );
+});
+
+test('Shortlist and Profile Detail', async ({ captureArea, page, t }) => {
+  await openShortcut(page, t, 'common.tabs.shortlist');
+  await captureArea('shortlist', t('shortlist.addedByYou'));
+  await expectNoOtherPhoto(page);
+
+  await clickFirstButton(page, 'Ibrahim');
+  await captureArea(
+    'profile-detail',
+    t('profileDetail.aboutMember', { name: 'Ibrahim' }),
+  );
+  await expectNoOtherPhoto(page);
+
+  await getButton(page, t('common.moreOptions')).click();
+  await captureArea('safety-menu', t('safety.menu.reportDescription'));
+  await expect(getButton(page, t('safety.menu.block'))).toBeHidden();
+  await getButton(page, t('common.cancel')).click();
+
+  await getButton(page, t('interests.actions.send')).click();
+  await captureArea(
+    'send-interest',
+    t('interests.sheet.message.guardian', { candidateName: 'Maryam' }),
+  );
+});
+
+test('Interests', async ({ captureArea, page, t }) => {
+  await openShortcut(page, t, 'common.tabs.interests');
+  await captureArea('received', 'Idris');
+
+  await getButton(page, t('interests.actions.accept')).first().click();
+  await expect(page.getByRole('dialog')).toContainText('Maryam');
+  await captureArea('accept', t('common.cancel'));
+  await getButton(page, t('common.cancel')).click();
+
+  await openTab(page, t('interests.categories.sent'));
+  await captureArea('sent', 'Zakariya');
+
+  await openTab(page, t('interests.categories.accepted'));
+  await captureArea('accepted', 'Hamza');
+  await expectNoOtherPhoto(page);
+});
+
+test('Chats with and without access', async ({ captureArea, page, t }) => {
+  await openShortcut(page, t, 'common.tabs.chats');
+  await captureArea('chats', 'Hamza');
+  await expectNoOtherPhoto(page);
+
+  await clickFirstButton(page, 'Yusuf');
+  await captureArea('chat', t('chat.banner.reader'));
+  await expectNoOtherPhoto(page);
+
+  await returnToFamily(page, t);
+  await getButton(
+    page,
+    t('guardian.home.lockedChatsLabel', { name: 'Omar' }),
+  ).click();
+  await captureArea(
+    'chats-private',
+    t('chat.private.title', { name: 'Omar' }),
+    'Omar',
+  );
+});
+
+test('Profile tab, photos and preview', async ({ captureArea, page, t }) => {
+  const values = { name: 'Maryam', context: 'guardian' };
+  await clickFirstButton(page, 'Maryam');
+  await captureArea('profile', t('profile.plan.guardianTitle', values));
+
+  await getButton(page, t('profile.changePhotos')).click();
+  await expect(page.getByRole('heading', { name: 'Maryam' })).toHaveCount(1);
+  await captureArea('photos', 'Maryam');
+
+  await getButton(page, t('common.back')).click();
+  await getButton(page, t('profile.preview', values)).click();
+  await captureArea('preview', t('profileDetail.aboutMember', values));
+});
+
+test('Edit profile', async ({ captureArea, page, t }) => {
+  await openShortcut(page, t, 'guardian.home.editProfile');
+  await captureArea('edit', t('profileSetup.steps.basics.title'));
+
+  await clickFirstButton(page, t('profileSetup.steps.basics.title'));
+  await captureArea('edit-basics', t('profileSetup.labels.displayName'));
+
+  await page
+    .getByRole('textbox', { name: t('profileSetup.labels.city') })
+    .fill('Leeds');
+  await returnToFamily(page, t);
+  await captureArea(
+    'edit-unsaved',
+    t('profileSetup.edit.unsaved.message', {
+      name: 'Maryam',
+      context: 'guardian',
+    }),
+  );
+
+  await getButton(page, t('profile.leave.confirm')).click();
+  await expect(page.getByText(t('guardian.home.greeting'))).toBeVisible();
+});
+
+test('Settings and Notifications', async ({
+  captureArea,
+  captureScreen,
+  page,
+  t,
+}) => {
+  await openTab(page, t('common.tabs.settings'));
+  await captureScreen(page, 'guardian-settings');
+
+  await openTab(page, t('common.tabs.notifications'));
+  await expect(getVisibleText(page, 'Idris')).toBeVisible();
+  await captureScreen(page, 'guardian-notifications');
+
+  await clickFirstButton(page, 'Idris');
+  await captureArea('from-notification', t('interests.actions.decline'));
+});
+
+test('unverified candidate and ended link', async ({
+  api,
+  captureScreen,
+  openApp,
+  t,
+}) => {
+  const name = 'Maryam';
+  const maryam = await api.createCandidate('female', name, {
+    verification: 'rejected',
+  });
+  const page = await openApp(await api.createGuardian('Imran', [maryam]));
+  await openShortcut(page, t, 'common.tabs.discover');
+  await expect(
+    page.getByText(t('discover.unverified.guardian.rejected.title', { name })),
+  ).toBeVisible();
+  await captureScreen(page, 'guardian-area-unverified');
+
+  await revokeFirstLink(api, maryam);
+
+  await expect(page.getByText(t('guardian.area.endedMessage'))).toBeVisible();
+  await captureScreen(page, 'guardian-area-ended');
+});
+
+test('first visit without a network', async ({ captureArea, page, t }) => {
+  await expect(page.getByTestId('member-photo')).toHaveCount(2);
+  await abortRequests(page, '/me');
+
+  await openShortcut(page, t, 'common.tabs.discover');
+
+  await captureArea('offline', t('common.offlineView.message'));
+});
