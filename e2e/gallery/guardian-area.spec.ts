@@ -1,3 +1,4 @@
+import { createChat, createMessages } from '../support/chat';
 import { expect, test as baseTest } from '../support/fixtures';
 import {
   getButton,
@@ -5,12 +6,16 @@ import {
   openShortcut,
   returnToFamily,
   revokeFirstLink,
+  setChatAccess,
 } from '../support/guardians';
 import { abortRequests } from '../support/network';
 
 const test = baseTest.extend({
-  page: async ({ api, openApp }, provide) =>
-    provide(await openApp(await api.createSession('guardian@example.com'))),
+  guardian: async ({ api }, provide) =>
+    provide(await api.createSession('guardian@example.com')),
+
+  page: async ({ guardian, openApp }, provide) =>
+    provide(await openApp(guardian)),
 
   /** Waits for `text`, checks that the bar names the candidate, and captures the screen. */
   captureArea: ({ captureScreen, page, t }, provide) =>
@@ -25,11 +30,11 @@ const test = baseTest.extend({
     }),
 });
 
-/** The one expected photo is the candidate's, in the bar. */
-function expectNoOtherPhoto(page) {
+/** Only the candidate's own photo may appear: in the bar, and in a values comparison. */
+function expectNoOtherPhoto(page, ownPhotoCount = 1) {
   return expect(
     page.getByTestId('member-photo').filter({ visible: true }),
-  ).toHaveCount(1);
+  ).toHaveCount(ownPhotoCount);
 }
 
 function clickFirstButton(page, name) {
@@ -62,7 +67,7 @@ test('Shortlist and Profile Detail', async ({ captureArea, page, t }) => {
     'profile-detail',
     t('profileDetail.aboutMember', { name: 'Ibrahim' }),
   );
-  await expectNoOtherPhoto(page);
+  await expectNoOtherPhoto(page, 2);
 
   await getButton(page, t('common.moreOptions')).click();
   await captureArea('safety-menu', t('safety.menu.reportDescription'));
@@ -93,9 +98,22 @@ test('Interests', async ({ captureArea, page, t }) => {
   await expectNoOtherPhoto(page);
 });
 
-test('Chats with and without access', async ({ captureArea, page, t }) => {
+// Reading a chat adds to the activity log, so this test does not use the seed members.
+const chatTest = test.extend({
+  guardian: async ({ api }, provide) => {
+    const { maryam, yusuf, interestId } = await createChat(api);
+    const omar = await api.createCandidate('male', 'Omar');
+    const guardian = await api.createGuardian('Imran', [maryam, omar]);
+    await createMessages(yusuf, interestId, ['How is your family?']);
+    await createMessages(maryam, interestId, ['We are all well, thank you.']);
+    await setChatAccess(api, maryam, true);
+    await provide(guardian);
+  },
+});
+
+chatTest('Chats with and without access', async ({ captureArea, page, t }) => {
   await openShortcut(page, t, 'common.tabs.chats');
-  await captureArea('chats', 'Hamza');
+  await captureArea('chats', 'Yusuf');
   await expectNoOtherPhoto(page);
 
   await clickFirstButton(page, 'Yusuf');
@@ -164,7 +182,7 @@ test('Settings and Notifications', async ({
   await expect(getVisibleText(page, 'Idris')).toBeVisible();
   await captureScreen(page, 'guardian-notifications');
 
-  await clickFirstButton(page, 'Idris');
+  await clickFirstButton(page, 'Bilal');
   await captureArea('from-notification', t('interests.actions.decline'));
 });
 

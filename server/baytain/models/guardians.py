@@ -43,6 +43,7 @@ class GuardianAction(StrEnum):
     SHORTLIST_ENTRY_ADDED = auto()
     SHORTLIST_ENTRY_REMOVED = auto()
     CHAT_VIEWED = auto()
+    CHAT_LIST_VIEWED = auto()
 
 
 class GuardianLink(Model):

@@ -17,7 +17,8 @@ from baytain.realtime.publishing import emit_event
 from baytain.schemas.common import PageQuery
 from baytain.schemas.guardians import GuardianActivityEvent
 
-# One view of a chat takes several requests, which share a log entry within this interval.
+CHAT_VIEW_ACTIONS = {GuardianAction.CHAT_VIEWED, GuardianAction.CHAT_LIST_VIEWED}
+# One view takes several requests, which share a log entry within this interval.
 CHAT_VIEW_INTERVAL = timedelta(minutes=1)
 
 
@@ -36,7 +37,7 @@ def record_guardian_activity(
     if not actor.is_guardian:
         return
     resolve_actor(actor.user, actor.profile.id)
-    if action is GuardianAction.CHAT_VIEWED and _has_recent_chat_view(actor, other_profile_id):
+    if action in CHAT_VIEW_ACTIONS and _has_recent_entry(actor, action, other_profile_id):
         return
     db.session.add(
         GuardianActivity(
@@ -59,12 +60,12 @@ def list_guardian_activity(profile: Profile, query: PageQuery) -> Page[GuardianA
     return fetch_page(statement, GuardianActivity.created_at, GuardianActivity.id, query)
 
 
-def _has_recent_chat_view(actor: Actor, other_profile_id: UUID | None) -> bool:
+def _has_recent_entry(actor: Actor, action: GuardianAction, other_profile_id: UUID | None) -> bool:
     condition = exists().where(
         GuardianActivity.profile_id == actor.profile.id,
         GuardianActivity.created_at > get_current_time() - CHAT_VIEW_INTERVAL,
         GuardianActivity.guardian_id == actor.user.id,
-        GuardianActivity.action == GuardianAction.CHAT_VIEWED,
+        GuardianActivity.action == action,
         GuardianActivity.other_profile_id == other_profile_id,
     )
     return db.session.execute(select(condition)).scalar_one()

@@ -441,6 +441,7 @@ def upgrade() -> None:
                 "shortlist_entry_added",
                 "shortlist_entry_removed",
                 "chat_viewed",
+                "chat_list_viewed",
                 name="guardianaction",
                 native_enum=False,
                 length=40,

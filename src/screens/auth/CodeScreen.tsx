@@ -16,7 +16,7 @@ import CodeField from './CodeField';
 import ResendCodeRow from './ResendCodeRow';
 import { signInMethodIcons } from './signInMethodIcons';
 import { useCodeForm } from './useCodeForm';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 export default function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
   const { t } = useTranslation();

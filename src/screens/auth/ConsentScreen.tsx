@@ -24,7 +24,7 @@ import {
 } from './consentForm';
 import DocumentLinks from './DocumentLinks';
 import { roleImages } from './roleImages';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 export default function ConsentScreen({
   navigation,

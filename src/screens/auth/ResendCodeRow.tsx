@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '../../constants/theme';
-import { useCountdown } from './useCountdown';
+import { useCountdown } from '../../hooks/useCountdown';
 
 function formatCountdown(totalSeconds: number): string {
   const seconds = String(totalSeconds % 60).padStart(2, '0');

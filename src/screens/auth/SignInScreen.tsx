@@ -11,7 +11,7 @@ import AuthBackdrop from './AuthBackdrop';
 import BrandHeader from './BrandHeader';
 import DocumentLinks from './DocumentLinks';
 import SignInForm from './SignInForm';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 export default function SignInScreen() {
   const { t } = useTranslation();

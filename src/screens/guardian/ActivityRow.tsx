@@ -35,6 +35,7 @@ const ICON_BY_ACTION: Record<GuardianAction, LucideIcon> = {
   shortlist_entry_added: Bookmark,
   shortlist_entry_removed: BookmarkMinus,
   chat_viewed: Eye,
+  chat_list_viewed: Eye,
 };
 
 type Props = {

@@ -28,13 +28,13 @@ export default function CandidateArea({ profileId, onClose, children }: Props) {
   const candidate = links?.candidates.find(
     item => item.profileId === profileId,
   );
-  // The state outlasts the cached data, which is erased when the link ends.
-  const [initialName] = useState(candidate?.displayName);
   const [barHeight, setBarHeight] = useState(0);
-  const name =
-    meQuery.currentData?.profile?.displayName ??
-    initialName ??
-    t('guardian.area.unknownCandidate');
+  // The state outlasts the cached candidate, which is erased when the link ends.
+  const [knownName, setKnownName] = useState(candidate?.displayName);
+  if (candidate !== undefined && candidate.displayName !== knownName) {
+    setKnownName(candidate.displayName);
+  }
+  const name = knownName ?? t('guardian.area.unknownCandidate');
 
   if (links !== undefined && candidate === undefined) {
     return <LinkEndedView name={name} onClose={onClose} />;

@@ -8,7 +8,7 @@ import CountBadge from '../../components/CountBadge';
 import Illustration from '../../components/Illustration';
 import RichText from '../../components/RichText';
 import { spacing } from '../../constants/theme';
-import { useIsShortScreen } from '../auth/useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 const STEP_NAMES = ['open', 'share', 'enter'] as const;
 

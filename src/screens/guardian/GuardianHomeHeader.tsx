@@ -13,9 +13,9 @@ import { useMe } from '../../hooks/useMe';
 /** The height of the gradient that the first card covers. */
 export const CARD_OVERLAP = 50;
 
-type Props = { links?: LinkedCandidatesResponse };
+type Props = { links?: LinkedCandidatesResponse; isAboveCard: boolean };
 
-export default function GuardianHomeHeader({ links }: Props) {
+export default function GuardianHomeHeader({ links, isAboveCard }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { user } = useMe();
@@ -24,7 +24,13 @@ export default function GuardianHomeHeader({ links }: Props) {
     : 0;
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + 20 }]}>
+    <View
+      style={[
+        styles.header,
+        isAboveCard && styles.overlapped,
+        { paddingTop: insets.top + 20 },
+      ]}
+    >
       <LatticeBackground />
       <View style={styles.row}>
         <View accessible role="heading" style={styles.greeting}>
@@ -37,23 +43,25 @@ export default function GuardianHomeHeader({ links }: Props) {
         </View>
         <LogoMark size={44} variant="onPrimary" />
       </View>
-      <View style={styles.row}>
-        {links && (
-          <>
-            <AppText variant="label" color="onPrimary" style={styles.count}>
-              {t('guardian.home.candidateCount', {
-                current: linkCount,
-                maximum: links.maxCandidateCount,
-              })}
-            </AppText>
-            <QuotaBar
-              filledCount={linkCount}
-              totalCount={links.maxCandidateCount}
-              isOnPrimary
-            />
-          </>
-        )}
-      </View>
+      {isAboveCard && (
+        <View style={styles.row}>
+          {links && (
+            <>
+              <AppText variant="label" color="onPrimary" style={styles.count}>
+                {t('guardian.home.candidateCount', {
+                  current: linkCount,
+                  maximum: links.maxCandidateCount,
+                })}
+              </AppText>
+              <QuotaBar
+                filledCount={linkCount}
+                totalCount={links.maxCandidateCount}
+                isOnPrimary
+              />
+            </>
+          )}
+        </View>
+      )}
     </View>
   );
 }
@@ -63,9 +71,10 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     overflow: 'hidden',
     paddingHorizontal: spacing.lg,
-    paddingBottom: CARD_OVERLAP + spacing.lg,
+    paddingBottom: spacing.xl,
     backgroundColor: colors.primary,
   },
+  overlapped: { paddingBottom: CARD_OVERLAP + spacing.lg },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildGuardianMe,
   buildLinkedCandidate,
   buildLinkedCandidates,
 } from '../../../test-support/factories/guardians';
+import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
 import GuardianHomeScreen from './GuardianHomeScreen';
 
@@ -18,10 +19,6 @@ function renderHome(candidates, suspendedLinks) {
       'DELETE /guardian-links/link-1': {},
     },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('explains how to get a code when no candidate is linked', async () => {

@@ -16,6 +16,9 @@ export default function GuardianHomeScreen() {
   const linksQuery = useListLinkedCandidatesQuery();
   const refreshControl = useRefreshControl(linksQuery.refetch);
   const [isScrolled, setIsScrolled] = useState(false);
+  const { currentData, error, isFetching } = linksQuery;
+  const hasLoadFailed =
+    currentData === undefined && error !== undefined && !isFetching;
 
   return (
     <Screen
@@ -33,7 +36,7 @@ export default function GuardianHomeScreen() {
         }
         contentContainerStyle={styles.content}
       >
-        <GuardianHomeHeader links={linksQuery.currentData} />
+        <GuardianHomeHeader links={currentData} isAboveCard={!hasLoadFailed} />
         <QueryView
           query={linksQuery}
           skeleton={

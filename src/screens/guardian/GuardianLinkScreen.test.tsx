@@ -1,5 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { NETWORK_ERROR_RESULT } from '../../../test-support/fakeTransports';
+import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
 import GuardianLinkScreen from './GuardianLinkScreen';
 
@@ -33,10 +34,6 @@ function renderLinkScreen({
       ...routes,
     },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 afterEach(() => jest.useRealTimers());

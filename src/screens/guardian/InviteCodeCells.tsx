@@ -1,8 +1,15 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import AppText from '../../components/AppText';
 import { colors, radii } from '../../constants/theme';
 import { useIsRtl } from '../../hooks/useIsRtl';
 import { INVITE_CODE_GROUP_LENGTH, INVITE_CODE_LENGTH } from './inviteCode';
+
+const MIN_REGULAR_SCREEN_WIDTH = 360;
 
 type Props = ViewProps & {
   code: string;
@@ -18,6 +25,7 @@ export default function InviteCodeCells({
   ...viewProps
 }: Props) {
   const isRtl = useIsRtl();
+  const isNarrowScreen = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
 
   return (
     <View style={[styles.row, isRtl && styles.reversedRow]} {...viewProps}>
@@ -33,7 +41,7 @@ export default function InviteCodeCells({
           ]}
         >
           <AppText
-            variant="title"
+            variant={isNarrowScreen ? 'sheetTitle' : 'title'}
             language="en"
             color={variant === 'expired' ? 'textMuted' : 'primaryDark'}
             // Eight larger characters do not fit the width of a small phone.

@@ -13,7 +13,7 @@ import StatusPill from '../../components/StatusPill';
 import { spacing } from '../../constants/theme';
 import { useServices } from '../../services/ServicesContext';
 import { showErrorToast } from '../../utils/toast';
-import { useCountdown } from '../auth/useCountdown';
+import { useCountdown } from '../../hooks/useCountdown';
 import { formatInviteCode } from './inviteCode';
 import InviteCodeCells from './InviteCodeCells';
 

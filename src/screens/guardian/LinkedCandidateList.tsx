@@ -56,9 +56,7 @@ export default function LinkedCandidateList({
           onPress={openCodeEntry}
         />
       </Card>
-      <View>
-        <LeaveCandidateButton links={allLinks} />
-      </View>
+      <LeaveCandidateButton links={allLinks} />
     </>
   );
 }

@@ -24,7 +24,7 @@ import TwoColorHeading from '../../components/TwoColorHeading';
 import { spacing } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/types';
 import { showSuccessToast } from '../../utils/toast';
-import { useIsShortScreen } from '../auth/useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { INVITE_CODE_LENGTH } from './inviteCode';
 import InviteCodeField from './InviteCodeField';
 
