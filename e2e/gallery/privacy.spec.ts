@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
 import {
@@ -205,3 +206,17 @@ for (const [state, interceptRequests, getLocator] of [
     await captureScreen(page, `blocked-members-${state}`);
   });
 }
+
+test('refused privacy change', async ({ api, captureScreen, openApp, t }) => {
+  const member = await api.createCandidate('female', 'Maryam');
+  const page = await openApp(member, '/privacy');
+  // The server refuses this body, because the member has no guardian.
+  await page.route(`${API_URL}/privacy`, route =>
+    route.continue({ postData: { guardianChatAccess: true } }),
+  );
+
+  await page.getByRole('switch', { name: t('privacy.lock.title') }).click();
+
+  await expect(page.getByText(t('safety.write.failedTitle'))).toBeVisible();
+  await captureScreen(page, 'privacy-refused');
+});

@@ -1,3 +1,4 @@
+import { createChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { stallRequests } from '../support/network';
 import {
@@ -73,4 +74,16 @@ test('block', async ({ api, captureScreen, openApp, t }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText(t('safety.block.waiting'))).toBeVisible();
   await captureScreen(page, 'safety-block-not-applied');
+});
+
+test('report from a chat', async ({ api, captureScreen, openApp, t }) => {
+  const { maryam, chatPath } = await createChat(api);
+  const page = await openApp(maryam, chatPath);
+
+  await chooseSafetyAction(page, t, 'report');
+
+  await expect(
+    page.getByText(t('safety.report.messagesAttached')),
+  ).toBeInViewport();
+  await captureScreen(page, 'safety-report-from-chat');
 });

@@ -17,7 +17,7 @@ from baytain.pagination import Page, fetch_page
 from baytain.policies.actors import Actor
 from baytain.policies.pairs import Pair
 from baytain.policies.safety_access import require_ever_visible_target
-from baytain.realtime.publishing import emit_event, emit_profile_event
+from baytain.realtime.publishing import emit_profile_event, emit_user_event
 from baytain.schemas.common import PageQuery
 from baytain.schemas.photo_requests import PhotoRequestUpdateEvent
 from baytain.schemas.profile_cards import ProfileAccessEvent
@@ -74,7 +74,8 @@ def _delete_photo_requests(pair: Pair) -> None:
         )
         .returning(PhotoRequest.to_profile_id)
     )
-    emit_event([profiles[owner_id].user_id for owner_id in owner_ids], PhotoRequestUpdateEvent())
+    for owner_id in owner_ids.all():
+        emit_user_event(profiles[owner_id].user_id, PhotoRequestUpdateEvent())
 
 
 def _delete_shortlist_entries(pair: Pair) -> None:

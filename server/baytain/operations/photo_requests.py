@@ -29,7 +29,7 @@ from baytain.policies.profile_access import (
     require_verified_profile,
     require_visible_target,
 )
-from baytain.realtime.publishing import emit_event
+from baytain.realtime.publishing import emit_user_event
 from baytain.schemas.common import PageQuery
 from baytain.schemas.photo_requests import PhotoRequestUpdateEvent
 from baytain.schemas.profile_cards import ProfileAccessEvent
@@ -139,5 +139,5 @@ def _resolve_request(photo_request: PhotoRequest, pair: Pair, status: PhotoReque
 
 def _publish_change(*, requester: Profile, owner: Profile) -> None:
     # Guardians see neither photo requests nor other members' photos, so they receive no event.
-    emit_event([owner.user_id], PhotoRequestUpdateEvent())
-    emit_event([requester.user_id], ProfileAccessEvent(other_profile_id=owner.id))
+    emit_user_event(owner.user_id, PhotoRequestUpdateEvent())
+    emit_user_event(requester.user_id, ProfileAccessEvent(other_profile_id=owner.id))
