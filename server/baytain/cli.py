@@ -6,6 +6,7 @@ import click
 
 from baytain.database import commit_transaction
 from baytain.errors.common import ApiError
+from baytain.operations import account_deletion
 from baytain.operations.account_setup import create_staff_account
 from baytain.operations.audit_log import stream_audit_log
 from baytain.production import create_production_app
@@ -15,6 +16,26 @@ from baytain.schemas.identifiers import normalize_identifier
 @click.group()
 def run_cli() -> None:
     """Administer a Baytain server. Commands read the production environment variables."""
+
+
+@run_cli.command("delete-account")
+@click.argument("phone_or_email")
+@click.confirmation_option(
+    prompt="Deletion cannot be undone. Has the account's owner confirmed it?"
+)
+def delete_account(phone_or_email: str) -> None:
+    """Delete the account of an e-mail address or an international phone number."""
+    try:
+        identifier = normalize_identifier(phone_or_email)
+    except ApiError as error:
+        raise click.BadParameter(str(error), param_hint="PHONE_OR_EMAIL") from error
+    with create_production_app().app_context():
+        user = account_deletion.find_user(identifier)
+        if user is None:
+            raise click.ClickException(f"No account has the identifier {identifier}.")
+        account_deletion.delete_account(user)
+        commit_transaction()
+        click.echo(f"{identifier} is deleted. The scheduler erases its images and rows.")
 
 
 @run_cli.command("create-staff")

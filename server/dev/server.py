@@ -2,10 +2,12 @@ import logging
 import shutil
 
 import click
+from apscheduler.schedulers.gevent import GeventScheduler
 from sqlalchemy import make_url
 from sqlalchemy.exc import DBAPIError
 
 from baytain.app import create_app
+from baytain.jobs import add_jobs
 from baytain.realtime.publishing import socketio
 from dev.configuration import create_dev_settings, create_fake_adapters
 from dev.database import SERVER_DIRECTORY, drop_database, get_database_url, migrate_database
@@ -48,6 +50,9 @@ def run_dev_server(host: str, port: int, preview_port: int, scratch_database: st
     register_dev_routes(app, message_sender)
     with app.app_context():
         seed_database_if_empty()
+    scheduler = GeventScheduler()
+    add_jobs(scheduler, app)
+    scheduler.start()
     _print_test_logins()
     socketio.run(app, host, port)
 

@@ -3,6 +3,7 @@ from click.testing import CliRunner
 
 from baytain.cli import run_cli
 from baytain.models.accounts import Role
+from baytain.models.profiles import AccountStatus
 from dev.factories.members import create_user
 from tests.support.clients import call_server
 from tests.support.sign_in import sign_in
@@ -47,3 +48,24 @@ def test_invalid_identifier_is_reported():
     result = run_create_staff("reviewer")
 
     assert result.output.startswith("Error: reviewer: Enter one e-mail address")
+
+
+def run_delete_account(identifier, answer="y"):
+    arguments = ["delete-account", identifier]
+    return call_server(lambda: CliRunner().invoke(run_cli, arguments, input=answer))
+
+
+@pytest.mark.parametrize(
+    ("answer", "expected_status"), [("y", AccountStatus.DELETING), ("n", AccountStatus.ACTIVE)]
+)
+def test_account_is_deleted_only_after_confirmation(female_candidate, answer, expected_status):
+    run_delete_account(female_candidate.user.phone_or_email.upper(), answer)
+
+    assert female_candidate.account_status is expected_status
+
+
+def test_deletion_of_unknown_account_is_reported():
+    result = run_delete_account("unknown@example.com")
+
+    assert result.exit_code == 1
+    assert "No account has the identifier unknown@example.com" in result.output

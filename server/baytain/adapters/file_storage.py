@@ -1,6 +1,12 @@
 import os
+from collections.abc import Iterator
+from contextlib import suppress
+from datetime import datetime
 from pathlib import Path
 from uuid import UUID, uuid4
+
+HEX_DIGIT_GLOB = "[0-9a-f]"
+STORED_FILE_GLOB = f"{HEX_DIGIT_GLOB * 2}/{HEX_DIGIT_GLOB * 32}"
 
 
 class FileStorage:
@@ -27,6 +33,14 @@ class FileStorage:
 
     def delete_file(self, storage_key: str) -> None:
         self.get_path(storage_key).unlink(missing_ok=True)
+
+    def iterate_storage_keys(self, written_before: datetime) -> Iterator[str]:
+        """Yield the key of each file older than written_before, one subdirectory at a time."""
+        for path in self._root_directory.glob(STORED_FILE_GLOB):
+            # Another process can delete the file after it is listed.
+            with suppress(FileNotFoundError):
+                if path.stat().st_mtime < written_before.timestamp():
+                    yield path.name
 
     def get_path(self, storage_key: str) -> Path:
         # Parsing storage_key as a UUID excludes path separators.

@@ -19,4 +19,4 @@ class SignInCode(Model):
     code_hash: Mapped[bytes | None]
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
     is_used: Mapped[bool] = mapped_column(default=False)
-    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)

@@ -13,6 +13,7 @@ from baytain.database import commit_transaction, db
 from baytain.errors.common import AccountBlockedError, InvalidSessionError
 from baytain.models.accounts import AuthSession, SocketConnection, User
 from baytain.models.profiles import AccountStatus
+from baytain.operations.due_rows import process_due_rows
 from baytain.realtime.publishing import disconnect_socket
 
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
@@ -67,6 +68,15 @@ def revoke_session(auth_session: AuthSession) -> None:
 
 def revoke_all_sessions(user: User) -> None:
     _revoke_sessions(AuthSession.user_id == user.id)
+
+
+def delete_expired_sessions() -> None:
+    due_sessions = select(AuthSession.last_used_at, AuthSession.id).where(
+        AuthSession.last_used_at <= get_current_time() - SESSION_IDLE_TIMEOUT
+    )
+    process_due_rows(
+        due_sessions, lambda session_ids: _revoke_sessions(AuthSession.id.in_(session_ids))
+    )
 
 
 def _load_signing_key() -> jwt.Key:

@@ -15,6 +15,7 @@ from baytain.database import commit_transaction, db
 from baytain.errors import auth as errors
 from baytain.models.accounts import Language
 from baytain.models.sign_in_codes import CODE_LENGTH, SignInCode
+from baytain.operations.due_rows import process_due_rows
 from baytain.operations.sign_in_messages import send_sign_in_message
 
 logger = logging.getLogger(__name__)
@@ -69,8 +70,13 @@ def consume_sign_in_code(identifier: str, code: str) -> None:
 
 def delete_expired_sign_in_codes() -> None:
     """Delete the rows that no longer count toward MAX_REQUESTS_PER_WINDOW."""
-    cutoff = get_current_time() - REQUEST_WINDOW
-    db.session.execute(delete(SignInCode).where(SignInCode.created_at <= cutoff))
+    due_codes = select(SignInCode.created_at, SignInCode.id).where(
+        SignInCode.created_at <= get_current_time() - REQUEST_WINDOW
+    )
+    process_due_rows(
+        due_codes,
+        lambda code_ids: db.session.execute(delete(SignInCode).where(SignInCode.id.in_(code_ids))),
+    )
 
 
 def _reserve_request(identifier: str) -> SignInCode:

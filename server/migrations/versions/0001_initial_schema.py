@@ -19,6 +19,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
     )
     op.create_index(
+        op.f("ix_sign_in_codes_created_at"), "sign_in_codes", ["created_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_sign_in_codes_identifier_hash"), "sign_in_codes", ["identifier_hash"], unique=False
     )
     op.create_table(
@@ -1274,4 +1277,5 @@ def downgrade() -> None:
     )
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_in_codes_identifier_hash"), table_name="sign_in_codes")
+    op.drop_index(op.f("ix_sign_in_codes_created_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")

@@ -108,6 +108,8 @@ FORBIDDEN_ROUTES = {
 # These read or change only the account of the caller.
 OWN_ACCOUNT_ROUTES = {
     "POST /auth/sign-out",
+    "DELETE /me",
+    "POST /me/exports",
     "PUT /me/language",
     "PUT /me/role/candidate",
     "PUT /me/role/guardian",
