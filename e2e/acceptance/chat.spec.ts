@@ -7,20 +7,17 @@ import {
   sendMessage,
 } from '../support/chat';
 import { expect, test } from '../support/fixtures';
-
-/** Returns an array that receives the path of each later API request. Images are not counted. */
-function recordApiRequests(page) {
-  const paths = [];
-  page.on('request', request => {
-    if (request.resourceType() === 'xhr') {
-      paths.push(new URL(request.url()).pathname);
-    }
-  });
-  return paths;
-}
+import { recordApiRequests } from '../support/network';
 
 function buildNumberedBodies(count) {
   return Array.from({ length: count }, (_, index) => `Message ${index + 1}`);
+}
+
+function scrollUpTo(page, body) {
+  return expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(getBubble(page, body)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
 }
 
 test('acceptance 3: chat gate', async ({ api, openApp, t }) => {
@@ -84,7 +81,7 @@ test('an incoming message updates list and badge without a request', async ({
   const firstRowBox = await page
     .getByRole('button', { name: /^Hamza/ })
     .boundingBox();
-  const requestedPaths = recordApiRequests(page);
+  const requests = recordApiRequests(page);
 
   await createMessages(yusuf, interestId, ['Salaam', 'How is your family?']);
 
@@ -95,7 +92,7 @@ test('an incoming message updates list and badge without a request', async ({
     .poll(async () => (await row.boundingBox()).y)
     .toBe(firstRowBox.y);
   await expect(page.getByRole('tab', { name: 'Chats, 1' })).toBeVisible();
-  expect(requestedPaths).toEqual([]);
+  expect(requests).toEqual([]);
 });
 
 test('opening Chat costs one API request and an incoming message none', async ({
@@ -107,14 +104,14 @@ test('opening Chat costs one API request and an incoming message none', async ({
   const page = await openApp(maryam, '/chats');
   const row = page.getByRole('button', { name: /^Yusuf/ });
   await expect(row).toBeVisible();
-  const requestedPaths = recordApiRequests(page);
+  const requests = recordApiRequests(page);
 
   await row.click();
   await expect(getBubble(page, 'Message 60')).toBeInViewport();
   await createMessages(yusuf, interestId, ['A live message']);
 
   await expect(getBubble(page, 'A live message')).toBeInViewport({ ratio: 1 });
-  expect(requestedPaths).toEqual([`/chats/${interestId}`]);
+  expect(requests).toEqual([`GET /chats/${interestId}`]);
 });
 
 test('scrolling up loads the history and keeps few rows mounted', async ({
@@ -126,11 +123,43 @@ test('scrolling up loads the history and keeps few rows mounted', async ({
   const page = await openApp(maryam, chatPath);
   await getBubble(page, 'Message 110').hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, -600);
-    await expect(getBubble(page, 'Message 1')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  await scrollUpTo(page, 'Message 1');
 
   await expect(page.getByText('You accepted Yusuf’s interest.')).toBeVisible();
   expect(await page.getByRole('article').count()).toBeLessThan(50);
+});
+
+test('loading history keeps the scroll position', async ({ api, openApp }) => {
+  const { maryam, yusuf, interestId, chatPath } = await createChat(api);
+  await createMessages(yusuf, interestId, buildNumberedBodies(110));
+  const page = await openApp(maryam, chatPath);
+  const historyRoute = new Promise(resolve =>
+    page.route(/beforeSequenceNumber=61/, resolve),
+  );
+  await getBubble(page, 'Message 110').hover();
+  await scrollUpTo(page, 'Message 61');
+
+  await (await historyRoute).continue();
+
+  await expect(getBubble(page, 'Message 60')).toBeAttached();
+  await expect(getBubble(page, 'Message 61')).toBeInViewport();
+});
+
+test('a message sent before the first socket connection appears', async ({
+  api,
+  openApp,
+}) => {
+  const { maryam, yusuf, interestId, chatPath } = await createChat(api);
+  let isSocketAllowed = false;
+  const page = await openApp(maryam, chatPath, newPage =>
+    newPage.routeWebSocket(/socket\.io/, socket =>
+      isSocketAllowed ? socket.connectToServer() : socket.close(),
+    ),
+  );
+  await expect(page.getByText('Begin with salaam')).toBeVisible();
+  await createMessages(yusuf, interestId, buildNumberedBodies(3));
+
+  isSocketAllowed = true;
+
+  await expect(page.getByRole('article')).toHaveCount(3);
 });

@@ -125,16 +125,16 @@ test('message states', async ({ api, captureScreen, openApp, t }) => {
   await expect(page.getByText(t('chat.status.delivered'))).toBeVisible();
   await recipientPage.close();
 
-  for (const body of [
-    'My mother would like to join too.',
-    REFUSED_BODY,
-    UNANSWERED_BODY,
-  ]) {
-    await sendMessage(page, t, body);
-  }
+  const { code, message } = REFUSAL.error;
+  const toastText = t(`serverErrors.${code}`, { defaultValue: message });
+
+  await sendMessage(page, t, 'My mother would like to join too.');
+  await sendMessage(page, t, REFUSED_BODY);
+  await expect(page.getByText(toastText)).toBeInViewport();
+  await sendMessage(page, t, UNANSWERED_BODY);
 
   await expect(getBubble(page, UNANSWERED_BODY)).toBeInViewport({ ratio: 1 });
-  await expect(page.getByRole('alert')).not.toBeInViewport();
+  await expect(page.getByText(toastText)).not.toBeInViewport();
   await captureScreen(page, 'chat');
   await page.getByRole('button', { name: REFUSED_BODY }).click();
   await expect(
@@ -222,4 +222,38 @@ test('thread before acceptance', async ({ api, captureScreen, openApp, t }) => {
     recipientPage.getByText(t('chat.gate.ended.title')),
   ).toBeVisible();
   await captureScreen(recipientPage, 'chat-gate-ended');
+});
+
+test('guardian views', async ({ api, captureScreen, openApp, t }) => {
+  const { maryam, yusuf, interestId } = await createChat(api);
+  const guardian = await api.createGuardian('Imran Siddiqui', [maryam]);
+  await createMessages(yusuf, interestId, [
+    'May my parents call your father this weekend?',
+  ]);
+  await setGuardianAccess(api, maryam, true);
+  await createMessages(maryam, interestId, ['Sunday after Asr suits us well.']);
+  const page = await openApp(guardian);
+  const privateTitle = page.getByRole('heading', {
+    name: t('chat.private.title', { name: 'Maryam', context: 'female' }),
+  });
+
+  await page.getByRole('button', { name: t('common.tabs.chats') }).click();
+  await expect(page.getByRole('button', { name: 'Yusuf' })).toBeVisible();
+  await captureScreen(page, 'chats-guardian');
+
+  await page.getByRole('button', { name: 'Yusuf' }).click();
+  await expect(page.getByRole('article')).toHaveCount(2);
+  await captureScreen(page, 'chat-guardian');
+
+  await setGuardianAccess(api, maryam, false);
+  await expect(privateTitle).toBeVisible();
+  await captureScreen(page, 'chat-guardian-private');
+
+  await page
+    .getByRole('button', { name: t('common.back'), exact: true })
+    .click();
+  await expect(
+    page.getByRole('tab', { name: t('common.tabs.chats') }),
+  ).toBeVisible();
+  await captureScreen(page, 'chats-guardian-private');
 });

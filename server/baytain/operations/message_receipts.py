@@ -10,17 +10,23 @@ from baytain.database import db
 from baytain.errors.common import NotFoundError
 from baytain.models.accounts import User
 from baytain.models.chat import Conversation, Message
-from baytain.models.profiles import AccountStatus, Profile
+from baytain.models.profiles import AccountStatus
 from baytain.operations.conversation_state import lock_conversations
 from baytain.operations.unread_messages import (
     ReceiptColumn,
-    build_missing_receipt_condition,
     count_unread_messages,
+    load_last_undelivered_messages,
 )
 from baytain.policies.actors import Actor
 from baytain.policies.chat_access import Participant, load_participants
 from baytain.realtime.publishing import emit_event
-from baytain.schemas.chat import MessageDeliveredEvent, MessageReadEvent, ReceiptRequest
+from baytain.schemas.chat import (
+    MessageDeliveredEvent,
+    MessageReadEvent,
+    MessageResponse,
+    NewMessageEvent,
+    ReceiptRequest,
+)
 
 
 @dataclass(frozen=True)
@@ -37,60 +43,51 @@ class Receipt:
 
 
 def mark_messages_delivered(actor: Actor, request: ReceiptRequest) -> None:
-    conversation = _lock_conversation(actor, request)
-    _record_delivery(_load_receipt(actor.profile, conversation, request.sequence_number))
+    receipt = _lock_receipt(actor, request)
+    if _store_receipt(receipt, Message.delivered_at):
+        emit_event(receipt.notified_user_ids, _build_delivered_event(receipt))
 
 
-def mark_all_messages_delivered(user: User) -> None:
-    """Acknowledge the messages that arrived while user had no socket."""
+def emit_undelivered_messages(user: User) -> None:
+    """Emit the latest undelivered message of each open conversation to a connecting user.
+
+    The app acknowledges it, and fetches the earlier ones as a gap in the sequence numbers.
+    """
     if user.profile is None or user.status is not AccountStatus.ACTIVE:
         return
-    conversations = lock_conversations(
-        user.profile,
-        # A blocked member must not learn when the other one connects.
-        ~Conversation.closed,
-        build_missing_receipt_condition(user.profile, Message.delivered_at),
-    )
-    for conversation in conversations:
-        _record_delivery(
-            _load_receipt(user.profile, conversation, conversation.last_sequence_number)
+    for interest_id, message in load_last_undelivered_messages(user.profile).items():
+        event = NewMessageEvent(
+            interest_id=interest_id, message=MessageResponse.model_validate(message)
         )
+        emit_event([user.id], event)
 
 
 def mark_messages_read(actor: Actor, request: ReceiptRequest) -> None:
-    conversation = _lock_conversation(actor, request)
-    receipt = _load_receipt(actor.profile, conversation, request.sequence_number)
+    receipt = _lock_receipt(actor, request)
     is_changed = _store_receipt(receipt, Message.read_at)
+    conversation_id = receipt.conversation.id
     event = MessageReadEvent(
         **dict(_build_delivered_event(receipt)),
-        unread_count=count_unread_messages(actor, [conversation.id])[conversation.id],
+        unread_count=count_unread_messages(actor, [conversation_id])[conversation_id],
     )
     # Each device of the reader clears its unread badges on this event.
     emit_event([actor.user.id, *(receipt.notified_user_ids if is_changed else [])], event)
 
 
-def _lock_conversation(actor: Actor, request: ReceiptRequest) -> Conversation:
+def _lock_receipt(actor: Actor, request: ReceiptRequest) -> Receipt:
     conversations = lock_conversations(
         actor.profile, Conversation.interest_id == request.interest_id
     )
     if not conversations:
         raise NotFoundError
-    return conversations[0]
-
-
-def _load_receipt(recipient: Profile, conversation: Conversation, sequence_number: int) -> Receipt:
-    sender_id = conversation.get_other_profile_id(recipient.id)
+    [conversation] = conversations
+    sender_id = conversation.get_other_profile_id(actor.profile.id)
     return Receipt(
         conversation,
         sender=load_participants([sender_id])[sender_id],
         # A larger number would make the sender's app show future messages as acknowledged.
-        sequence_number=min(sequence_number, conversation.last_sequence_number),
+        sequence_number=min(request.sequence_number, conversation.last_sequence_number),
     )
-
-
-def _record_delivery(receipt: Receipt) -> None:
-    if _store_receipt(receipt, Message.delivered_at):
-        emit_event(receipt.notified_user_ids, _build_delivered_event(receipt))
 
 
 def _store_receipt(receipt: Receipt, receipt_column: ReceiptColumn) -> bool:

@@ -6,8 +6,17 @@ Their cost does not depend on the length of a thread.
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, SQLColumnExpression, case, func, select
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    Select,
+    SQLColumnExpression,
+    case,
+    func,
+    select,
+    true,
+)
+from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from baytain.database import db
 from baytain.models.chat import Conversation, Message
@@ -24,9 +33,11 @@ def list_unread_conversation_ids(actor: Actor) -> list[UUID]:
     """A guardian has none, because a guardian's reading could never clear them."""
     if actor.is_guardian:
         return []
+    unread_messages = _select_unacknowledged(Message.read_at, _select_other_user_id(actor.profile))
     statement = select(Conversation.id).where(
         build_participation_condition(actor.profile.id),
-        build_missing_receipt_condition(actor.profile, Message.read_at),
+        # PostgreSQL can turn EXISTS into a join that reads every unread message.
+        unread_messages.limit(1).scalar_subquery().is_not(None),
     )
     return list(db.session.scalars(statement))
 
@@ -59,12 +70,24 @@ def get_receipts(pair: Pair, conversation: Conversation) -> ChatReceipts:
     )
 
 
-def build_missing_receipt_condition(
-    recipient: Profile, receipt_column: ReceiptColumn
-) -> ColumnElement[bool]:
-    """Match the Conversation rows in which a message to recipient has a null receipt_column."""
-    messages = _select_unacknowledged(receipt_column, _select_other_user_id(recipient))
-    return messages.limit(1).scalar_subquery().is_not(None)
+def load_last_undelivered_messages(recipient: Profile) -> dict[UUID, Message]:
+    """Return the latest undelivered message of each open conversation, by interest id."""
+    message = aliased(
+        Message,
+        _select_unacknowledged(Message.delivered_at, _select_other_user_id(recipient))
+        .with_only_columns(Message)
+        .order_by(None)
+        .order_by(Message.sequence_number.desc())
+        .limit(1)
+        .lateral(),
+    )
+    statement = (
+        select(Conversation.interest_id, message)
+        .join_from(Conversation, message, true())
+        # A blocked member must not learn from a receipt when the other one connects.
+        .where(build_participation_condition(recipient.id), ~Conversation.closed)
+    )
+    return dict(db.session.execute(statement).all())
 
 
 def _build_last_acknowledged(

@@ -12,7 +12,7 @@ from socketio.exceptions import ConnectionRefusedError
 from baytain.database import commit_transaction
 from baytain.errors.common import ApiError, InternalError, InvalidSessionError
 from baytain.operations import sessions
-from baytain.operations.message_receipts import mark_all_messages_delivered
+from baytain.operations.message_receipts import emit_undelivered_messages
 from baytain.policies.actors import Actor, resolve_actor
 from baytain.realtime.publishing import get_room_name, socketio
 from baytain.schemas.common import ClientEvent, EmptyResponse, Schema
@@ -71,8 +71,8 @@ def handle_connect(credentials: object) -> None:
     sessions.add_socket_connection(auth_session, _get_socket_id())
     commit_transaction()
     join_room(get_room_name(auth_session.user_id))
-    # After joining, so that each message is either acknowledged here or emitted to the socket.
-    mark_all_messages_delivered(auth_session.user)
+    # After joining, so that each message is either found here or emitted live.
+    emit_undelivered_messages(auth_session.user)
     commit_transaction()
 
 

@@ -108,23 +108,27 @@ def test_reader_receives_remaining_unread_count(conversation, sender, recipient_
     assert recipient_socket.list_payloads("message:read")[0]["unreadCount"] == 2
 
 
-def test_connecting_acknowledges_missed_messages(
-    test_client, conversation, sender, recipient, sender_socket
-):
-    create_message(conversation, sender)
+def test_connecting_emits_latest_undelivered_message(test_client, conversation, sender, recipient):
+    for author in [sender, sender, recipient]:
+        create_message(conversation, author)
 
-    test_client.connect_socket(recipient)
+    socket = test_client.connect_socket(recipient)
 
-    assert sender_socket.list_event_names() == ["message:delivered"]
+    [event] = socket.list_payloads("message:new")
+    assert event["message"]["sequenceNumber"] == 2
+
+
+def test_connecting_skips_delivered_message(test_client, conversation, sender, recipient):
+    create_message(conversation, sender, delivered_at=conversation.last_activity_at)
+
+    assert test_client.connect_socket(recipient).list_event_names() == []
 
 
 def test_connecting_skips_closed_conversation(test_client, conversation, sender, recipient):
-    message = create_message(conversation, sender)
+    create_message(conversation, sender)
     conversation.closed = True
 
-    test_client.connect_socket(recipient)
-
-    assert message.delivered_at is None
+    assert test_client.connect_socket(recipient).list_event_names() == []
 
 
 def test_guardian_reading_sets_no_receipt(test_client, conversation, sender, recipient):

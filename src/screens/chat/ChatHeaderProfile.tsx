@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,7 @@ import {
   spacing,
 } from '../../constants/theme';
 import { useLanguage } from '../../hooks/useLanguage';
+import type { Language } from '../../i18n/languages';
 import { getCountryName } from '../../utils/countries';
 import {
   getCardName,
@@ -31,14 +33,6 @@ export default function ChatHeaderProfile({ card }: Props) {
   const navigation = useNavigation();
   const language = useLanguage();
   const name = getCardName(card);
-  const details =
-    card.access === 'full'
-      ? t('chat.header.details', {
-          age: card.age,
-          city: card.city,
-          country: getCountryName(card.country, language),
-        })
-      : getCardSubtitle(card, language);
 
   return (
     <Touchable
@@ -75,11 +69,30 @@ export default function ChatHeaderProfile({ card }: Props) {
           numberOfLines={1}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
-          {details}
+          {describeCard(card, language, t)}
         </AppText>
       </View>
     </Touchable>
   );
+}
+
+function describeCard(
+  card: ProfileCard,
+  language: Language,
+  t: TFunction,
+): string {
+  switch (card.access) {
+    case 'full':
+      return t('chat.header.details', {
+        age: card.age,
+        city: card.city,
+        country: getCountryName(card.country, language),
+      });
+    case 'locked':
+      return getCardSubtitle(card, language);
+    case 'unavailable':
+      return t('chat.header.unavailable');
+  }
 }
 
 const styles = StyleSheet.create({

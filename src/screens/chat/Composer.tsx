@@ -75,6 +75,7 @@ export default function Composer({
           size={CONTROL_HEIGHT}
           isDisabled={isDisabled || bodyLength === 0 || isTooLong}
           onPress={sendDraft}
+          style={!isDisabled && !isTooLong && styles.undimmedButton}
         />
       </View>
     </View>
@@ -94,5 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: CONTROL_HEIGHT / 2,
     backgroundColor: colors.surfaceMuted,
   },
+  // Only a restriction dims the button; an empty draft does not.
+  undimmedButton: { opacity: 1 },
   disabledInput: { opacity: 0.5 },
 });

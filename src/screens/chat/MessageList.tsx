@@ -1,4 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -98,15 +102,32 @@ export default function MessageList({ chat }: Props) {
     );
   }
 
-  const header = hasHistory ? (
+  function renderRow({ item, index }: ListRenderItemInfo<ThreadRow>) {
+    const sender = item.isOutgoing ? candidate : otherMember;
+    return (
+      <>
+        {/* A list header would stay at the top while a short thread is aligned to the bottom. */}
+        {index === 0 && !hasHistory && (
+          <OpeningLine chat={chat} style={styles.openingLine} />
+        )}
+        <MessageRow
+          {...item}
+          senderName={sender.name}
+          senderGender={sender.context}
+          isFromViewer={item.isOutgoing && !isGuardian}
+          onShowFailure={setFailedItemId}
+        />
+      </>
+    );
+  }
+
+  const historyButton = (
     <Button
       label={t('chat.history.loadEarlier')}
       variant="text"
       isBusy={historyResult.isFetching}
       onPress={loadHistory}
     />
-  ) : (
-    <OpeningLine chat={chat} />
   );
 
   return (
@@ -116,20 +137,8 @@ export default function MessageList({ chat }: Props) {
         data={rows}
         keyExtractor={getRowId}
         getItemType={getRowKind}
-        renderItem={({ item }) => {
-          const sender = item.isOutgoing ? candidate : otherMember;
-          return (
-            <MessageRow
-              {...item}
-              senderName={sender.name}
-              senderGender={sender.context}
-              isFromViewer={item.isOutgoing && !isGuardian}
-              onShowFailure={setFailedItemId}
-            />
-          );
-        }}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
+        renderItem={renderRow}
+        ListHeaderComponent={hasHistory ? historyButton : null}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onStartReached={loadHistory}
         onStartReachedThreshold={1}
@@ -166,8 +175,8 @@ function getRowKind(row: ThreadRow): string {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  header: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
+  content: { paddingHorizontal: spacing.lg },
+  openingLine: { paddingTop: spacing.xl, paddingBottom: spacing.sm },
   scrollButton: {
     position: 'absolute',
     end: spacing.lg,

@@ -62,7 +62,7 @@ export default memo(function MessageRow({
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 10, paddingVertical: spacing.xs },
+  row: { gap: 10, paddingBottom: spacing.sm },
   dayLabel: { alignSelf: 'center', marginTop: 2 },
   notice: {
     alignSelf: 'center',

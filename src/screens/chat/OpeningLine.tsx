@@ -1,18 +1,18 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ChatResponse } from '../../api/schema.generated';
 import AppText from '../../components/AppText';
 import { useChatMembers, type ChatMembers } from './useChatMembers';
 
-type Props = { chat: ChatResponse };
+type Props = { chat: ChatResponse; style?: StyleProp<ViewStyle> };
 
-export default function OpeningLine({ chat }: Props) {
+export default function OpeningLine({ chat, style }: Props) {
   const { t } = useTranslation();
   const members = useChatMembers(chat);
 
   return (
-    <View accessible>
+    <View accessible style={style}>
       <AppText variant="secondary" color="textMuted" isCentered>
         {describeAcceptance(chat, members, t)}
       </AppText>

@@ -23,7 +23,7 @@ export function useThreadQuery(
     isEnabled ? chatQuery : skipToken,
   );
 
-  // A running refetch can close the gap itself, and its end retries a failed gap request.
+  // A running refetch can close the gap itself.
   const gap = isFetching
     ? undefined
     : listGaps(currentData?.messages ?? []).at(0);
@@ -38,5 +38,17 @@ export function useThreadQuery(
     [actingProfileId, dispatch, interestId],
   );
 
-  return { currentData, error: error ?? gapResult.error, isFetching, refetch };
+  function refetchThread() {
+    if (gap !== undefined) {
+      gapResult.refetch();
+    }
+    return refetch();
+  }
+
+  return {
+    currentData,
+    error: error ?? gapResult.error,
+    isFetching,
+    refetch: refetchThread,
+  };
 }

@@ -91,7 +91,8 @@ function eraseData(
   return createNextState(state, draft => {
     for (const entry of Object.values(draft.queries)) {
       if (entry !== undefined && predicate(entry)) {
-        entry.data = undefined;
+        // updateQueryData skips an entry only if the key is absent.
+        delete entry.data;
       }
     }
   });
