@@ -150,16 +150,18 @@ test('a message sent before the first socket connection appears', async ({
   openApp,
 }) => {
   const { maryam, yusuf, interestId, chatPath } = await createChat(api);
-  let isSocketAllowed = false;
+  let allowConnection;
+  const connectionAllowed = new Promise(resolve => (allowConnection = resolve));
   const page = await openApp(maryam, chatPath, newPage =>
-    newPage.routeWebSocket(/socket\.io/, socket =>
-      isSocketAllowed ? socket.connectToServer() : socket.close(),
-    ),
+    newPage.routeWebSocket(/socket\.io/, async socket => {
+      await connectionAllowed;
+      socket.connectToServer();
+    }),
   );
   await expect(page.getByText('Begin with salaam')).toBeVisible();
   await createMessages(yusuf, interestId, buildNumberedBodies(3));
 
-  isSocketAllowed = true;
+  allowConnection();
 
   await expect(page.getByRole('article')).toHaveCount(3);
 });

@@ -188,7 +188,7 @@ test('notices, scripts and a closed thread', async ({
   await api.sendRequest('PUT', `/blocks/${maryam.profileId}`, yusuf);
 
   await expect(page.getByText(t('chat.restriction.closed'))).toBeVisible();
-  await expect(page.getByText(t('discover.card.unavailable'))).toBeVisible();
+  await expect(page.getByText(t('chat.header.unavailable'))).toBeVisible();
   await captureScreen(page, 'chat-closed');
 });
 

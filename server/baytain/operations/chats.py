@@ -99,7 +99,7 @@ def _get_chat_state(pair: Pair, conversation: Conversation) -> ChatState:
 
 
 def _read_message_page(thread: Thread, query: MessageListQuery) -> list[MessageResponse]:
-    """Return one page in ascending order. Each page that a guardian reads is logged."""
+    """Return one page in ascending order, and log a guardian's view."""
     if thread.conversation is None:
         return []
     record_guardian_activity(
