@@ -50,6 +50,9 @@ def list_chats(actor: Actor, query: PageQuery) -> ChatPage:
     require_chat_access(actor)
     statement = select(Conversation).where(build_participation_condition(actor.profile.id))
     page = fetch_page(statement, Conversation.last_activity_at, Conversation.id, query)
+    if page.rows:
+        # The previews are message text.
+        record_guardian_activity(actor, GuardianAction.CHAT_LIST_VIEWED)
     conversation_ids = [conversation.id for conversation in page.rows]
     other_ids = [conversation.get_other_profile_id(actor.profile.id) for conversation in page.rows]
     pairs = load_pairs(actor, other_ids)

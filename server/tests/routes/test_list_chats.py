@@ -1,4 +1,8 @@
+from sqlalchemy import select
+
 from baytain.clock import get_current_time
+from baytain.database import db
+from baytain.models.guardians import GuardianAction, GuardianActivity
 from baytain.models.profile_options import Gender
 from baytain.operations.conversation_state import add_guardian_access_notices
 from baytain.operations.unread_messages import list_unread_conversation_ids
@@ -86,3 +90,12 @@ def test_unread_conversations_exclude_own_messages(female_candidate, male_candid
     conversation_ids = list_unread_conversation_ids(Actor(female_candidate.user, female_candidate))
 
     assert conversation_ids == [unread_conversation.id]
+
+
+def test_guardian_view_of_previews_is_logged(test_client, female_candidate):
+    female_candidate.guardian_chat_access = True
+    create_unread_conversation(female_candidate)
+
+    test_client.get("/chats", create_guardian(female_candidate), acting_for=female_candidate)
+
+    assert db.session.scalar(select(GuardianActivity.action)) is GuardianAction.CHAT_LIST_VIEWED
