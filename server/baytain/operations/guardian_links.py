@@ -18,7 +18,7 @@ from baytain.operations.notifications import send_notification
 from baytain.operations.profile_access_events import emit_profile_access_event
 from baytain.policies.actors import select_guardian_ids
 from baytain.policies.chat_access import load_participants
-from baytain.realtime.publishing import emit_event
+from baytain.realtime.publishing import emit_user_event
 from baytain.schemas.guardians import GuardianLinkUpdateEvent, GuardianUnlinkEvent
 
 
@@ -68,7 +68,7 @@ def publish_link_change(profile: Profile) -> Iterator[None]:
     yield
     if _can_guardian_read(profile) != could_guardian_read:
         add_guardian_access_notices(profile, is_started=not could_guardian_read)
-    emit_event([profile.user_id], GuardianLinkUpdateEvent())
+    emit_user_event(profile.user_id, GuardianLinkUpdateEvent())
     emit_profile_access_event(profile)
 
 
@@ -81,7 +81,7 @@ def _end_link(user: User, link: GuardianLink) -> None:
         if not db.session.scalar(select(select_guardian_ids(profile.id).exists())):
             profile.guardian_chat_access = False
     if link.guardian_id is not None:
-        emit_event([link.guardian_id], GuardianUnlinkEvent(profile_id=profile.id))
+        emit_user_event(link.guardian_id, GuardianUnlinkEvent(profile_id=profile.id))
     if link.guardian_id == user.id:
         send_notification(profile, NotificationKind.GUARDIAN_LEFT, guardian_id=user.id)
 

@@ -7,7 +7,6 @@ from baytain.models.profiles import AccountStatus, Profile
 from baytain.operations.linked_candidates import CandidateSummary
 from baytain.policies.actors import Actor
 from baytain.policies.pairs import load_pairs
-from baytain.policies.profile_access import ProfileAccess, get_profile_access
 from baytain.schemas.guardians import (
     CandidateLink,
     GuardianActivityResponse,
@@ -66,9 +65,7 @@ def serialize_guardian_activities(
     """Name another member only if actor may now see their profile or shares a thread with them."""
     pairs = load_pairs(actor, {row.other_profile_id for row in activities if row.other_profile_id})
     visible_names: dict[UUID | None, str | None] = {
-        profile_id: get_visible_name(pair)
-        for profile_id, pair in pairs.items()
-        if pair.is_accepted or get_profile_access(pair) is not ProfileAccess.NONE
+        profile_id: get_visible_name(pair) for profile_id, pair in pairs.items()
     }
     return [
         GuardianActivityResponse(
