@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { MaritalHistory, Sect } from '../api/schema.generated';
+import { linkedCandidatesLoaded } from './cache/cacheReducer';
 
 /** The keys are query parameters of GET /discover. Null or an empty list disables a filter. */
 export type DiscoverFilters = {
@@ -33,6 +34,15 @@ export const discoverFiltersSlice = createSlice({
     ) {
       state[payload.profileId] = payload.filters;
     },
+  },
+  extraReducers: builder => {
+    builder.addCase(linkedCandidatesLoaded, (state, { payload }) =>
+      Object.fromEntries(
+        Object.entries(state).filter(([profileId]) =>
+          payload.includes(profileId),
+        ),
+      ),
+    );
   },
 });
 

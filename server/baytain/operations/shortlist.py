@@ -12,14 +12,16 @@ from baytain.models.shortlist import ShortlistEntry
 from baytain.operations.guardian_activity import record_guardian_activity
 from baytain.operations.locks import lock_pair
 from baytain.pagination import Page, fetch_page
-from baytain.policies.actors import Actor
+from baytain.policies.actors import Actor, list_acting_user_ids
 from baytain.policies.profile_access import (
     build_visibility_condition,
     require_unlocked_target,
     require_verified_profile,
     require_visible_target,
 )
+from baytain.realtime.publishing import emit_event
 from baytain.schemas.common import PageQuery
+from baytain.schemas.shortlist import ShortlistUpdateEvent
 
 
 def list_shortlist_entries(profile: Profile, query: PageQuery) -> Page[ShortlistEntry]:
@@ -47,9 +49,7 @@ def add_shortlist_entry(actor: Actor, listed_profile_id: UUID) -> None:
             added_by_user_id=actor.user.id,
         )
     )
-    record_guardian_activity(
-        actor, GuardianAction.SHORTLIST_ENTRY_ADDED, other_profile_id=listed_profile_id
-    )
+    _publish_change(actor, listed_profile_id, is_shortlisted=True)
 
 
 def remove_shortlist_entry(actor: Actor, listed_profile_id: UUID) -> None:
@@ -60,6 +60,19 @@ def remove_shortlist_entry(actor: Actor, listed_profile_id: UUID) -> None:
         .returning(ShortlistEntry.id)
     )
     if deleted_entry_id is not None:
-        record_guardian_activity(
-            actor, GuardianAction.SHORTLIST_ENTRY_REMOVED, other_profile_id=listed_profile_id
-        )
+        _publish_change(actor, listed_profile_id, is_shortlisted=False)
+
+
+def _publish_change(actor: Actor, listed_profile_id: UUID, *, is_shortlisted: bool) -> None:
+    action = (
+        GuardianAction.SHORTLIST_ENTRY_ADDED
+        if is_shortlisted
+        else GuardianAction.SHORTLIST_ENTRY_REMOVED
+    )
+    record_guardian_activity(actor, action, other_profile_id=listed_profile_id)
+    event = ShortlistUpdateEvent(
+        profile_id=actor.profile.id,
+        other_profile_id=listed_profile_id,
+        is_shortlisted=is_shortlisted,
+    )
+    emit_event(set(list_acting_user_ids(actor.profile)) - {actor.user.id}, event)

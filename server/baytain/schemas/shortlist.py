@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from baytain.schemas.common import Schema
+from baytain.schemas.common import Schema, ServerEvent
 from baytain.schemas.profile_cards import FullProfileCard, LockedProfileCard
 
 
@@ -18,3 +18,13 @@ class ShortlistEntryResponse(Schema):
 class ShortlistPage(Schema):
     items: list[ShortlistEntryResponse]
     next_cursor: str | None
+
+
+class ShortlistUpdateEvent(ServerEvent):
+    """Another user who acts for the candidate profile_id has changed their shared shortlist."""
+
+    event_name = "shortlist:update"
+
+    profile_id: UUID
+    other_profile_id: UUID
+    is_shortlisted: bool

@@ -130,6 +130,21 @@ def test_guardian_sees_entry_of_candidate(test_client, female_candidate, male_ca
     assert (entry["addedByName"], entry["isAddedByViewer"]) == ("Maryam", False)
 
 
+def test_changes_are_emitted_to_acting_users_except_actor(
+    test_client, female_candidate, male_candidate
+):
+    guardian = create_guardian(female_candidate)
+    candidate_socket = test_client.connect_socket(female_candidate)
+    guardian_socket = test_client.connect_socket(guardian)
+
+    for method in ("PUT", "DELETE"):
+        test_client.send_request(method, f"/shortlist/{male_candidate.id}", female_candidate)
+
+    payloads = guardian_socket.list_payloads("shortlist:update")
+    assert [payload["isShortlisted"] for payload in payloads] == [True, False]
+    assert candidate_socket.list_event_names() == []
+
+
 def test_deleted_guardian_is_not_named(test_client, female_candidate, male_candidate):
     guardian = create_guardian(female_candidate)
     create_shortlist_entry(female_candidate, male_candidate, guardian)

@@ -227,6 +227,23 @@ describe('shortlist button', () => {
     expect(server.listRequests('GET /discover')).toHaveLength(1);
   });
 
+  test('a change by a guardian updates the card', async () => {
+    const { server } = await renderDiscover();
+    await screen.findByText('Yusuf, 29');
+
+    act(() =>
+      server.emitServerEvent('shortlist:update', {
+        profileId: 'profile-maryam',
+        otherProfileId: 'profile-yusuf',
+        isShortlisted: true,
+      }),
+    );
+
+    expect(
+      await screen.findByLabelText('Remove Yusuf from the shortlist'),
+    ).toBeOnTheScreen();
+  });
+
   test('an offline write is shown as waiting', async () => {
     await renderDiscover({
       routes: { [SHORTLIST_ROUTE]: NETWORK_ERROR_RESULT },

@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ListRenderItem } from '@shopify/flash-list';
 import Clock from 'lucide-react-native/icons/clock';
 import { useCallback, useState } from 'react';
@@ -33,14 +33,6 @@ export default function ShortlistEntries() {
   const [sheet, setSheet] = useState<SheetState>();
   const role = isGuardian ? 'guardian' : 'candidate';
   const values = { name: profile.displayName };
-
-  // The tab stays mounted, and the candidate's other guardians change the same list.
-  const { refetch } = query;
-  useFocusEffect(
-    useCallback(() => {
-      refetch();
-    }, [refetch]),
-  );
 
   const renderEntry = useCallback<ListRenderItem<ShortlistEntryResponse>>(
     ({ item }) => (

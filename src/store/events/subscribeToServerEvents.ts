@@ -6,6 +6,7 @@ import { guardianEventHandlers } from './guardianEvents';
 import { interestEventHandlers } from './interestEvents';
 import { notificationEventHandlers } from './notificationEvents';
 import { privacyEventHandlers } from './privacyEvents';
+import { shortlistEventHandlers } from './shortlistEvents';
 
 const handlers: Partial<ServerEventHandlers> = {
   ...accountEventHandlers,
@@ -14,6 +15,7 @@ const handlers: Partial<ServerEventHandlers> = {
   ...interestEventHandlers,
   ...notificationEventHandlers,
   ...privacyEventHandlers,
+  ...shortlistEventHandlers,
 };
 
 export function subscribeToServerEvents(
