@@ -9,6 +9,17 @@ import {
 
 const VITE_CONFIG = '--config dev/preview/vite.config.mts';
 
+const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
+const LARGE_TEXT = { ...SMALL_PHONE, fontScale: 2, isMobile: true };
+const GALLERY_VARIANTS = {
+  en: { deviceScaleFactor: 1.5 },
+  'en-small': SMALL_PHONE,
+  'en-large-text': LARGE_TEXT,
+  ar: { locale: 'ar-SA' },
+  ur: { locale: 'ur-PK' },
+  'ur-large-text': { ...LARGE_TEXT, locale: 'ur-PK' },
+};
+
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
 if (!chromiumPath) {
@@ -34,11 +45,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
-    {
-      name: 'gallery-en',
+    ...Object.entries(GALLERY_VARIANTS).map(([name, use]) => ({
+      name: `gallery-${name}`,
       testDir: 'e2e/gallery',
-      use: { deviceScaleFactor: 2 },
-    },
+      use,
+    })),
   ],
   webServer: [
     {

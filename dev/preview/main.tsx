@@ -5,6 +5,7 @@ import { FakeBillingService } from '../fakes/FakeBillingService';
 import { FakePushService } from '../fakes/FakePushService';
 import { createBrowserServices } from './browserServices';
 import { loadFonts } from './fonts';
+import { applyStoredFontScale } from './fontScale';
 import { mountSignInCodeNotice } from './signInCodeNotice';
 
 const apiUrl: string = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:8000';
@@ -34,6 +35,7 @@ document.documentElement.dir = direction;
 i18n.on('languageChanged', language => {
   document.documentElement.lang = language;
 });
+applyStoredFontScale();
 mountSignInCodeNotice(apiUrl);
 
 AppRegistry.registerComponent('Preview', () => Preview);
