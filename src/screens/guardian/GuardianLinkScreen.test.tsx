@@ -36,7 +36,7 @@ function renderLinkScreen({
   });
 }
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
 test('shows a created code', async () => {
   await renderLinkScreen({
@@ -62,11 +62,10 @@ test('shares the code', async () => {
 });
 
 test('the code expires while the screen is open', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
   await renderLinkScreen({ invite: { ...INVITE, remainingSeconds: 60 } });
   await screen.findByText('1 min left');
 
-  act(() => jest.advanceTimersByTime(60_000));
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
 
   expect(await screen.findByText('Expired')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Share code' })).toBeNull();
