@@ -18,7 +18,7 @@ from baytain.policies.notification_delivery import (
     MANDATORY_KINDS,
     build_notification_condition,
 )
-from baytain.realtime.publishing import emit_event
+from baytain.realtime.publishing import emit_user_event
 from baytain.schemas.common import PageQuery
 from baytain.schemas.notifications import NewNotificationEvent
 
@@ -47,7 +47,7 @@ def send_notification(
         )
         db.session.add(notification)
         db.session.flush()
-        emit_event([user_id], NewNotificationEvent())
+        emit_user_event(user_id, NewNotificationEvent())
         if is_enabled:
             send_push(db.session.get_one(User, user_id), category, notification.id)
 

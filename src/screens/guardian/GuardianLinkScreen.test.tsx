@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { NETWORK_ERROR_RESULT } from '../../../test-support/fakeTransports';
 import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
@@ -104,7 +104,8 @@ test('an offline revocation is shown as not applied', async () => {
   });
 
   await pressButton('Revoke Imran');
-  await pressButton('Revoke');
+  const dialog = within(screen.getByLabelText('Revoke Imran?'));
+  await userEvent.press(dialog.getByRole('button', { name: 'Revoke' }));
 
   expect(await screen.findByText('Not applied yet')).toBeVisible();
   expect(screen.getByText('Imran')).toBeVisible();
