@@ -12,6 +12,25 @@ logger = logging.getLogger(__name__)
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
 
 SIDE_EFFECTS_KEY = "side_effects"
+# Shorter than the app's 15 s request timeout, so that the app receives the server's error.
+DATABASE_TIMEOUT_SECONDS = 10
+
+
+def build_engine_options(pool_size: int) -> dict[str, object]:
+    """There is no pre-ping: the first statement on a lost connection renews the whole pool."""
+    return {
+        "connect_args": {
+            "connect_timeout": DATABASE_TIMEOUT_SECONDS,
+            "options": "-c timezone=UTC",
+            "tcp_user_timeout": DATABASE_TIMEOUT_SECONDS * 1000,
+        },
+        # Statement parameters hold personal data, which must not reach the logs.
+        "hide_parameters": True,
+        # An overflow connection closes after one transaction, which slows a busy worker further.
+        "max_overflow": 0,
+        "pool_size": pool_size,
+        "pool_timeout": DATABASE_TIMEOUT_SECONDS,
+    }
 
 
 def run_after_commit(side_effect: Callable[[], object]) -> None:

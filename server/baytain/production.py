@@ -1,7 +1,5 @@
 """Builds the application with its real adapters, for wsgi.py, scheduler.py and cli.py."""
 
-import logging
-
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from baytain.adapters.container import Adapters
@@ -14,16 +12,20 @@ from baytain.production_settings import (
     exit_with_configuration_errors,
     load_production_settings,
 )
+from baytain.realtime.input_limit import limit_websocket_input
 from baytain.store_settings import create_receipt_verifiers
+from baytain.structured_logging import configure_logging
 
 
 def create_production_app() -> Application:
-    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(name)s %(message)s")
+    configure_logging()
     settings = load_production_settings()
     app = create_app(settings, create_production_adapters(settings))
     # Flask documents this assignment as the way to add WSGI middleware.
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
-        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+        limit_websocket_input(app.wsgi_app),
+        x_for=settings.trusted_proxy_count,
+        x_proto=settings.trusted_proxy_count,
     )
     return app
 

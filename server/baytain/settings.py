@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, Field, PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -31,4 +31,9 @@ class Settings(BaseSettings):
     operator_email: str
     redis_url: str | None = None
     allowed_origins: list[str] = []
-    sign_in_requests_per_ip_per_hour: int = 100
+    database_pool_size: PositiveInt = 10
+    sign_in_requests_per_ip_per_hour: PositiveInt = 100
+    browsing_requests_per_minute: PositiveInt = 120
+    browsing_requests_per_hour: PositiveInt = 1500
+    messages_per_minute: PositiveInt = 120
+    uploads_per_hour: PositiveInt = 30

@@ -87,3 +87,9 @@ class InternalError(ApiError):
     status_code = HTTPStatus.INTERNAL_SERVER_ERROR
     code = "internal_error"
     message_template = "Something went wrong on our side. Please try again."
+
+
+class ServiceUnavailableError(ApiError):
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "service_unavailable"
+    message_template = "Baytain is not answering just now. Please try again shortly."

@@ -6,13 +6,13 @@ from io import SEEK_END
 from flask import Blueprint, request
 from werkzeug.datastructures import FileStorage
 
+from baytain.context import get_settings
 from baytain.database import commit_transaction
 from baytain.errors.uploads import EmptyFileError, FileTooLargeError
 from baytain.http.authentication import get_user_rate_limit_key
 from baytain.http.rate_limits import limiter
 from baytain.image_processing import convert_image
 
-UPLOAD_RATE_LIMIT = "30/hour"
 MAX_FILE_MEGABYTES = 25
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
@@ -24,7 +24,7 @@ def allow_uploads(blueprint: Blueprint, file_count: int) -> None:
 
     # A blueprint's limit is checked before the body is read; a route's limit, afterwards.
     limiter.shared_limit(
-        UPLOAD_RATE_LIMIT,
+        lambda: f"{get_settings().uploads_per_hour} per hour",
         scope="uploads",
         key_func=get_user_rate_limit_key,
         exempt_when=lambda: not _is_upload_request(),

@@ -1,3 +1,4 @@
+from baytain.context import get_settings
 from baytain.http.authentication import get_actor, get_user_rate_limit_key
 from baytain.http.blueprint import create_blueprint
 from baytain.http.rate_limits import limiter
@@ -10,14 +11,14 @@ from baytain.schemas.profile_details import ProfileResponse
 from baytain.serializers.discover import serialize_suggestions
 from baytain.serializers.profile_details import serialize_profile
 
-BROWSING_REQUESTS_PER_MINUTE = 120
-BROWSING_REQUESTS_PER_HOUR = 1500
-
 blueprint = create_blueprint("discover")
 
 # Bounds the rate at which one account can copy other members' profiles.
 limit_browsing_rate = limiter.shared_limit(
-    f"{BROWSING_REQUESTS_PER_MINUTE}/minute;{BROWSING_REQUESTS_PER_HOUR}/hour",
+    lambda: (
+        f"{get_settings().browsing_requests_per_minute} per minute;"
+        f"{get_settings().browsing_requests_per_hour} per hour"
+    ),
     scope="profile-browsing",
     key_func=get_user_rate_limit_key,
 )

@@ -7,7 +7,6 @@ from baytain.models.profile_options import Gender, MaritalHistory, PhotoVisibili
 from baytain.models.profiles import AccountStatus
 from baytain.models.value_tags import ValueTag
 from baytain.models.verification import VerificationStatus
-from baytain.routes.discover import BROWSING_REQUESTS_PER_MINUTE
 from dev.factories.members import create_candidate, create_guardian
 from dev.factories.pairs import create_block, create_conversation, create_interest
 from dev.factories.photos import create_photo
@@ -210,10 +209,10 @@ def test_query_count_is_independent_of_page_size(test_client, female_candidate):
 
 @pytest.mark.usefixtures("clock")
 def test_profile_views_count_toward_browsing_rate_limit(
-    test_client, female_candidate, male_candidate
+    test_client, settings, female_candidate, male_candidate
 ):
     request = test_client.prepare_request("GET", f"/profiles/{male_candidate.id}", female_candidate)
-    for _ in range(BROWSING_REQUESTS_PER_MINUTE):
+    for _ in range(settings.browsing_requests_per_minute):
         call_server(request)
 
     response = test_client.get("/discover", female_candidate)

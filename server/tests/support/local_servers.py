@@ -23,6 +23,11 @@ def get_port(bound_socket):
     return bound_socket.getsockname()[1]
 
 
+def find_unused_port():
+    with bind_unused_port() as bound_socket:
+        return get_port(bound_socket)
+
+
 def write_self_signed_certificate(path):
     """Write a private key and its certificate for LOOPBACK_HOST to one PEM file."""
     key = ec.generate_private_key(ec.SECP256R1())

@@ -150,6 +150,18 @@ test('a repeated server error fails the item', async () => {
   expect(listStatuses(store)).toEqual(['failed']);
 });
 
+test('a database outage never fails the item', async () => {
+  const { store, server } = await startTestSession({
+    [ROUTE]: buildErrorResult('service_unavailable'),
+  });
+
+  queueReports(store, 'first', 'second');
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(listStatuses(store)).toEqual(['waiting', 'waiting']);
+  expect(new Set(listSentClientIds(server))).toEqual(new Set(['first']));
+});
+
 test('a block is sent ahead of earlier items', async () => {
   const { store } = await startTestSession({
     [ROUTE]: NETWORK_ERROR_RESULT,

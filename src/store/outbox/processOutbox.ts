@@ -87,11 +87,11 @@ function sendWrite<Type extends WriteType>(
   return endpointsByType[write.type].initiate(write.args, { track: false });
 }
 
-/** A transport error is retried without limit; a server error must not block the queue forever. */
+/** An outage is retried without limit; a server error must not block the queue forever. */
 function shouldRetry(error: QueryError, retryErrors: QueryError[]): boolean {
   return isServerError(error)
     ? retryErrors.filter(isServerError).length < MAX_SERVER_ERROR_RETRIES
-    : isTransportError(error);
+    : isTransportError(error) || hasErrorCode(error, 'service_unavailable');
 }
 
 function isServerError(error: QueryError): boolean {

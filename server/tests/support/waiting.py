@@ -1,0 +1,14 @@
+import time
+
+# Only ends a test that would hang. No test asserts a duration.
+TIMEOUT_SECONDS = 180
+POLL_INTERVAL_SECONDS = 0.02
+
+
+def wait_until(get_result):
+    """Return the first truthy result of get_result."""
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while not (result := get_result()):
+        assert time.monotonic() < deadline, f"No result after {TIMEOUT_SECONDS} seconds"
+        time.sleep(POLL_INTERVAL_SECONDS)
+    return result
