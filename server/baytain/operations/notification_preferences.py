@@ -34,4 +34,6 @@ def set_preference(user: User, preference: CategoryPreference) -> None:
 
 
 def get_disabled_categories(user_id: UUID) -> set[NotificationCategory]:
-    return set(db.session.scalars(DISABLED_CATEGORIES_STATEMENT, {"user_id": user_id}))
+    # The connection skips the ORM's result processing.
+    connection = db.session.connection()
+    return set(connection.scalars(DISABLED_CATEGORIES_STATEMENT, {"user_id": user_id}))

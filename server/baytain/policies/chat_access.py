@@ -15,6 +15,7 @@ from sqlalchemy import (
     func,
     select,
 )
+from sqlalchemy.orm import load_only
 
 from baytain.database import db
 from baytain.errors.chat import (
@@ -87,6 +88,7 @@ PARTICIPANTS_STATEMENT = (
         ),
     )
     .join(User.profile)
+    .options(load_only(User.status, User.push_token, User.language))
     .where(Profile.id == any_(bindparam("profile_ids", type_=ARRAY(Uuid()))))
 )
 
