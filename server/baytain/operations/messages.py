@@ -8,12 +8,14 @@ from sqlalchemy import DateTime, Text, Uuid, bindparam, func, select, true, upda
 from sqlalchemy.dialects.postgresql import insert
 
 from baytain.clock import get_current_time
+from baytain.context import get_settings
 from baytain.database import db, roll_back_transaction
 from baytain.errors.chat import ChatAwaitingAcceptanceError
 from baytain.errors.common import ApiError, RateLimitError
 from baytain.http.rate_limits import limiter
 from baytain.models.accounts import User
 from baytain.models.chat import Conversation, Message, MessageKind
+from baytain.models.profiles import Profile
 from baytain.operations.notifications import send_message_push
 from baytain.policies.actors import Actor
 from baytain.policies.chat_access import (
@@ -22,10 +24,8 @@ from baytain.policies.chat_access import (
     load_readable_thread,
     require_send_access,
 )
-from baytain.realtime.publishing import emit_event
+from baytain.realtime.publishing import emit_event, emit_user_event
 from baytain.schemas.chat import MessageResponse, NewMessageEvent, SendMessageRequest
-
-MESSAGE_RATE_LIMIT = RateLimitItemPerMinute(120)
 
 SENDER_USER_ID = bindparam("user_id", type_=Uuid())
 
@@ -90,7 +90,19 @@ def send_message(actor: Actor, request: SendMessageRequest) -> MessageResponse:
         )
         if original_message is None:
             raise
-        return MessageResponse.model_validate(original_message)
+        message = MessageResponse.model_validate(original_message)
+        if message.delivered_at is None:
+            _repeat_message_event(actor, message)
+        return message
+
+
+def _repeat_message_event(actor: Actor, message: MessageResponse) -> None:
+    """The first attempt may have ended between its commit and its event."""
+    conversation = db.session.get_one(Conversation, message.conversation_id)
+    if not conversation.closed:
+        recipient = db.session.get_one(Profile, conversation.get_other_profile_id(actor.profile.id))
+        event = NewMessageEvent(interest_id=conversation.interest_id, message=message)
+        emit_user_event(recipient.user_id, event)
 
 
 def _create_message(actor: Actor, request: SendMessageRequest) -> MessageResponse:
@@ -123,8 +135,9 @@ def _create_message(actor: Actor, request: SendMessageRequest) -> MessageRespons
 
 
 def _enforce_rate_limit(user: User) -> None:
+    rate_limit = RateLimitItemPerMinute(get_settings().messages_per_minute)
     try:
-        is_allowed = limiter.limiter.hit(MESSAGE_RATE_LIMIT, "message", str(user.id))
+        is_allowed = limiter.limiter.hit(rate_limit, "message", str(user.id))
     except RedisError:
         # Flask-Limiter's in-memory fallback covers only routes. Messages must outlast an outage.
         return

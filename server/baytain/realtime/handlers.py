@@ -6,11 +6,12 @@ from typing import Any, TypeVar
 
 from flask import request
 from flask_socketio import join_room
-from pydantic import ValidationError
+from pydantic import Field, ValidationError
 from socketio.exceptions import ConnectionRefusedError
 
 from baytain.database import commit_transaction
-from baytain.errors.common import ApiError, InternalError, InvalidSessionError
+from baytain.errors.common import ApiError, InvalidSessionError
+from baytain.errors.unhandled import convert_unhandled_exception
 from baytain.operations import sessions
 from baytain.operations.message_receipts import emit_undelivered_messages
 from baytain.policies.actors import Actor, resolve_actor
@@ -25,7 +26,7 @@ Acknowledgement = dict[str, Any]
 
 
 class SocketCredentials(Schema):
-    token: str
+    token: str = Field(pattern=r"^[A-Za-z0-9_.-]+$")
 
 
 def register_connection_handlers() -> None:
@@ -53,9 +54,9 @@ def register_event_handler(
             error_response = serialize_api_error(error)
         except ValidationError as error:
             error_response = serialize_validation_error(error)
-        except Exception:
+        except Exception as error:
             logger.exception("Handler of %s failed", event_type.event_name)
-            error_response = serialize_api_error(InternalError())
+            error_response = serialize_api_error(convert_unhandled_exception(error))
         return {"error": error_response.model_dump(mode="json")}
 
     socketio.on_event(event_type.event_name, handle_event)
@@ -63,21 +64,31 @@ def register_event_handler(
 
 def handle_connect(credentials: object) -> None:
     try:
-        auth_session = sessions.authenticate_token(
-            SocketCredentials.model_validate(credentials).token
-        )
+        _register_socket(SocketCredentials.model_validate(credentials).token)
     except (InvalidSessionError, ValidationError) as error:
         raise ConnectionRefusedError(InvalidSessionError.code) from error
+    except Exception as error:
+        # Socket.IO answers no other exception, so the app would wait instead of retrying.
+        logger.exception("Handler of connect failed")
+        raise ConnectionRefusedError(convert_unhandled_exception(error).code) from error
+
+
+def handle_disconnect(_reason: str) -> None:
+    try:
+        sessions.remove_socket_connection(_get_socket_id())
+        commit_transaction()
+    except Exception:
+        # Socket.IO would keep the socket in its room. The row is deleted with its session.
+        logger.exception("Handler of disconnect failed")
+
+
+def _register_socket(token: str) -> None:
+    auth_session = sessions.authenticate_token(token)
     sessions.add_socket_connection(auth_session, _get_socket_id())
     commit_transaction()
     join_room(get_room_name(auth_session.user_id))
     # After joining, so that each message is either found here or emitted live.
     emit_undelivered_messages(auth_session.user)
-    commit_transaction()
-
-
-def handle_disconnect(_reason: str) -> None:
-    sessions.remove_socket_connection(_get_socket_id())
     commit_transaction()
 
 

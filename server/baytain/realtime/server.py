@@ -6,6 +6,7 @@ from baytain.operations.message_receipts import mark_messages_delivered, mark_me
 from baytain.operations.messages import send_message
 from baytain.realtime.handlers import register_connection_handlers, register_event_handler
 from baytain.realtime.publishing import socketio
+from baytain.realtime.redis_queue import RecoveringRedisManager
 from baytain.schemas.chat import MarkDeliveredRequest, MarkReadRequest, SendMessageRequest
 from baytain.settings import Settings
 
@@ -20,7 +21,9 @@ def attach_socket_server(app: Flask, settings: Settings) -> None:
         # Android's WebSocket client sends the server's own URL as its Origin header.
         "cors_allowed_origins": [settings.public_url, *settings.allowed_origins],
         "max_http_buffer_size": MAX_PACKET_BYTES,
-        "message_queue": settings.redis_url,
+        "client_manager": RecoveringRedisManager(settings.redis_url)
+        if settings.redis_url
+        else None,
         # The polling transport would need sticky sessions.
         "transports": ["websocket"],
     }

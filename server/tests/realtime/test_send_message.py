@@ -2,7 +2,6 @@ from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
-from limits import RateLimitItemPerMinute
 from redis import RedisError
 
 from baytain.http.rate_limits import limiter
@@ -11,16 +10,15 @@ from baytain.models.interests import InterestStatus
 from baytain.models.profile_options import Gender
 from baytain.models.profiles import AccountStatus
 from baytain.models.verification import VerificationStatus
-from baytain.operations import messages
 from dev.factories.members import create_candidate, create_guardian, create_guardian_link
-from dev.factories.pairs import create_interest
+from dev.factories.pairs import create_interest, create_message
 from tests.support.chat import build_send_payload, list_stored_messages, send_message
 from tests.support.queries import count_queries
 
 
 @pytest.fixture
-def single_message_rate_limit(monkeypatch):
-    monkeypatch.setattr(messages, "MESSAGE_RATE_LIMIT", RateLimitItemPerMinute(1))
+def single_message_rate_limit(settings):
+    settings.messages_per_minute = 1
 
 
 def test_message_reaches_recipient(conversation, sender_socket, recipient_socket):
@@ -45,12 +43,33 @@ def test_send_executes_three_statements(conversation, sender_socket):
     assert count_queries(event) == 3
 
 
-def test_replay_is_stored_and_emitted_once(conversation, sender_socket, recipient_socket):
+def test_replay_is_stored_once(conversation, sender_socket):
     for _ in range(2):
         send_message(sender_socket, conversation, clientId="replayed-id")
 
     assert len(list_stored_messages()) == 1
-    assert recipient_socket.list_event_names() == ["message:new"]
+
+
+@pytest.mark.parametrize(
+    ("is_delivered", "is_closed", "expected_event_names"),
+    [(False, False, ["message:new"]), (True, False, []), (False, True, [])],
+)
+def test_replay_emits_only_undelivered_message_of_open_chat(
+    conversation,
+    sender,
+    sender_socket,
+    recipient_socket,
+    is_delivered,
+    is_closed,
+    expected_event_names,
+):
+    message = create_message(conversation, sender)
+    message.delivered_at = message.sent_at if is_delivered else None
+    conversation.closed = is_closed
+
+    send_message(sender_socket, conversation, clientId=message.client_id)
+
+    assert recipient_socket.list_event_names() == expected_event_names
 
 
 def test_replay_leaves_no_gap_in_sequence_numbers(conversation, sender_socket):
