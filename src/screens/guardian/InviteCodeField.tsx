@@ -1,6 +1,7 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import FormField from '../../components/FormField';
+import { colors } from '../../constants/theme';
 import { INVITE_CODE_LENGTH, parseInviteCode } from './inviteCode';
 import InviteCodeCells from './InviteCodeCells';
 
@@ -54,5 +55,5 @@ export default function InviteCodeField({
 
 const styles = StyleSheet.create({
   // iOS sends no touch to a fully transparent view. The font size keeps a tap after the last character.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, fontSize: 1 },
+  input: { position: 'absolute', inset: 0, opacity: 0.02, color: colors.transparent, fontSize: 1 },
 });
