@@ -62,7 +62,6 @@ def serialize_linked_candidates(
 def serialize_guardian_activities(
     actor: Actor, activities: list[GuardianActivity]
 ) -> list[GuardianActivityResponse]:
-    """Name another member only if actor may now see their profile or shares a thread with them."""
     pairs = load_pairs(actor, {row.other_profile_id for row in activities if row.other_profile_id})
     visible_names: dict[UUID | None, str | None] = {
         profile_id: get_visible_name(pair) for profile_id, pair in pairs.items()

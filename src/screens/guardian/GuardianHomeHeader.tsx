@@ -7,7 +7,7 @@ import LatticeBackground from '../../components/LatticeBackground';
 import LogoMark from '../../components/LogoMark';
 import QuotaBar from '../../components/QuotaBar';
 import UserText from '../../components/UserText';
-import { colors, spacing } from '../../constants/theme';
+import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
 
 /** The height of the gradient that the first card covers. */
@@ -34,10 +34,18 @@ export default function GuardianHomeHeader({ links, isAboveCard }: Props) {
       <LatticeBackground />
       <View style={styles.row}>
         <View accessible role="heading" style={styles.greeting}>
-          <AppText variant="bodyLarge" color="onPrimary">
+          <AppText
+            variant="bodyLarge"
+            color="onPrimary"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {t('guardian.home.greeting')}
           </AppText>
-          <UserText variant="title" color="onPrimary">
+          <UserText
+            variant="title"
+            color="onPrimary"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {user.displayName ?? ''}
           </UserText>
         </View>

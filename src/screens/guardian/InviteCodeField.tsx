@@ -55,5 +55,11 @@ export default function InviteCodeField({
 
 const styles = StyleSheet.create({
   // iOS sends no touch to a fully transparent view. The font size keeps a tap after the last character.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: colors.transparent, fontSize: 1 },
+  input: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.02,
+    color: colors.transparent,
+    fontSize: 1,
+  },
 });
