@@ -46,6 +46,8 @@ def create_app(settings: Settings, adapters: Adapters) -> Application:
         validate_response=True,
         validation_error_callback=handle_validation_error,
     )
+    # Werkzeug would redirect a path with an empty id to a different route.
+    app.url_map.merge_slashes = False
     app.extensions.update(settings=settings, adapters=adapters)
     app.config.update(
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,

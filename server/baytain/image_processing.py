@@ -9,6 +9,7 @@ from typing import IO
 from PIL import Image, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
+from baytain.errors.unhandled import is_disk_full_error
 from baytain.errors.uploads import CorruptImageError, ImageFormatError, PixelLimitError
 from baytain.thread_pool import run_in_native_thread
 
@@ -47,6 +48,9 @@ def _decode_image(file: IO[bytes], max_dimension: int) -> Image.Image:
         raise ImageFormatError from error
     # Each of Pillow's plugins reports invalid data with its own choice of these types.
     except (OSError, EOFError, RuntimeError, SyntaxError, ValueError) as error:
+        # Pillow calls file.fileno(), which writes an in-memory upload to disk.
+        if is_disk_full_error(error):
+            raise
         raise CorruptImageError from error
     image.thumbnail((max_dimension, max_dimension))
     # A new image has no metadata, whereas saving the decoded one would keep its comment.

@@ -20,10 +20,14 @@ DISK_FULL_ERRNOS = (errno.EDQUOT, errno.EFBIG, errno.ENOSPC)
 def convert_unhandled_exception(exception: BaseException | None) -> ApiError:
     if _is_database_outage(exception):
         return ServiceUnavailableError()
-    # Werkzeug writes a large upload to a temporary file before the view runs.
-    if isinstance(exception, OSError) and exception.errno in DISK_FULL_ERRNOS:
+    # An upload passes through a temporary file before it reaches the storage directory.
+    if is_disk_full_error(exception):
         return StorageUnavailableError()
     return InternalError()
+
+
+def is_disk_full_error(exception: BaseException | None) -> bool:
+    return isinstance(exception, OSError) and exception.errno in DISK_FULL_ERRNOS
 
 
 def _is_database_outage(exception: BaseException | None) -> bool:

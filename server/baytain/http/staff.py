@@ -1,4 +1,4 @@
-from flask import Response, request
+from flask import request
 from flask_openapi import APIBlueprint
 
 from baytain.http.authentication import get_user_with_role
@@ -10,7 +10,6 @@ def create_staff_blueprint(name: str) -> APIBlueprint:
     """Create a blueprint that refuses other roles before it validates a request."""
     blueprint = create_blueprint(name)
     blueprint.before_request(_require_staff)
-    blueprint.after_request(_disable_caching)
     return blueprint
 
 
@@ -18,8 +17,3 @@ def _require_staff() -> None:
     # A CORS preflight request has no session, and reaches no view.
     if request.method != "OPTIONS":
         get_user_with_role(Role.STAFF)
-
-
-def _disable_caching(response: Response) -> Response:
-    response.headers["Cache-Control"] = "private, no-store"
-    return response
