@@ -5,6 +5,7 @@ import ToastHost from './src/components/ToastHost';
 import { colors } from './src/constants/theme';
 import LanguageLoader from './src/i18n/LanguageLoader';
 import RootNavigator from './src/navigation/RootNavigator';
+import AccountClosureProvider from './src/screens/account/AccountClosureProvider';
 import ErrorBoundary from './src/screens/recovery/ErrorBoundary';
 import SplashScreen from './src/screens/shared/SplashScreen';
 import { ServicesContext } from './src/services/ServicesContext';
@@ -20,9 +21,11 @@ export default function App({ services }: Props) {
         <ServicesContext value={services}>
           <ErrorBoundary>
             <LanguageLoader fallback={<SplashScreen />}>
-              <SessionProvider fallback={<SplashScreen />}>
-                <RootNavigator />
-              </SessionProvider>
+              <AccountClosureProvider>
+                <SessionProvider fallback={<SplashScreen />}>
+                  <RootNavigator />
+                </SessionProvider>
+              </AccountClosureProvider>
             </LanguageLoader>
           </ErrorBoundary>
           <ToastHost />

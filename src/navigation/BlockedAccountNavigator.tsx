@@ -1,5 +1,6 @@
 import AccountBlockedScreen from '../screens/account/AccountBlockedScreen';
-import { accountScreens } from './accountScreens';
+import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
+import DocumentScreen from '../screens/help/DocumentScreen';
 import { screenOptions, Stack } from './Stack';
 
 export type BlockedAccountParamList = {
@@ -10,7 +11,8 @@ export default function BlockedAccountNavigator() {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="AccountBlocked" component={AccountBlockedScreen} />
-      {accountScreens}
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="Document" component={DocumentScreen} />
     </Stack.Navigator>
   );
 }

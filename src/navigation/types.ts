@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DocumentSlug } from '../api/schema.generated';
 import type { ProfileStep } from '../constants/profileSteps';
 import type { AuthParamList } from './AuthNavigator';
 import type { BlockedAccountParamList } from './BlockedAccountNavigator';
@@ -27,7 +28,7 @@ type AccountParamList = {
   NotificationSettings: undefined;
   Outbox: undefined;
   Help: undefined;
-  Document: { slug: string };
+  Document: { slug: DocumentSlug };
   DeleteAccount: undefined;
 };
 

@@ -4,10 +4,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Crown from 'lucide-react-native/icons/crown';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Trash from 'lucide-react-native/icons/trash';
-import { use, useState } from 'react';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Header from '../../components/Header';
@@ -19,8 +17,8 @@ import { PROFILE_STEPS } from '../../constants/profileSteps';
 import { spacing } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
 import { useUnsentItemCount } from '../../hooks/useUnsentItemCount';
+import AccountActions from '../account/AccountActions';
 import LanguageRow from '../shared/LanguageRow';
-import SignOutDialog from '../shared/SignOutDialog';
 import AccountCard from './AccountCard';
 
 export default function SettingsScreen() {
@@ -28,11 +26,9 @@ export default function SettingsScreen() {
   const navigation = useNavigation();
   const { user, profile } = useMe();
   const unsentItemCount = useUnsentItemCount();
-  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
-  const isActive = user.status === 'active';
   const hasNotifications =
-    isActive && (user.role === 'candidate' || user.role === 'guardian');
+    user.role === 'candidate' || user.role === 'guardian';
   const hasCompleteProfile = profile?.completedSteps === PROFILE_STEPS.length;
 
   return (
@@ -90,25 +86,7 @@ export default function SettingsScreen() {
           onPress={() => navigation.navigate('Help')}
         />
       </SettingsGroup>
-      <SettingsGroup title={t('settings.groups.account')}>
-        <SettingsRow
-          icon={LogOut}
-          label={t('settings.signOut')}
-          onPress={() => setIsSignOutOpen(true)}
-        />
-        {user.role !== 'staff' && (
-          <SettingsRow
-            icon={Trash}
-            label={t('settings.deleteAccount')}
-            isDestructive
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        )}
-      </SettingsGroup>
-      <SignOutDialog
-        isOpen={isSignOutOpen}
-        onClose={() => setIsSignOutOpen(false)}
-      />
+      <AccountActions title={t('settings.groups.account')} />
     </Screen>
   );
 }

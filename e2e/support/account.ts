@@ -1,0 +1,25 @@
+export function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Goes from step 1 to the acknowledged step 2. */
+export async function acknowledgeDeletion(page, t) {
+  await clickButton(page, t('common.continue'));
+  await page.getByRole('checkbox').click();
+}
+
+/** Completes both steps, from a screen that has the Delete account row. */
+export async function deleteAccount(page, t) {
+  await clickButton(page, t('settings.deleteAccount'));
+  await acknowledgeDeletion(page, t);
+  await clickButton(page, t('account.deletion.confirm'));
+}
+
+export function getClosingHeading(page, t) {
+  return page.getByRole('heading', { name: t('account.closed.title') });
+}
+
+export async function blockAccount(api, member) {
+  const path = `/staff/accounts/${member.userId}/block`;
+  await api.sendRequest('POST', path, await api.createStaff());
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Skeleton from '../../components/Skeleton';
+import { radii, spacing } from '../../constants/theme';
+
+const HEADING_WIDTHS = ['45%', '60%', '35%', '50%'] as const;
+
+export default function DocumentSkeleton() {
+  const { t } = useTranslation();
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.container}
+    >
+      <Skeleton height={172} radius={radii.section} />
+      {HEADING_WIDTHS.map(width => (
+        <View key={width} style={styles.section}>
+          <Skeleton width={width} height={18} color="skeletonStrong" />
+          <Skeleton height={12} />
+          <Skeleton height={12} />
+          <Skeleton width="70%" height={12} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    overflow: 'hidden',
+  },
+  section: { gap: spacing.md, paddingHorizontal: spacing.xs },
+});
