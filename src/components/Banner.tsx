@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   colors,
+  COMPACT_MAX_FONT_SCALE,
   MIN_TOUCH_TARGET_SIZE,
   radii,
   spacing,
@@ -32,6 +33,8 @@ type Props = {
   action?: { label: string; onPress: () => void };
   /** A square-cornered strip that spans the screen. */
   isFullBleed?: boolean;
+  /** Limits the font scale of a banner that does not scroll, so that the content stays visible. */
+  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -42,9 +45,11 @@ export default function Banner({
   message,
   action,
   isFullBleed = false,
+  isPinned = isFullBleed,
   style,
 }: Props) {
   const { foreground, background } = tones[tone];
+  const maxFontScale = isPinned ? COMPACT_MAX_FONT_SCALE : undefined;
   const isError = tone === 'error';
   useAnnouncement(isError ? message ?? title : undefined);
 
@@ -60,7 +65,11 @@ export default function Banner({
       <Icon icon={icon} size={20} color={foreground} />
       <View accessible role={isError ? 'alert' : undefined} style={styles.text}>
         {title ? (
-          <AppText weight="semiBold" color={foreground}>
+          <AppText
+            weight="semiBold"
+            color={foreground}
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {title}
           </AppText>
         ) : null}
@@ -69,6 +78,7 @@ export default function Banner({
             variant="secondary"
             weight={isFullBleed && !title ? 'medium' : 'regular'}
             color={foreground}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {message}
           </AppText>
@@ -76,7 +86,12 @@ export default function Banner({
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText weight="bold" color={foreground} isCentered>
+          <AppText
+            weight="bold"
+            color={foreground}
+            isCentered
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {action.label}
           </AppText>
         </Touchable>

@@ -42,7 +42,7 @@ export default function ChatFooter({ chat }: Props) {
   return (
     <View style={styles.footer}>
       {explanation && (
-        <Banner tone="neutral" icon={LockKeyhole} {...explanation} />
+        <Banner isPinned tone="neutral" icon={LockKeyhole} {...explanation} />
       )}
       {!isGuardian && (
         <Composer

@@ -7,7 +7,7 @@ import CharacterCounter from '../../components/CharacterCounter';
 import FieldError from '../../components/FieldError';
 import IconButton from '../../components/IconButton';
 import { limits } from '../../constants/limits.generated';
-import { colors, spacing } from '../../constants/theme';
+import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import { draftChanged } from '../../store/chatDraftsSlice';
@@ -66,6 +66,10 @@ export default function Composer({
           onChangeText={setDraft}
           readOnly={isDisabled}
           multiline
+          // A larger placeholder would wrap.
+          maxFontSizeMultiplier={
+            draft === '' ? COMPACT_MAX_FONT_SCALE : undefined
+          }
           style={[styles.input, isDisabled && styles.disabledInput]}
         />
         <IconButton
