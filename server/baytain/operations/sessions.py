@@ -33,7 +33,11 @@ def create_session_token(user: User) -> str:
     auth_session = AuthSession(user=user)
     db.session.add(auth_session)
     db.session.flush()
-    claims = {"sub": user.auth_uid, "jti": str(auth_session.id)}
+    return encode_session_token(auth_session)
+
+
+def encode_session_token(auth_session: AuthSession) -> str:
+    claims = {"sub": auth_session.user.auth_uid, "jti": str(auth_session.id)}
     return jwt.encode(claims, _load_signing_key(), JWT_ALGORITHM)
 
 

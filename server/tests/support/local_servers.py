@@ -3,6 +3,7 @@
 import socket
 from datetime import UTC, datetime, timedelta
 from ipaddress import ip_address
+from pathlib import Path
 
 from cryptography import x509
 from cryptography.hazmat.primitives import hashes
@@ -12,23 +13,25 @@ from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption,
 LOOPBACK_HOST = "127.0.0.1"
 
 
-def bind_unused_port():
+def bind_unused_port(port: int = 0) -> socket.socket:
     """Return a bound socket. It refuses connections, and after listen() it never answers."""
     bound_socket = socket.socket()
-    bound_socket.bind((LOOPBACK_HOST, 0))
+    # A fixed port can still have closed connections in the TIME_WAIT state.
+    bound_socket.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, port != 0)
+    bound_socket.bind((LOOPBACK_HOST, port))
     return bound_socket
 
 
-def get_port(bound_socket):
-    return bound_socket.getsockname()[1]
+def get_port(bound_socket: socket.socket) -> int:
+    return int(bound_socket.getsockname()[1])
 
 
-def find_unused_port():
+def find_unused_port() -> int:
     with bind_unused_port() as bound_socket:
         return get_port(bound_socket)
 
 
-def write_self_signed_certificate(path):
+def write_self_signed_certificate(path: Path) -> None:
     """Write a private key and its certificate for LOOPBACK_HOST to one PEM file."""
     key = ec.generate_private_key(ec.SECP256R1())
     name = x509.Name.from_rfc4514_string("CN=Test server")

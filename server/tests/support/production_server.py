@@ -6,8 +6,11 @@ import shutil
 import signal
 import subprocess
 import sys
+from collections.abc import Iterator
 from contextlib import contextmanager, suppress
+from pathlib import Path
 from threading import Thread
+from typing import Any
 
 import requests
 
@@ -20,50 +23,66 @@ SECRET_KEY = "0123456789abcdef" * 4
 
 
 class ProductionServer:
-    def __init__(self, process, port):
+    def __init__(self, process: subprocess.Popen[str], port: int) -> None:
         self.process = process
         self.port = port
-        self.log_lines = []
+        self.log_lines: list[str] = []
         self._log_reader = Thread(target=self._read_log, daemon=True)
         self._log_reader.start()
 
-    def send_request(self, method, path, token=None, **options):
+    def send_request(
+        self, method: str, path: str, token: str | None = None, **options: Any
+    ) -> requests.Response:
         with requests.Session() as session:
             # Ignore the proxy variables.
             session.trust_env = False
-            session.headers["Authorization"] = token and f"Bearer {token}"
+            if token is not None:
+                session.headers["Authorization"] = f"Bearer {token}"
             url = f"http://{LOOPBACK_HOST}:{self.port}{path}"
             return session.request(method, url, timeout=TIMEOUT_SECONDS, **options)
 
-    def connect_socket(self, token, **options):
+    def connect_socket(self, token: str, **options: Any) -> WebSocketClient:
         return WebSocketClient(self.port, token, **options)
 
-    def list_log_entries(self, message_prefix=""):
+    def list_log_entries(self, message_prefix: str = "") -> list[dict[str, Any]]:
         entries = [json.loads(line) for line in list(self.log_lines) if message_prefix in line]
         return [entry for entry in entries if entry["message"].startswith(message_prefix)]
 
-    def wait_for_log_entry(self, message_prefix):
+    def wait_for_log_entry(self, message_prefix: str) -> dict[str, Any]:
         return wait_until(lambda: self.list_log_entries(message_prefix))[-1]
 
-    def get_worker_pid(self):
-        return self.wait_for_log_entry("Booting worker")["pid"]
+    def get_worker_pid(self) -> int:
+        return int(self.wait_for_log_entry("Booting worker")["pid"])
 
-    def wait_for_exit(self):
+    def wait_for_exit(self) -> int:
         exit_status = self.process.wait(TIMEOUT_SECONDS)
         self._log_reader.join(TIMEOUT_SECONDS)
         return exit_status
 
-    def _read_log(self):
+    def _read_log(self) -> None:
+        assert self.process.stdout is not None
         for line in self.process.stdout:
             self.log_lines.append(line)
 
 
 @contextmanager
-def run_production_server(directory, database_url, *, redis_port, smtp_port, **variables):
-    """Run one worker from a copy of the server, in directory, that has no dev package."""
+def run_production_server(
+    directory: Path,
+    database_url: str,
+    *,
+    redis_port: int,
+    smtp_port: int,
+    port: int = 0,
+    wsgi_app: str | None = None,
+    **variables: str,
+) -> Iterator[ProductionServer]:
+    """Run one worker from a copy of the server, in directory, that has no dev package.
+
+    Port 0 selects any unused port. wsgi_app replaces the entry point of gunicorn.conf.py.
+    """
     shutil.copytree(SERVER_DIRECTORY / "baytain", directory / "baytain")
     shutil.copy(SERVER_DIRECTORY / "gunicorn.conf.py", directory)
-    with bind_unused_port() as listener:
+    with bind_unused_port(port) as listener:
         # Requests wait in this socket's backlog whenever no worker is ready.
         listener.listen()
         port = get_port(listener)
@@ -82,9 +101,12 @@ def run_production_server(directory, database_url, *, redis_port, smtp_port, **v
             "SMTP_SENDER": "codes@baytain.example",
             **variables,
         }
+        # --timeout 0 lets a worker start slowly on a busy machine.
+        arguments = [f"--bind=fd://{listener.fileno()}", "--timeout=0"]
+        if wsgi_app is not None:
+            arguments.append(wsgi_app)
         process = subprocess.Popen(
-            # --timeout 0 lets a worker start slowly on a busy machine.
-            [sys.executable, "-m", "gunicorn", f"--bind=fd://{listener.fileno()}", "--timeout=0"],
+            [sys.executable, "-m", "gunicorn", *arguments],
             cwd=directory,
             env=environment,
             pass_fds=[listener.fileno()],

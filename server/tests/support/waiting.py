@@ -1,11 +1,15 @@
 import time
+from collections.abc import Callable
+from typing import TypeVar
 
 # Only ends a test that would hang. No test asserts a duration.
 TIMEOUT_SECONDS = 180
 POLL_INTERVAL_SECONDS = 0.02
 
+Result = TypeVar("Result")
 
-def wait_until(get_result):
+
+def wait_until(get_result: Callable[[], Result]) -> Result:
     """Return the first truthy result of get_result."""
     deadline = time.monotonic() + TIMEOUT_SECONDS
     while not (result := get_result()):

@@ -3,6 +3,7 @@
 import json
 import time
 from collections import deque
+from typing import Any, Self
 
 import websocket
 
@@ -23,8 +24,8 @@ class SocketRejectedError(Exception):
 
 
 class WebSocketClient:
-    def __init__(self, port, token, **options):
-        self._events = deque()
+    def __init__(self, port: int, token: str, **options: Any) -> None:
+        self._events: deque[list[Any]] = deque()
         self.connection = websocket.create_connection(
             f"ws://{LOOPBACK_HOST}:{port}/socket.io/?EIO=4&transport=websocket",
             timeout=TIMEOUT_SECONDS,
@@ -36,25 +37,25 @@ class WebSocketClient:
         self.connection.send(CONNECT + json.dumps({"token": token}))
         self._receive_packet(CONNECT)
 
-    def __enter__(self):
+    def __enter__(self) -> Self:
         return self
 
-    def __exit__(self, *_exception_info):
-        self.connection.shutdown()
+    def __exit__(self, *_exception_info: object) -> None:
+        self.connection.shutdown()  # type: ignore[no-untyped-call]
 
-    def emit_event(self, event_name, payload):
+    def emit_event(self, event_name: str, payload: object) -> Any:
         """Return the acknowledgement."""
         self.connection.send(EVENT + ACKNOWLEDGEMENT_ID + json.dumps([event_name, payload]))
         return self._receive_packet(ACKNOWLEDGEMENT + ACKNOWLEDGEMENT_ID)[0]
 
-    def receive_event(self):
+    def receive_event(self) -> list[Any]:
         """Return the name and payload of the next event."""
         return self._events.popleft() if self._events else self._receive_packet(EVENT)
 
-    def _receive_packet(self, expected_prefix):
+    def _receive_packet(self, expected_prefix: str) -> Any:
         deadline = time.monotonic() + TIMEOUT_SECONDS
         while time.monotonic() < deadline:
-            packet = self.connection.recv()
+            packet = str(self.connection.recv())
             if packet.startswith(expected_prefix):
                 return json.loads(packet.removeprefix(expected_prefix))
             if packet in ("", CLOSE):
