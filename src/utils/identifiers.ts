@@ -1,8 +1,12 @@
 import {
+  isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
 } from 'libphonenumber-js';
+import { getCountry } from 'react-native-localize';
 import { normalizeDigits } from './text';
+
+const DEFAULT_COUNTRY = 'GB';
 
 export type SignInMethod = 'phone' | 'email';
 
@@ -24,4 +28,14 @@ export function formatIdentifier(identifier: Identifier): string {
     identifier.country,
   );
   return phoneNumber?.formatInternational() ?? text;
+}
+
+export function getDeviceCountry(): CountryCode {
+  const country = getCountry();
+  return isSupportedCountry(country) ? country : DEFAULT_COUNTRY;
+}
+
+/** Returns whether `text` is a phone number without a calling code, which needs a country. */
+export function isNationalPhoneNumber(text: string): boolean {
+  return /\d/.test(normalizeDigits(text)) && !/[a-z@+]/i.test(text);
 }

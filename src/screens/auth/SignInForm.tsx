@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { isSupportedCountry, type CountryCode } from 'libphonenumber-js';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getCountry } from 'react-native-localize';
 import {
   useGetSignInMethodsQuery,
   useRequestCodeMutation,
@@ -22,16 +20,13 @@ import Icon from '../../components/Icon';
 import TextField from '../../components/TextField';
 import { iconSizes, spacing } from '../../constants/theme';
 import { useLanguage } from '../../hooks/useLanguage';
-import type { Identifier, SignInMethod } from '../../utils/identifiers';
+import {
+  getDeviceCountry,
+  type Identifier,
+  type SignInMethod,
+} from '../../utils/identifiers';
 import CallingCodePicker from './CallingCodePicker';
 import SignInMethodTabs from './SignInMethodTabs';
-
-const DEFAULT_COUNTRY = 'GB';
-
-function getDeviceCountry(): CountryCode {
-  const country = getCountry();
-  return isSupportedCountry(country) ? country : DEFAULT_COUNTRY;
-}
 
 export default function SignInForm() {
   const { t } = useTranslation();

@@ -9,7 +9,9 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import QueryView, { type QueryResult } from './QueryView';
 import StaleDataNote from './StaleDataNote';
 
-type InfiniteQueryResult<Item> = QueryResult<{ pages: CursorPage<Item>[] }> & {
+export type InfiniteQueryResult<Item> = QueryResult<{
+  pages: CursorPage<Item>[];
+}> & {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage(): unknown;

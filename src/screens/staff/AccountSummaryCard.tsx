@@ -1,0 +1,113 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Crown from 'lucide-react-native/icons/crown';
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type {
+  AccountStatus,
+  StaffAccount,
+  VerificationStatus,
+} from '../../api/schema.generated';
+import Avatar from '../../components/Avatar';
+import MemberRow from '../../components/MemberRow';
+import SettingsGroup from '../../components/SettingsGroup';
+import SettingsRow from '../../components/SettingsRow';
+import StatusPill from '../../components/StatusPill';
+import { spacing, type Tone } from '../../constants/theme';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { formatIdentifier, getSignInMethod } from '../../utils/identifiers';
+import { isolateLeftToRight } from '../../utils/textDirection';
+import { signInMethodIcons } from '../auth/signInMethodIcons';
+
+const toneByStatus: Record<AccountStatus | VerificationStatus, Tone> = {
+  active: 'info',
+  blocked: 'solid',
+  deleting: 'neutral',
+  none: 'neutral',
+  pending: 'warning',
+  verified: 'success',
+  rejected: 'error',
+};
+
+type Props = { account: StaffAccount; title?: string };
+
+export default function AccountSummaryCard({ account, title }: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormat();
+  const { profile, phoneOrEmail, status } = account;
+  const name =
+    account.displayName ??
+    t(status === 'deleting' ? 'staff.deletedMember' : 'staff.account.unnamed');
+
+  return (
+    <SettingsGroup title={title}>
+      <MemberRow
+        avatar={
+          <Avatar
+            photo={profile?.photos[0]}
+            gender={null}
+            profileId={account.id}
+            size={72}
+            shape="square"
+          />
+        }
+        title={
+          profile
+            ? t('common.nameAndAge', { name, age: profile.age })
+            : t('staff.name', { name })
+        }
+        subtitle={t(`staff.account.roles.${account.role ?? 'none'}`, {
+          context: profile?.gender,
+        })}
+      >
+        <View style={styles.pills}>
+          <StatusPill
+            label={t(`staff.account.statuses.${status}`)}
+            tone={toneByStatus[status]}
+          />
+          {profile && (
+            <StatusPill
+              label={t(`options.verification.${profile.verification}`)}
+              tone={toneByStatus[profile.verification]}
+            />
+          )}
+          {account.isPremium && (
+            <StatusPill
+              icon={Crown}
+              label={t('staff.account.premium')}
+              tone="warning"
+            />
+          )}
+        </View>
+      </MemberRow>
+      {phoneOrEmail !== null && (
+        <SettingsRow
+          icon={signInMethodIcons[getSignInMethod({ phoneOrEmail })]}
+          label={t('staff.account.signIn')}
+          value={isolateLeftToRight(formatIdentifier({ phoneOrEmail }))}
+        />
+      )}
+      <SettingsRow
+        icon={CalendarDays}
+        label={t('staff.account.joined')}
+        value={formatDate(account.createdAt)}
+      />
+      {profile && (
+        <SettingsRow
+          icon={Flag}
+          label={t('staff.account.reportCount')}
+          value={String(account.reportCount)}
+        />
+      )}
+    </SettingsGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: spacing.xs,
+  },
+});

@@ -1,0 +1,105 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildReportDetails } from '../../../test-support/factories/staff';
+import { buildErrorResult } from '../../../test-support/fakeTransports';
+import { pressButton } from '../../../test-support/pressButton';
+import { renderScreen } from '../../../test-support/renderScreen';
+import ReportReviewScreen from './ReportReviewScreen';
+
+const REPORT_ROUTE = 'GET /staff/reports/report-1';
+const BLOCK_ROUTE = 'POST /staff/reports/report-1/block';
+const DISMISS_ROUTE = 'POST /staff/reports/report-1/dismiss';
+const REMOVE_ROUTE = 'POST /staff/reports/report-1/remove-photos';
+
+function renderReport(overrides = {}) {
+  return renderScreen(ReportReviewScreen, {
+    params: { reportId: 'report-1' },
+    routes: {
+      [REPORT_ROUTE]: buildReportDetails(overrides),
+      [BLOCK_ROUTE]: {},
+      [DISMISS_ROUTE]: {},
+      [REMOVE_ROUTE]: {},
+    },
+  });
+}
+
+async function selectPhotos(...names) {
+  await pressButton('Remove a photo');
+  for (const name of names) {
+    fireEvent.press(await screen.findByRole('checkbox', { name }));
+  }
+}
+
+test.each([
+  'Abusive behaviour',
+  'He asked me for money.',
+  'Can you lend me some?',
+  'Ready to settle down.',
+  'Fake profile',
+])('shows the evidence "%s"', async expectedText => {
+  await renderReport();
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a report about a purged member offers no block', async () => {
+  await renderReport({
+    reason: null,
+    text: null,
+    reporter: null,
+    target: null,
+  });
+
+  expect(await screen.findByText('Details erased')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Block account' })).toBeNull();
+});
+
+test.each([
+  ['Dismiss', 'Dismiss', DISMISS_ROUTE],
+  ['Block account', 'Block', BLOCK_ROUTE],
+])(
+  '%s resolves the report after confirmation',
+  async (label, confirmLabel, route) => {
+    const { server, onNavigate } = await renderReport();
+    await pressButton(label);
+    const confirmButton = screen
+      .getAllByRole('button', { name: confirmLabel })
+      .at(-1);
+
+    await act(async () => fireEvent.press(confirmButton));
+
+    expect(server.listRequests(route)).toHaveLength(1);
+    await waitFor(() =>
+      expect(onNavigate).toHaveBeenCalledWith('GO_BACK', undefined),
+    );
+  },
+);
+
+test('only the selected photo is removed', async () => {
+  const { server } = await renderReport();
+  await selectPhotos('Photo 2');
+
+  await pressButton('Remove 1 photo');
+
+  expect(server.listRequests(REMOVE_ROUTE)[0].data).toEqual({
+    photoIds: ['photo-2'],
+  });
+});
+
+test('selecting every photo warns that the profile is hidden', async () => {
+  await renderReport();
+
+  await selectPhotos('Photo 1', 'Photo 2');
+
+  expect(screen.getByText(/With no photo left/)).toBeOnTheScreen();
+});
+
+test('a report that a colleague resolved first is replaced', async () => {
+  const { server } = await renderReport();
+  await pressButton('Block account');
+  server.routes[BLOCK_ROUTE] = buildErrorResult('report_already_resolved');
+  server.routes[REPORT_ROUTE] = buildErrorResult('report_already_resolved');
+
+  await pressButton('Block');
+
+  expect(await screen.findByText('Already closed')).toBeOnTheScreen();
+});
