@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   colors,
+  COMPACT_MAX_FONT_SCALE,
   iconSizes,
   radii,
   spacing,
@@ -18,6 +19,8 @@ type Props = {
   icon?: LucideIcon;
   size: 'regular' | 'compact';
   weight?: FontWeight;
+  /** Limits the font scale, because the photo does not grow with the text. */
+  isOnPhoto?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -29,6 +32,7 @@ export default function Pill({
   icon,
   size,
   weight = 'semiBold',
+  isOnPhoto = false,
   style,
 }: Props) {
   return (
@@ -45,6 +49,7 @@ export default function Pill({
         variant={size === 'compact' ? 'caption' : 'secondary'}
         weight={weight}
         color={foreground}
+        maxFontSizeMultiplier={isOnPhoto ? COMPACT_MAX_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

@@ -22,6 +22,7 @@ export default function ScoreBadge({ score, isCompact = false, style }: Props) {
       size="regular"
       foreground="onPrimary"
       background="success"
+      isOnPhoto
       style={style}
     />
   );

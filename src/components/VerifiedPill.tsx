@@ -15,6 +15,7 @@ export default function VerifiedPill({ isOnPhoto = false, style }: Props) {
       size="compact"
       foreground="success"
       background={isOnPhoto ? 'surface' : 'successTint'}
+      isOnPhoto={isOnPhoto}
       style={style}
     />
   );

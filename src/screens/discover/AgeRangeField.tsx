@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import FormField from '../../components/FormField';
 import {
   colors,
+  COMPACT_MAX_FONT_SCALE,
   MIN_TOUCH_TARGET_SIZE,
   radii,
   spacing,
@@ -31,7 +32,12 @@ function AgeSlider({ label, age, onChange }: AgeSliderProps) {
 
   return (
     <View style={styles.row}>
-      <AppText aria-hidden color="textMuted" style={styles.label}>
+      <AppText
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        aria-hidden
+        color="textMuted"
+        style={styles.label}
+      >
         {label}
       </AppText>
       <Slider
@@ -52,7 +58,12 @@ function AgeSlider({ label, age, onChange }: AgeSliderProps) {
         style={styles.slider}
       />
       <View aria-hidden style={styles.value}>
-        <AppText variant="label" color="primary" isCentered>
+        <AppText
+          variant="label"
+          color="primary"
+          isCentered
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {ageText}
         </AppText>
       </View>

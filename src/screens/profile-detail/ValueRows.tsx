@@ -23,22 +23,22 @@ export default function ValueRows({
         tone={isShared ? 'success' : 'neutral'}
         size={22}
       />
-      <AppText
-        weight={isShared ? 'medium' : 'regular'}
-        color={isShared ? 'textPrimary' : 'textMuted'}
-        style={styles.tag}
-      >
-        {t(`options.valueTag.${tag}`)}
-      </AppText>
-      <AppText
-        variant="secondary"
-        color={isShared ? 'success' : 'textMuted'}
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        style={styles.owner}
-      >
-        {ownerLabel}
-      </AppText>
+      <View style={styles.labels}>
+        <AppText
+          weight={isShared ? 'medium' : 'regular'}
+          color={isShared ? 'textPrimary' : 'textMuted'}
+          style={styles.label}
+        >
+          {t(`options.valueTag.${tag}`)}
+        </AppText>
+        <AppText
+          variant="secondary"
+          color={isShared ? 'success' : 'textMuted'}
+          style={styles.label}
+        >
+          {ownerLabel}
+        </AppText>
+      </View>
     </View>
   ));
 }
@@ -52,6 +52,13 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.borderCard,
   },
-  tag: { flex: 1 },
-  owner: { maxWidth: '38%' },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  label: { maxWidth: '100%' },
 });

@@ -31,7 +31,10 @@ export default function ProfileCardPhoto({
         <VerifiedPill isOnPhoto />
         {card.access === 'full' && (
           <View style={styles.bottomBadges}>
-            <ScoreBadge score={card.valuesScore} style={styles.score} />
+            <ScoreBadge
+              score={card.valuesScore}
+              style={card.hasGuardian && styles.narrowScore}
+            />
             {card.hasGuardian && (
               <Pill
                 label={t('discover.card.guardianInvolved')}
@@ -39,6 +42,7 @@ export default function ProfileCardPhoto({
                 size="compact"
                 foreground="info"
                 background="surface"
+                isOnPhoto
                 style={styles.guardianPill}
               />
             )}
@@ -65,6 +69,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  score: { maxWidth: '55%' },
+  narrowScore: { maxWidth: '55%' },
   guardianPill: { flexShrink: 1 },
 });
