@@ -96,6 +96,8 @@ class Profile(Model):
     verification: Mapped[VerificationStatus] = mapped_column(default=VerificationStatus.NONE)
     reject_reason: Mapped[RejectReason | None]
     first_verified_at: Mapped[datetime | None]
+    # Existing threads show it while a changed display_name is not yet approved.
+    last_verified_name: Mapped[str | None]
 
     photo_visibility: Mapped[PhotoVisibility] = mapped_column(default=PhotoVisibility.ACCEPTED)
     locked: Mapped[bool] = mapped_column(default=False)

@@ -35,6 +35,7 @@ def approve_submission(reviewer: User, submission_id: UUID, request: DecisionReq
 
     profile = review.profile
     profile.verification = VerificationStatus.VERIFIED
+    profile.last_verified_name = profile.display_name
     profile.first_verified_at = profile.first_verified_at or get_current_time()
     emit_profile_event(profile, AccountUpdateEvent())
     emit_profile_access_event(profile)

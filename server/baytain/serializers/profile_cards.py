@@ -50,16 +50,15 @@ def serialize_profile_card(pair: Pair) -> ProfileCard:
 
 
 def get_visible_name(pair: Pair) -> str | None:
-    """Return the target's name, or its initial if the profile is locked.
+    """Return the target's last verified name, or its initial if the profile is locked.
 
     A hidden profile keeps its name only in an existing thread; a deleted one never does.
     """
     is_hidden = get_profile_access(pair) is ProfileAccess.NONE and not pair.is_accepted
-    if is_hidden or pair.target.account_status is AccountStatus.DELETING:
+    name = pair.target.last_verified_name
+    if name is None or is_hidden or pair.target.account_status is AccountStatus.DELETING:
         return None
-    if is_target_locked(pair):
-        return get_initial(pair.target.display_name)
-    return pair.target.display_name
+    return get_initial(name) if is_target_locked(pair) else name
 
 
 def get_initial(display_name: str) -> str:

@@ -51,9 +51,10 @@ def create_candidate(
         "first_verified_at": now if verification is VerificationStatus.VERIFIED else None,
         "updated_by": user.id,
     }
-    return insert_row(
-        Profile(user=user, gender=gender, verification=verification, **defaults | overrides)
-    )
+    profile = Profile(user=user, gender=gender, verification=verification, **defaults | overrides)
+    if profile.first_verified_at is not None:
+        profile.last_verified_name = profile.display_name
+    return insert_row(profile)
 
 
 def create_guardian(*candidates: Profile, display_name: str = "Imran Siddiqui") -> User:

@@ -243,6 +243,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("first_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_verified_name", sa.Text(), nullable=True),
         sa.Column(
             "photo_visibility",
             sa.Enum(
