@@ -8,11 +8,16 @@ const TEST_MESSAGE: PushMessage = {
 };
 
 export class FakePushService implements PushService {
-  private readonly pushToken = `fake-push-token:${nanoid()}`;
+  private pushToken: string | null = null;
   private readonly listeners = new Set<(message: PushMessage) => void>();
 
   async register(): Promise<string> {
+    this.pushToken ??= `fake-push-token:${nanoid()}`;
     return this.pushToken;
+  }
+
+  async unregister(): Promise<void> {
+    this.pushToken = null;
   }
 
   onMessage(listener: (message: PushMessage) => void): () => void {

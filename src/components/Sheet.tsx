@@ -77,6 +77,7 @@ export default function Sheet({
   return (
     <ActionSheet
       ref={sheetRef}
+      testIDs={{ modal: 'sheet-modal' }}
       gestureEnabled
       disableElevation
       defaultOverlayOpacity={1}

@@ -71,6 +71,8 @@ export type PushMessage = {
 export type PushService = {
   /** Resolves to the device's push token, or null when the member denies notifications. */
   register(): Promise<string | null>;
+  /** Invalidates the device's push token, so that a sign-out without a network also stops its messages. */
+  unregister(): Promise<void>;
   /** Returns a function that removes `listener`. */
   onMessage(listener: (message: PushMessage) => void): () => void;
 };

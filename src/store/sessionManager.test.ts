@@ -37,7 +37,7 @@ beforeEach(async () => {
   });
   createHttpClient.mockReturnValue(server.httpClient);
   createSocketConnection.mockReturnValue(server.socket);
-  services = createFakeServices();
+  services = createFakeServices({ push: { unregister: jest.fn() } });
   manager = createSessionManager(services, state => (sessionState = state));
   await manager.signIn('candidate-token');
   await fetchMe();
@@ -66,6 +66,12 @@ test.each(['clearDiskCache', 'clearMemoryCache'])(
     expect(Image[methodName]).toHaveBeenCalled();
   },
 );
+
+test('sign-out invalidates the push token', async () => {
+  await manager.signOut();
+
+  expect(services.push.unregister).toHaveBeenCalled();
+});
 
 test('sign-out disconnects the socket', async () => {
   await manager.signOut();

@@ -15,7 +15,7 @@ type SessionManager = {
 };
 
 export function createSessionManager(
-  { apiUrl, tokenStorage }: Services,
+  { apiUrl, push, tokenStorage }: Services,
   onChange: (state: SessionState | null) => void,
 ): SessionManager {
   let session: Session | null = null;
@@ -56,7 +56,7 @@ export function createSessionManager(
     onChange(null);
     await stopSession();
     await tokenStorage.deleteToken();
-    await restoreSession();
+    await Promise.all([push?.unregister(), restoreSession()]);
   }
 
   return { restoreSession, stopSession, signIn, signOut };
