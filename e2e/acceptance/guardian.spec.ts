@@ -1,8 +1,8 @@
+import { getButton } from '../support/buttons';
 import { createChat, createMessages, getBubble } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import {
   createInvite,
-  getButton,
   getVisibleText,
   openShortcut,
   returnToFamily,

@@ -1,9 +1,9 @@
+import { getButton, pressDialogButton } from '../support/buttons';
 import { getBubble, sendMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import {
   exhaustDailyLimit,
   listSentInterests,
-  pressDialogButton,
   writeInterestNote,
 } from '../support/interests';
 
@@ -16,10 +16,6 @@ test.beforeEach(async ({ api }) => {
   yusuf = await api.createCandidate('male', 'Yusuf');
   maryam = await api.createCandidate('female', 'Maryam');
 });
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('acceptance 4: acceptance opens chat', async ({ api, openApp, t }) => {
   await api.sendInterest(yusuf, maryam);

@@ -1,5 +1,5 @@
+import { pressDialogButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { pressDialogButton } from '../support/interests';
 
 let yusuf, maryam;
 

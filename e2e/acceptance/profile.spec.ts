@@ -1,3 +1,4 @@
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { abortRequests } from '../support/network';
 import {
@@ -14,7 +15,6 @@ import {
   getStepIndicator,
   openProfileSection,
   pickPhoto,
-  pressButton,
 } from '../support/profileSetup';
 import {
   chooseCandidateRole,

@@ -1,9 +1,6 @@
+import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import {
-  chooseSafetyAction,
-  confirmBlockDialog,
-  getButton,
-} from '../support/safety';
+import { chooseSafetyAction, confirmBlockDialog } from '../support/safety';
 
 /** `name` must be absent from the seed and from the other tests. */
 function getDiscoverCard(page, name) {

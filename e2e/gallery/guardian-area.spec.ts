@@ -1,7 +1,7 @@
+import { getButton } from '../support/buttons';
 import { createChat, createMessages } from '../support/chat';
 import { expect, test as baseTest } from '../support/fixtures';
 import {
-  getButton,
   getVisibleText,
   openShortcut,
   returnToFamily,

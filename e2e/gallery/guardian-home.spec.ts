@@ -1,9 +1,6 @@
+import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import {
-  createInvite,
-  getButton,
-  submitInviteCode,
-} from '../support/guardians';
+import { createInvite, submitInviteCode } from '../support/guardians';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
 
 test('two candidates, and leaving one', async ({

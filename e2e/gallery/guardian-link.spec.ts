@@ -1,5 +1,6 @@
+import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { createInvite, getButton, getVisibleText } from '../support/guardians';
+import { createInvite, getVisibleText } from '../support/guardians';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
 
 const LONG_NAME = 'Muhammad Abdur-Rahman ibn Khalid Qureshi';

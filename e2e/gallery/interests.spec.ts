@@ -1,5 +1,5 @@
+import { pressDialogButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { pressDialogButton } from '../support/interests';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
 
 const NOTE =

@@ -1,11 +1,11 @@
 import { Buffer } from 'node:buffer';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { failRequests, stallRequests } from '../support/network';
 import {
   createDraftCandidate,
   getPortraitPath,
   pickPhoto,
-  pressButton,
 } from '../support/profileSetup';
 
 test('photo manager', async ({ api, captureScreen, openApp, t }) => {

@@ -1,10 +1,10 @@
 import { API_URL } from '../support/addresses';
+import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
 import {
   answerLatestPhotoRequest,
   confirmBlockDialog,
-  getButton,
   sendPhotoRequest,
 } from '../support/safety';
 

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { abortRequests } from '../support/network';
 import {
@@ -11,7 +12,6 @@ import {
   getStepIndicator,
   openProfileSection,
   pickBirthDate,
-  pressButton,
 } from '../support/profileSetup';
 
 test('setup steps', async ({ api, captureScreen, openApp, t }) => {

@@ -1,11 +1,8 @@
+import { getButton } from '../support/buttons';
 import { createChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { stallRequests } from '../support/network';
-import {
-  chooseSafetyAction,
-  confirmBlockDialog,
-  getButton,
-} from '../support/safety';
+import { chooseSafetyAction, confirmBlockDialog } from '../support/safety';
 
 async function openProfile(api, openApp) {
   const { profileId } = await api.createCandidate('male', 'Kamran', {

@@ -1,9 +1,6 @@
+import { pressDialogButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import {
-  exhaustDailyLimit,
-  pressDialogButton,
-  writeInterestNote,
-} from '../support/interests';
+import { exhaustDailyLimit, writeInterestNote } from '../support/interests';
 import { abortRequests } from '../support/network';
 
 const NOTE =

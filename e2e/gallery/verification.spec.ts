@@ -1,6 +1,7 @@
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
-import { getStageMessage, pressButton } from '../support/profileSetup';
+import { getStageMessage } from '../support/profileSetup';
 
 function createApplicant(api) {
   return api.createCandidate('female', 'Maryam', { verification: 'none' });

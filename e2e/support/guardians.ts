@@ -1,6 +1,4 @@
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
+import { getButton } from './buttons';
 
 /** Ignores the screens that a navigator keeps mounted behind the current one. */
 export function getVisibleText(page, text) {

@@ -19,11 +19,3 @@ export async function writeInterestNote(page, t, note) {
     .getByRole('textbox', { name: t('interests.sheet.noteLabel') })
     .fill(note);
 }
-
-/** Presses the button `name` of the open dialog or sheet. */
-export function pressDialogButton(page, name) {
-  return page
-    .getByRole('dialog')
-    .getByRole('button', { name, exact: true })
-    .click();
-}

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
+import { pressButton } from './buttons';
 import { createNewAccount } from './signIn';
 
 const STEP_BODIES = {
@@ -38,10 +39,6 @@ export async function createDraftCandidate(api, stepCount) {
     await api.sendRequest('PUT', `/profile/steps/${step}`, member, body);
   }
   return member;
-}
-
-export function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
 }
 
 export function getProfileTextField(page, t, fieldName) {

@@ -1,3 +1,5 @@
+import { getButton } from './buttons';
+
 export function sendPhotoRequest(api, requester, owner) {
   return api.sendRequest('POST', '/photo-requests', requester, {
     toProfileId: owner.profileId,
@@ -11,10 +13,6 @@ export async function answerLatestPhotoRequest(api, owner, action) {
     `/photo-requests/${items[0].id}/${action}`,
     owner,
   );
-}
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function chooseSafetyAction(page, t, action) {

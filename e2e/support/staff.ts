@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { randomInt, randomUUID } from 'node:crypto';
-import { pressDialogButton } from './interests';
+import { pressDialogButton } from './buttons';
 
 /** All tests share the staff queues, so a member who enters one needs a name of their own. */
 export function createUniqueName(firstName) {

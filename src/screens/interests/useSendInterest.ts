@@ -4,8 +4,8 @@ import { baseApi } from '../../api/baseApi';
 import { hasErrorCode } from '../../api/errors';
 import { useActor } from '../../hooks/useActor';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useIsWriteDelayed } from '../../hooks/useIsWriteDelayed';
 import { useOutboxActions } from '../../hooks/useOutbox';
-import { useIsWriteDelayed } from '../safety/useIsWriteDelayed';
 import { useQueuedSend } from './useInterestWrites';
 
 export type SendOutcome = 'sent' | 'waiting' | 'crossed' | 'limit';

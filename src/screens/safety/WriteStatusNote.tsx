@@ -4,9 +4,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import Banner from '../../components/Banner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsWriteDelayed } from '../../hooks/useIsWriteDelayed';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import type { OutboxItem } from '../../store/outbox/outboxSlice';
-import { useIsWriteDelayed } from './useIsWriteDelayed';
 
 type Props = {
   write?: OutboxItem;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsWriteDelayed } from '../../hooks/useIsWriteDelayed';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import type { OutboxItem, Write } from '../../store/outbox/outboxSlice';
-import { useIsWriteDelayed } from './useIsWriteDelayed';
 
 type WriteStatus = 'idle' | 'sending' | 'delayed' | 'applied' | 'failed';
 

@@ -7,9 +7,9 @@ import IconButton, {
 } from '../../components/IconButton';
 import IconCircle from '../../components/IconCircle';
 import { useActorQuery } from '../../hooks/useActor';
+import { useIsWriteDelayed } from '../../hooks/useIsWriteDelayed';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import { getCardName, type VisibleProfileCard } from '../../utils/profileCards';
-import { useIsWriteDelayed } from '../safety/useIsWriteDelayed';
 import { useShortlistWrites } from './useShortlistWrites';
 
 type Props = {
