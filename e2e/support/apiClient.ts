@@ -43,6 +43,7 @@ export function createApiClient(request) {
   }
 
   return {
+    values,
     sendRequest,
     sendInterest,
     createAcceptedInterest,
