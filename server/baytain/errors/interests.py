@@ -23,7 +23,7 @@ class InterestAlreadyAcceptedError(ApiError):
 
 class InterestCooldownError(ApiError):
     code = "interest_cooldown"
-    message_template = "After a decline, you can send interest again in {days} days."
+    message_template = "You can send interest again {days} days after a decline."
 
 
 class InterestNotPendingError(ApiError):
