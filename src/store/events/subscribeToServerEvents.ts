@@ -8,7 +8,7 @@ import { notificationEventHandlers } from './notificationEvents';
 import { privacyEventHandlers } from './privacyEvents';
 import { shortlistEventHandlers } from './shortlistEvents';
 
-const handlers: Partial<ServerEventHandlers> = {
+const handlers: ServerEventHandlers = {
   ...accountEventHandlers,
   ...chatEventHandlers,
   ...guardianEventHandlers,
