@@ -1,6 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 import { colors, type ColorName } from '../constants/theme';
 import {
+  headingMaxFontScales,
   textVariants,
   typefaces,
   type FontWeight,
@@ -41,5 +42,11 @@ export default function AppText({
     writingDirection: getLanguageDirection(textLanguage),
   } as const;
 
-  return <Text style={[textStyle, style]} {...textProps} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={headingMaxFontScales[variant]}
+      style={[textStyle, style]}
+      {...textProps}
+    />
+  );
 }

@@ -13,6 +13,7 @@ import {
   tones,
 } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -50,6 +51,7 @@ export default function Banner({
 }: Props) {
   const { foreground, background } = tones[tone];
   const maxFontScale = isPinned ? COMPACT_MAX_FONT_SCALE : undefined;
+  const isStacked = useIsLargeText() && !isPinned;
   const isError = tone === 'error';
   useAnnouncement(isError ? message ?? title : undefined);
 
@@ -58,12 +60,17 @@ export default function Banner({
       style={[
         styles.banner,
         isFullBleed && styles.fullBleed,
+        isStacked && styles.stacked,
         { backgroundColor: colors[background] },
         style,
       ]}
     >
       <Icon icon={icon} size={20} color={foreground} />
-      <View accessible role={isError ? 'alert' : undefined} style={styles.text}>
+      <View
+        accessible
+        role={isError ? 'alert' : undefined}
+        style={isStacked ? styles.stackedText : styles.text}
+      >
         {title ? (
           <AppText
             weight="semiBold"
@@ -85,7 +92,10 @@ export default function Banner({
         ) : null}
       </View>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, !isStacked && styles.inlineAction]}
+        >
           <AppText
             weight="bold"
             color={foreground}
@@ -113,7 +123,14 @@ const styles = StyleSheet.create({
   action: {
     justifyContent: 'center',
     minWidth: MIN_TOUCH_TARGET_SIZE,
-    maxWidth: '35%',
     minHeight: MIN_TOUCH_TARGET_SIZE,
   },
+  inlineAction: { maxWidth: '35%' },
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  stackedText: { alignSelf: 'stretch' },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   colors,
+  COMPACT_MAX_FONT_SCALE,
   iconSizes,
   MIN_TOUCH_TARGET_SIZE,
   radii,
@@ -109,6 +110,7 @@ function TabChip({
         <AppText
           weight="semiBold"
           color={isSelected ? 'onPrimary' : 'textBody'}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.label}
         >
           {label}
@@ -149,7 +151,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderWidth: 1,
     borderColor: colors.borderInput,
-    borderRadius: radii.pill,
+    borderRadius: radii.chip,
     backgroundColor: colors.surface,
   },
   selected: {

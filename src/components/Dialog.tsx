@@ -10,6 +10,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import AppText from './AppText';
 import IconCircle from './IconCircle';
 
@@ -30,6 +31,7 @@ export default function Dialog({
   children,
 }: DialogProps) {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const isMotionReduced = useReducedMotion();
 
   return (
@@ -48,7 +50,10 @@ export default function Dialog({
         onResponderRelease={() => onClose()}
         style={styles.backdrop}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, isLargeText && styles.narrowGutter]}
+      >
         <View
           onAccessibilityEscape={onClose}
           style={[
@@ -61,11 +66,15 @@ export default function Dialog({
         >
           <ScrollView
             bounces={false}
+            persistentScrollbar
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              isLargeText && styles.narrowGutter,
+            ]}
           >
             <View style={styles.heading}>
-              {icon && <IconCircle icon={icon} size={56} />}
+              {icon && !isLargeText && <IconCircle icon={icon} size={56} />}
               <AppText
                 role="heading"
                 variant="sheetTitle"
@@ -115,6 +124,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { gap: 20, padding: 22 },
+  narrowGutter: { paddingHorizontal: spacing.md },
   heading: { alignItems: 'center', gap: spacing.sm },
   text: { alignSelf: 'stretch' },
 });

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_TARGET_SIZE, spacing } from '../constants/theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  MIN_TOUCH_TARGET_SIZE,
+  spacing,
+} from '../constants/theme';
 import AppText from './AppText';
 import BackButton from './BackButton';
 import type { IconButtonVariant } from './IconButton';
@@ -29,6 +33,7 @@ export default function Header({
           variant="header"
           isCentered
           numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.title}
         >
           {title}

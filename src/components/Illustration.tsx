@@ -7,10 +7,11 @@ const RESERVED_HEIGHT = 270;
 
 type Props = { source: ImageProps['source']; maxHeight?: number };
 
-/** A decorative arch illustration that shrinks on short screens. */
+/** A decorative arch illustration that shrinks on short screens and with large text. */
 export default function Illustration({ source, maxHeight = 280 }: Props) {
-  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
-  const height = Math.min(maxHeight, Math.max(availableHeight / 2, 0));
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const availableHeight = Math.max(windowHeight - RESERVED_HEIGHT, 0);
+  const height = Math.min(maxHeight, availableHeight / 2 / fontScale);
 
   return (
     <View aria-hidden style={styles.container}>

@@ -6,7 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, MIN_TOUCH_TARGET_SIZE, spacing } from '../constants/theme';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  MIN_TOUCH_TARGET_SIZE,
+  spacing,
+} from '../constants/theme';
 import { useIsRtl } from '../hooks/useIsRtl';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -65,6 +70,7 @@ export default function ImageViewer({
             variant="label"
             color="onPrimary"
             isCentered
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.position}
           >
             {position}
@@ -94,6 +100,7 @@ export default function ImageViewer({
             variant="secondary"
             color="borderInput"
             isCentered
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.hint}
           >
             {t('common.imageViewer.zoomHint')}

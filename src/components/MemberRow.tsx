@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import AppText from './AppText';
 import { rowStyles } from './rowStyles';
 import Touchable from './Touchable';
@@ -24,11 +25,13 @@ export default function MemberRow({
   style,
   children,
 }: Props) {
+  const isLargeText = useIsLargeText();
+  const summaryStyle = [styles.summary, isLargeText && styles.wideSummary];
   const summary = (
     <>
       {avatar}
       <View style={styles.text}>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" numberOfLines={isLargeText ? undefined : 2}>
           {title}
         </AppText>
         {subtitle ? (
@@ -42,15 +45,19 @@ export default function MemberRow({
   );
 
   return (
-    <View style={[rowStyles.row, style]}>
+    <View style={[rowStyles.row, isLargeText && styles.wrapping, style]}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.summary}>
+        <Touchable onPress={() => onPress()} style={summaryStyle}>
           {summary}
         </Touchable>
       ) : (
-        <View style={styles.summary}>{summary}</View>
+        <View style={summaryStyle}>{summary}</View>
       )}
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && (
+        <View style={isLargeText ? styles.wideTrailing : styles.trailing}>
+          {trailing}
+        </View>
+      )}
     </View>
   );
 }
@@ -65,4 +72,12 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 1 },
   trailing: { maxWidth: '42%' },
+  wrapping: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: spacing.xs,
+  },
+  // An icon still fits on the first line; a pill or a button wraps to the second.
+  wideSummary: { minWidth: '78%' },
+  wideTrailing: { maxWidth: '100%' },
 });

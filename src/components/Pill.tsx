@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     gap: 5,
     maxWidth: '100%',
     paddingVertical: 2,
-    borderRadius: radii.pill,
+    borderRadius: radii.chip,
   },
   regular: { minHeight: 29, paddingHorizontal: spacing.md },
   compact: { minHeight: 26, paddingHorizontal: 10 },

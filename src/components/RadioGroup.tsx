@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { SelectOption } from '../utils/searchOptions';
 import AppText from './AppText';
 import { fieldStyles } from './fieldStyles';
@@ -22,8 +23,7 @@ export default function RadioGroup<Value extends string>({
   onChange,
   ...fieldProps
 }: Props<Value>) {
-  const isSingleColumn =
-    useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
+  const isSingleColumn = useIsLargeText();
 
   return (
     <FormField {...fieldProps}>

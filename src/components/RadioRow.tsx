@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import { colors } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import IconCircle from './IconCircle';
 import { rowStyles } from './rowStyles';
 import RowText from './RowText';
@@ -24,6 +25,8 @@ export default function RadioRow({
   isDisabled = false,
   onPress,
 }: Props) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Touchable
       role="radio"
@@ -36,7 +39,7 @@ export default function RadioRow({
         isDisabled && rowStyles.disabled,
       ]}
     >
-      {icon && (
+      {icon && !isLargeText && (
         <IconCircle icon={icon} tone={isSelected ? 'surface' : 'neutral'} />
       )}
       <RowText

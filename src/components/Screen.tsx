@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing, type ColorName } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import ScreenStatusBar from './ScreenStatusBar';
 import { TopBarHeightContext } from './TopBarHeightContext';
 
@@ -48,6 +49,8 @@ export default function Screen({
   refreshControl,
   children,
 }: Props) {
+  // With large text, a fixed footer would cover most of a small screen.
+  const isFooterScrollable = useIsLargeText() && isScrollable;
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const topBarHeight = use(TopBarHeightContext) ?? 0;
@@ -60,6 +63,13 @@ export default function Screen({
     paddingTop: spacing.md,
     paddingBottom: spacing.md + paddingBottom,
   };
+  const footerView = footer ? (
+    <View style={[footerStyle, hasFooterBorder && styles.borderedFooter]}>
+      {footer}
+    </View>
+  ) : (
+    <View style={{ paddingBottom }} />
+  );
 
   return (
     <View style={[styles.fill, { backgroundColor: colors[background] }]}>
@@ -79,26 +89,19 @@ export default function Screen({
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             style={styles.fill}
-            contentContainerStyle={[
-              styles.scrollContent,
-              gutterStyle,
-              contentStyle,
-            ]}
+            contentContainerStyle={styles.scrollContainer}
           >
-            {children}
+            <View style={[styles.scrollContent, gutterStyle, contentStyle]}>
+              {children}
+            </View>
+            {isFooterScrollable && footerView}
           </ScrollView>
         ) : (
           <View style={[styles.fill, gutterStyle, contentStyle]}>
             {children}
           </View>
         )}
-        {footer ? (
-          <View style={[footerStyle, hasFooterBorder && styles.borderedFooter]}>
-            {footer}
-          </View>
-        ) : (
-          <View style={{ paddingBottom }} />
-        )}
+        {!isFooterScrollable && footerView}
       </KeyboardAvoidingView>
     </View>
   );
@@ -107,6 +110,7 @@ export default function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   backdrop: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  scrollContainer: { flexGrow: 1 },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.xl },
   borderedFooter: {
     borderTopWidth: 1,

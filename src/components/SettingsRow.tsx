@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import AppText from './AppText';
 import CountBadge from './CountBadge';
 import Icon from './Icon';
@@ -30,9 +31,10 @@ export default function SettingsRow({
   isDestructive = false,
   onPress,
 }: Props) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && (
+      {icon && !isLargeText && (
         <Icon
           icon={icon}
           size={20}

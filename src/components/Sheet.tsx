@@ -19,6 +19,7 @@ import {
   radii,
   spacing,
 } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -49,6 +50,8 @@ export default function Sheet({
   children,
 }: SheetProps) {
   const { t } = useTranslation();
+  // With large text, a fixed message and footer would leave no height for the content.
+  const isOnlyTitleFixed = useIsLargeText() && isScrollable;
   const sheetRef = useRef<ActionSheetRef>(null);
   const [closeCount, setCloseCount] = useState(0);
   const notifyClosed = useEffectEvent(() => onClosed?.());
@@ -99,7 +102,7 @@ export default function Sheet({
               >
                 {title}
               </AppText>
-              {message ? (
+              {message && !isOnlyTitleFixed ? (
                 <AppText
                   color="textMuted"
                   maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
@@ -121,12 +124,18 @@ export default function Sheet({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
+            {message && isOnlyTitleFixed ? (
+              <AppText color="textMuted">{message}</AppText>
+            ) : null}
             {children}
+            {isOnlyTitleFixed && footer}
           </ScrollView>
         ) : (
           children
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && !isOnlyTitleFixed && (
+          <View style={styles.footer}>{footer}</View>
+        )}
       </View>
     </ActionSheet>
   );

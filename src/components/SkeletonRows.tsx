@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import LoadingView from './LoadingView';
 import { rowStyles } from './rowStyles';
 import Skeleton from './Skeleton';
 
@@ -14,15 +14,8 @@ export default function SkeletonRows({
   avatarSize = 48,
   style,
 }: Props) {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[styles.list, style]}
-    >
+    <LoadingView style={[styles.list, style]}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={rowStyles.row}>
           <Skeleton width={avatarSize} height={avatarSize} />
@@ -36,7 +29,7 @@ export default function SkeletonRows({
           </View>
         </View>
       ))}
-    </View>
+    </LoadingView>
   );
 }
 

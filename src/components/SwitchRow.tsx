@@ -5,6 +5,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { ANIMATION_DURATION_MS, colors, radii } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsRtl } from '../hooks/useIsRtl';
 import IconCircle from './IconCircle';
 import { rowStyles } from './rowStyles';
@@ -31,6 +32,7 @@ export default function SwitchRow({
   isDisabled = false,
   onChange,
 }: Props) {
+  const isLargeText = useIsLargeText();
   const checkedOffset = useIsRtl() ? -THUMB_TRAVEL : THUMB_TRAVEL;
   const offset = value ? checkedOffset : 0;
   const thumbStyle = useAnimatedStyle(
@@ -52,7 +54,7 @@ export default function SwitchRow({
       onPress={() => onChange(!value)}
       style={[rowStyles.row, isDisabled && rowStyles.disabled]}
     >
-      {icon && <IconCircle icon={icon} />}
+      {icon && !isLargeText && <IconCircle icon={icon} />}
       <RowText title={title} description={description} />
       <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />

@@ -8,7 +8,13 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import { colors, radii, shadows, spacing } from '../constants/theme';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  radii,
+  shadows,
+  spacing,
+} from '../constants/theme';
 import AppText from './AppText';
 import IconCircle from './IconCircle';
 
@@ -20,7 +26,11 @@ function renderToast(
   return (
     <View role="status" aria-hidden={!isVisible} style={styles.toast}>
       <IconCircle {...iconProps} size={36} />
-      <AppText weight="medium" style={styles.message}>
+      <AppText
+        weight="medium"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {text1}
       </AppText>
     </View>

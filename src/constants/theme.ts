@@ -77,6 +77,8 @@ export const radii = {
   control: 8,
   card: 14,
   section: 16,
+  /** Fully rounds one line of text without cutting into the corners of wrapped text. */
+  chip: 20,
   sheet: 24,
   pill: 999,
 } as const;

@@ -24,6 +24,14 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
+/** Headings grow less than body text, as the system's own do, so that a long word fits on one line. */
+export const headingMaxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.4,
+  sheetTitle: 1.6,
+  header: 1.8,
+};
+
 type Typeface = {
   /** PostScript names, which are also the file names in src/assets/fonts. */
   fontFamilies: Record<FontWeight, string>;

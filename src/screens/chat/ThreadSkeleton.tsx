@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import LoadingView from '../../components/LoadingView';
 import Skeleton from '../../components/Skeleton';
 import { radii, spacing } from '../../constants/theme';
 
@@ -12,15 +12,8 @@ const BUBBLES = [
 ] as const;
 
 export default function ThreadSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.thread}
-    >
+    <LoadingView style={styles.thread}>
       {BUBBLES.map(({ isOutgoing, ...size }, index) => (
         <Skeleton
           key={index}
@@ -31,7 +24,7 @@ export default function ThreadSkeleton() {
         />
       ))}
       <Skeleton height={48} color="surfaceMuted" style={styles.composer} />
-    </View>
+    </LoadingView>
   );
 }
 

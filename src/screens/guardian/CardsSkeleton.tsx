@@ -1,21 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
+import LoadingView from '../../components/LoadingView';
 import Skeleton from '../../components/Skeleton';
 import { radii, spacing } from '../../constants/theme';
 
 type Props = { cardCount: number; avatarSize: number };
 
 export default function CardsSkeleton({ cardCount, avatarSize }: Props) {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.cards}
-    >
+    <LoadingView style={styles.cards}>
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index}>
           <View style={styles.summary}>
@@ -32,7 +25,7 @@ export default function CardsSkeleton({ cardCount, avatarSize }: Props) {
           <Skeleton height={56} radius={radii.control} />
         </Card>
       ))}
-    </View>
+    </LoadingView>
   );
 }
 

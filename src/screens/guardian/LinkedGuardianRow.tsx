@@ -2,14 +2,13 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { LinkedGuardian } from '../../api/schema.generated';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import IconCircle from '../../components/IconCircle';
 import MemberRow from '../../components/MemberRow';
-import { COMPACT_MAX_FONT_SCALE } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import WriteStatusNote from '../safety/WriteStatusNote';
 import { useLinkRevocation } from './useLinkRevocation';
 
@@ -20,7 +19,7 @@ export default function LinkedGuardianRow({ guardian }: Props) {
   const { formatShortDate } = useDateFormat();
   const { write, revokeLink } = useLinkRevocation(guardian);
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
-  const isTextLarge = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const name = guardian.displayName;
 
   function confirmRevocation() {
@@ -31,7 +30,7 @@ export default function LinkedGuardianRow({ guardian }: Props) {
   return (
     <>
       <MemberRow
-        avatar={!isTextLarge && <IconCircle icon={UserRoundCheck} size={44} />}
+        avatar={!isLargeText && <IconCircle icon={UserRoundCheck} size={44} />}
         title={name}
         subtitle={t('guardian.link.linkedSince', {
           relationship: t(

@@ -1,20 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import LoadingView from '../../components/LoadingView';
 import Skeleton from '../../components/Skeleton';
 import { radii, spacing } from '../../constants/theme';
 
 const HEADING_WIDTHS = ['45%', '60%', '35%', '50%'] as const;
 
 export default function DocumentSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.container}
-    >
+    <LoadingView style={styles.container}>
       <Skeleton height={172} radius={radii.section} />
       {HEADING_WIDTHS.map(width => (
         <View key={width} style={styles.section}>
@@ -24,7 +17,7 @@ export default function DocumentSkeleton() {
           <Skeleton width="70%" height={12} />
         </View>
       ))}
-    </View>
+    </LoadingView>
   );
 }
 

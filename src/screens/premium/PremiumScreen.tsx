@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useGetPremiumSummaryQuery } from '../../api/purchasesApi';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
-import { COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
 import QueryView from '../shared/QueryView';
@@ -21,9 +21,6 @@ export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
   const planQuery = useBillingPlan(billing);
   const summaryQuery = useGetPremiumSummaryQuery();
   const summary = summaryQuery.currentData;
-  // With large text, a fixed footer would cover most of a small screen.
-  const isFooterFixed =
-    useWindowDimensions().fontScale <= COMPACT_MAX_FONT_SCALE;
 
   function renderFooter() {
     if (summary === undefined) {
@@ -45,7 +42,7 @@ export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
     <Screen
       isScrollable={summary !== undefined}
       header={<Header title={t('premium.title')} onBack={navigation.goBack} />}
-      footer={isFooterFixed && renderFooter()}
+      footer={renderFooter()}
       hasFooterBorder={false}
       contentStyle={styles.content}
     >
@@ -57,7 +54,6 @@ export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
               planQuery={planQuery}
             />
             <BenefitTable summary={data} />
-            {!isFooterFixed && renderFooter()}
           </>
         )}
       </QueryView>

@@ -1,18 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import LoadingView from '../../components/LoadingView';
 import Skeleton from '../../components/Skeleton';
 import { radii, spacing } from '../../constants/theme';
 
 export default function PremiumSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.column}
-    >
+    <LoadingView style={styles.column}>
       <Skeleton radius={radii.section} style={styles.planCard}>
         <Skeleton width={64} height={64} color="skeletonStrong" />
         <Skeleton width={210} height={24} color="skeletonStrong" />
@@ -29,7 +22,7 @@ export default function PremiumSkeleton() {
         ))}
       </Skeleton>
       <Skeleton height={52} radius={radii.control} />
-    </View>
+    </LoadingView>
   );
 }
 

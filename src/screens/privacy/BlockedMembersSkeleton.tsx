@@ -1,21 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
+import LoadingView from '../../components/LoadingView';
 import Skeleton from '../../components/Skeleton';
 import { MIN_TOUCH_TARGET_SIZE, radii, spacing } from '../../constants/theme';
 
 const CARD_COUNT = 2;
 
 export default function BlockedMembersSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.list}
-    >
+    <LoadingView style={styles.list}>
       <View style={styles.introduction}>
         <Skeleton width="90%" height={12} />
         <Skeleton width="45%" height={12} />
@@ -29,7 +22,7 @@ export default function BlockedMembersSkeleton() {
           <Skeleton height={MIN_TOUCH_TARGET_SIZE} radius={radii.control} />
         </Card>
       ))}
-    </View>
+    </LoadingView>
   );
 }
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
+import LoadingView from '../../components/LoadingView';
 import Skeleton from '../../components/Skeleton';
 import { radii, spacing } from '../../constants/theme';
 import PhotoSkeleton from '../shared/PhotoSkeleton';
@@ -18,22 +18,15 @@ function SectionSkeleton() {
 }
 
 export default function ProfileSkeleton() {
-  const { t } = useTranslation();
-
   const cover = (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.cover}
-    >
+    <LoadingView style={styles.cover}>
       <PhotoSkeleton style={styles.cover}>
         <View style={styles.caption}>
           <Skeleton width="48%" height={24} color="skeletonStrong" />
           <Skeleton width="34%" height={13} color="skeletonStrong" />
         </View>
       </PhotoSkeleton>
-    </View>
+    </LoadingView>
   );
 
   return (

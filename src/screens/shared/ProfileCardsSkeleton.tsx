@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
+import LoadingView from '../../components/LoadingView';
 import Skeleton from '../../components/Skeleton';
 import { spacing } from '../../constants/theme';
 import PhotoSkeleton from './PhotoSkeleton';
@@ -35,20 +35,13 @@ function CardSkeleton() {
 type Props = { header?: ReactNode };
 
 export default function ProfileCardsSkeleton({ header }: Props) {
-  const { t } = useTranslation();
-
   return (
     <View style={styles.container}>
       {header}
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('common.loading')}
-        style={styles.cards}
-      >
+      <LoadingView style={styles.cards}>
         <CardSkeleton />
         <CardSkeleton />
-      </View>
+      </LoadingView>
     </View>
   );
 }

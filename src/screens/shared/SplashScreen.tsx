@@ -1,22 +1,16 @@
-import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import LatticeBackground from '../../components/LatticeBackground';
+import LoadingView from '../../components/LoadingView';
 import LogoMark from '../../components/LogoMark';
 
 /** Continues the native launch screen, which centers the same 100-point mark. */
 export default function SplashScreen() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.screen}
-    >
+    <LoadingView style={styles.screen}>
       <StatusBar barStyle="light-content" />
       <LatticeBackground />
       <LogoMark size={100} variant="onPrimary" />
-    </View>
+    </LoadingView>
   );
 }
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
+import LoadingView from '../../components/LoadingView';
 import Skeleton from '../../components/Skeleton';
 import { radii, spacing } from '../../constants/theme';
 import { SHORTLIST_PHOTO_SIZE } from './ShortlistCard';
@@ -8,15 +8,8 @@ import { SHORTLIST_PHOTO_SIZE } from './ShortlistCard';
 const CARD_COUNT = 5;
 
 export default function ShortlistSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.list}
-    >
+    <LoadingView style={styles.list}>
       <Skeleton width="75%" height={11} style={styles.note} />
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
@@ -38,7 +31,7 @@ export default function ShortlistSkeleton() {
           </View>
         </Card>
       ))}
-    </View>
+    </LoadingView>
   );
 }
 

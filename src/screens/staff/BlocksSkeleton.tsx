@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import LoadingView from '../../components/LoadingView';
 import Skeleton from '../../components/Skeleton';
 import { radii, spacing } from '../../constants/theme';
 
@@ -7,19 +7,12 @@ type Props = { heights: number[] };
 
 /** One full-width block for each card of the loading screen. */
 export default function BlocksSkeleton({ heights }: Props) {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.blocks}
-    >
+    <LoadingView style={styles.blocks}>
       {heights.map((height, index) => (
         <Skeleton key={index} height={height} radius={radii.section} />
       ))}
-    </View>
+    </LoadingView>
   );
 }
 

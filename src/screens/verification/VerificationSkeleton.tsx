@@ -1,25 +1,18 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Arch from '../../components/Arch';
+import LoadingView from '../../components/LoadingView';
 import Skeleton from '../../components/Skeleton';
 import { colors, radii, spacing } from '../../constants/theme';
 
 export default function VerificationSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.container}
-    >
+    <LoadingView style={styles.container}>
       <Arch width={170} height={210} fill={colors.skeleton} />
       <Skeleton width="70%" height={26} />
       <Skeleton width="85%" height={14} />
       <Skeleton width="100%" height={130} radius={radii.section} />
       <Skeleton width="100%" height={60} radius={radii.card} />
-    </View>
+    </LoadingView>
   );
 }
 
