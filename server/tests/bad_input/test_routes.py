@@ -22,6 +22,7 @@ ROLE_BY_ROUTE_PREFIX = {
     "POST /staff": "staff",
     "POST /guardian-links": "guardian",
     "PUT /me/role": "without-role",
+    "PUT /profile/steps/basics": "without-profile",
 }
 
 API_SCHEMA = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
@@ -119,6 +120,9 @@ def test_request_outside_schema(test_client, scenario, token, operation, data):
 def test_edge_value_in_each_field(test_client, scenario, token, operation):
     case = find(operation.as_strategy(), lambda _: True, settings=settings(phases=[Phase.generate]))
     request = build_request(scenario, case, itemgetter(0))
+    for name, value in scenario.values_by_field.items():
+        if ("body", name) in list_fields(operation):
+            request["body"][name] = value
 
     for location, name in list_fields(operation):
         for value in EDGE_VALUES:

@@ -49,6 +49,8 @@ class Scenario:
     candidate_id: str
     # The first keyword that occurs in a path or field name selects its ids.
     ids_by_keyword: dict
+    # Valid values of the fields whose rules JSON Schema does not express.
+    values_by_field: dict
 
     def replace_ids(self, value, name, choose_id):
         """Return value with each UUID replaced by choose_id(the real ids that suit name)."""
@@ -72,6 +74,11 @@ def create_scenario():
     notification = Notification(
         user_id=candidate.user_id, profile_id=candidate.id, kind=next(iter(NotificationKind))
     )
+    identity = {
+        "displayName": pending_candidate.display_name,
+        "dob": pending_candidate.dob.isoformat(),
+        "gender": pending_candidate.gender,
+    }
     members_by_role = {
         "without-role": create_user(),
         "without-profile": create_user(role=Role.CANDIDATE),
@@ -84,6 +91,14 @@ def create_scenario():
     return Scenario(
         tokens_by_role={role: create_token(member) for role, member in members_by_role.items()},
         candidate_id=str(candidate.id),
+        values_by_field={
+            "phoneOrEmail": candidate.user.phone_or_email,
+            "code": "123456",
+            "country": "GB",
+            "city": "Leeds",
+            "identity": identity,
+            **identity,
+        },
         ids_by_keyword={
             "/staff/accounts": [
                 candidate.user_id,
