@@ -65,5 +65,5 @@ test('file that is not a photo', async ({ api, captureScreen, openApp, t }) => {
   });
 
   await expect(page.getByText(t('photos.uploadFailed'))).toBeVisible();
-  await captureScreen(page, 'photos-refused');
+  await captureScreen(page, 'photos-rejected');
 });

@@ -78,7 +78,7 @@ test('edit profile', async ({ api, captureScreen, openApp, t }) => {
   await captureScreen(page, 'edit-profile-waiting');
 });
 
-test('refused edit', async ({ api, captureScreen, openApp, t }) => {
+test('rejected edit', async ({ api, captureScreen, openApp, t }) => {
   const member = await api.createCandidate('female', 'Maryam', {
     verification: 'pending',
   });

@@ -65,18 +65,18 @@ export async function pickBirthDate(page, t, dob) {
   await pressButton(page, t('common.done'));
 }
 
-function chooseOption(scope, t, fieldName, value) {
+function chooseOption(scope, t, fieldName, value, gender) {
   return scope
     .getByRole('radio', {
-      name: t(`options.${fieldName}.${value}`),
+      name: t(`options.${fieldName}.${value}`, { context: gender }),
       exact: true,
     })
     .click();
 }
 
-async function selectOption(page, t, fieldName, value) {
+async function selectOption(page, t, fieldName, value, gender) {
   await getProfileSelect(page, t, fieldName).click();
-  await chooseOption(page.getByRole('dialog'), t, fieldName, value);
+  await chooseOption(page.getByRole('dialog'), t, fieldName, value, gender);
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
@@ -97,8 +97,8 @@ export async function fillFaithStep(
   t,
   { gender = 'female', values = STEP_BODIES.faith.values } = {},
 ) {
-  await selectOption(page, t, 'sect', 'sunni');
-  await selectOption(page, t, 'maritalHistory', 'never');
+  await selectOption(page, t, 'sect', 'sunni', gender);
+  await selectOption(page, t, 'maritalHistory', 'never', gender);
   await chooseOption(page, t, 'prayer', 'always');
   if (gender === 'female') {
     await selectOption(page, t, 'hijab', 'hijab');

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET_SIZE, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import AppText from './AppText';
 import FieldError from './FieldError';
 import SelectionIndicator from './SelectionIndicator';
@@ -20,15 +21,19 @@ export default function Checkbox({
   isChecked,
   onChange,
 }: Props) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View>
       <Touchable
         role="checkbox"
         aria-checked={isChecked}
         onPress={() => onChange(!isChecked)}
-        style={styles.row}
+        style={[styles.row, isLargeText && styles.topAlignedRow]}
       >
-        <SelectionIndicator type="checkbox" isSelected={isChecked} />
+        <View style={isLargeText && styles.firstLine}>
+          <SelectionIndicator type="checkbox" isSelected={isChecked} />
+        </View>
         <View style={styles.text}>
           <AppText
             variant="label"
@@ -56,5 +61,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET_SIZE,
     paddingVertical: spacing.sm,
   },
+  // Centered beside text that is taller than the screen, the box would be out of view.
+  topAlignedRow: { alignItems: 'flex-start' },
+  firstLine: { paddingTop: spacing.md },
   text: { flex: 1 },
 });

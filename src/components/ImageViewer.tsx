@@ -1,20 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  colors,
-  COMPACT_MAX_FONT_SCALE,
-  MIN_TOUCH_TARGET_SIZE,
-  spacing,
-} from '../constants/theme';
+import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../constants/theme';
 import { useIsRtl } from '../hooks/useIsRtl';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import MediaHeader from './MediaHeader';
 import type { CachedImage } from './MemberPhoto';
 import ZoomableImage from './ZoomableImage';
 
@@ -58,24 +53,7 @@ export default function ImageViewer({
           { paddingTop: insets.top, paddingBottom: insets.bottom },
         ]}
       >
-        <View style={styles.bar}>
-          <IconButton
-            icon={X}
-            label={t('common.close')}
-            variant="onPrimary"
-            onPress={onClose}
-          />
-          <AppText
-            aria-live="polite"
-            variant="label"
-            color="onPrimary"
-            isCentered
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            style={styles.position}
-          >
-            {position}
-          </AppText>
-        </View>
+        <MediaHeader title={position} onClose={onClose} />
         {image && (
           <ZoomableImage
             key={index}
@@ -123,6 +101,5 @@ export default function ImageViewer({
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colors.backgroundMedia },
   bar: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  position: { flex: 1, marginEnd: MIN_TOUCH_TARGET_SIZE },
   hint: { flex: 1 },
 });

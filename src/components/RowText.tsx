@@ -1,11 +1,21 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../constants/theme';
 import AppText from './AppText';
 
-type Props = { title: string; description?: string; titleColor?: ColorName };
+type Props = PropsWithChildren<{
+  title: string;
+  description?: string;
+  titleColor?: ColorName;
+}>;
 
 /** The title and description that fill the middle of a row. */
-export default function RowText({ title, description, titleColor }: Props) {
+export default function RowText({
+  title,
+  description,
+  titleColor,
+  children,
+}: Props) {
   return (
     <View style={styles.text}>
       <AppText variant="label" color={titleColor}>
@@ -16,6 +26,7 @@ export default function RowText({ title, description, titleColor }: Props) {
           {description}
         </AppText>
       ) : null}
+      {children}
     </View>
   );
 }

@@ -24,6 +24,8 @@ type Props = PropsWithChildren<{
   header?: ReactNode;
   footer?: ReactNode;
   hasFooterBorder?: boolean;
+  /** Keeps a footer whose height does not grow with the text out of the scrolled content. */
+  isFooterPinned?: boolean;
   isScrollable?: boolean;
   gutter?: keyof typeof gutters;
   statusBarStyle?: 'dark' | 'light';
@@ -40,6 +42,7 @@ export default function Screen({
   header,
   footer,
   hasFooterBorder = true,
+  isFooterPinned = false,
   isScrollable = false,
   gutter = 'regular',
   statusBarStyle = 'dark',
@@ -50,7 +53,8 @@ export default function Screen({
   children,
 }: Props) {
   // With large text, a fixed footer would cover most of a small screen.
-  const isFooterScrollable = useIsLargeText() && isScrollable;
+  const isFooterScrollable =
+    useIsLargeText() && isScrollable && !isFooterPinned;
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const topBarHeight = use(TopBarHeightContext) ?? 0;

@@ -7,6 +7,7 @@ type Props = {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
+  isOnPhoto?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsRtl } from '../hooks/useIsRtl';
 import AppTextInput, { type AppTextInputProps } from './AppTextInput';
 import CharacterCounter from './CharacterCounter';
@@ -11,7 +12,7 @@ import Icon from './Icon';
 
 type Props = FormFieldProps &
   Omit<AppTextInputProps, 'style' | 'maxLength'> & {
-    /** Shows a counter. Longer text is kept, for the form's validation to refuse. */
+    /** Shows a counter. Longer text is kept, for the form's validation to reject. */
     maxCodePoints?: number;
     icon?: LucideIcon;
     /** A control before the input box, such as a country picker. */
@@ -32,6 +33,7 @@ export default function TextField({
   ...inputProps
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
   const isRowReversed = useIsRtl() && inputProps.isLeftToRight;
 
   return (
@@ -47,12 +49,19 @@ export default function TextField({
         )
       }
     >
-      <View style={[styles.row, isRowReversed && styles.reversedRow]}>
+      <View
+        style={[
+          styles.row,
+          isRowReversed && styles.reversedRow,
+          isLargeText && styles.wrappingRow,
+        ]}
+      >
         {leading}
         <View
           style={[
             fieldStyles.box,
             styles.box,
+            isLargeText && styles.fullWidthBox,
             (isFocused || Boolean(error)) && fieldStyles.highlighted,
             inputProps.editable === false && fieldStyles.disabled,
           ]}
@@ -81,7 +90,9 @@ export default function TextField({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   reversedRow: { flexDirection: 'row-reverse' },
+  wrappingRow: { flexWrap: 'wrap' },
   box: { flex: 1 },
+  fullWidthBox: { minWidth: '100%' },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,13 +1,11 @@
-import { useRef } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useChooseRoleMutation } from '../../api/authApi';
 import { getErrorMessage, isResponseError } from '../../api/errors';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import Checkbox from '../../components/Checkbox';
 import Header from '../../components/Header';
 import Illustration from '../../components/Illustration';
 import Screen from '../../components/Screen';
@@ -15,6 +13,7 @@ import SettingsGroup from '../../components/SettingsGroup';
 import TextField from '../../components/TextField';
 import TwoColorHeading from '../../components/TwoColorHeading';
 import { spacing } from '../../constants/theme';
+import { useScrollToField } from '../../hooks/useScrollToField';
 import type { ScreenProps } from '../../navigation/types';
 import {
   buildRoleChoice,
@@ -22,6 +21,7 @@ import {
   DEFAULT_CONSENT_VALUES,
   type ConsentValues,
 } from './consentForm';
+import DeclarationField from './DeclarationField';
 import DocumentLinks from './DocumentLinks';
 import { roleImages } from './roleImages';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
@@ -33,7 +33,7 @@ export default function ConsentScreen({
   const { t } = useTranslation();
   const { role } = route.params;
   const isShortScreen = useIsShortScreen();
-  const scrollRef = useRef<ScrollView>(null);
+  const { scrollRef, contentRef, scrollToField } = useScrollToField();
   const [chooseRole] = useChooseRoleMutation();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: DEFAULT_CONSENT_VALUES,
@@ -54,13 +54,6 @@ export default function ConsentScreen({
     }
   }
 
-  const submitForm = handleSubmit(saveConsent, errors => {
-    // The form focuses an invalid name; the last declarations can be off screen.
-    if (!errors.displayName) {
-      scrollRef.current?.scrollToEnd();
-    }
-  });
-
   return (
     <Screen
       isScrollable
@@ -74,72 +67,62 @@ export default function ConsentScreen({
           <Button
             label={t(requestError ? 'common.retry' : 'auth.consent.submit')}
             isBusy={formState.isSubmitting}
-            onPress={submitForm}
+            onPress={handleSubmit(saveConsent)}
           />
         </View>
       }
     >
-      {!isShortScreen && (
-        <Illustration source={roleImages[role]} maxHeight={200} />
-      )}
-      <View style={styles.heading}>
-        <TwoColorHeading i18nKey="auth.consent.title" isCentered />
-        <AppText variant="bodyLarge" color="textMuted" isCentered>
-          {t(`auth.consent.message.${role}`)}
-        </AppText>
-      </View>
-      {role === 'guardian' && (
-        <Controller
-          control={control}
-          name="displayName"
-          rules={{ required: t('auth.consent.name.required') }}
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={field.ref}
-              label={t('auth.consent.name.label')}
-              hint={t('auth.consent.name.hint')}
-              error={fieldState.error?.message}
-              value={field.value}
-              autoComplete="name"
-              autoCapitalize="words"
-              autoCorrect={false}
-              onChangeText={field.onChange}
-            />
-          )}
-        />
-      )}
-      <View>
-        <SettingsGroup>
-          {DECLARATIONS_BY_ROLE[role].map(name => (
-            <View key={name} style={styles.declaration}>
-              <Controller
+      <View ref={contentRef} collapsable={false} style={styles.form}>
+        {!isShortScreen && (
+          <Illustration source={roleImages[role]} maxHeight={200} />
+        )}
+        <View style={styles.heading}>
+          <TwoColorHeading i18nKey="auth.consent.title" isCentered />
+          <AppText variant="bodyLarge" color="textMuted" isCentered>
+            {t(`auth.consent.message.${role}`)}
+          </AppText>
+        </View>
+        {role === 'guardian' && (
+          <Controller
+            control={control}
+            name="displayName"
+            rules={{ required: t('auth.consent.name.required') }}
+            render={({ field, fieldState }) => (
+              <TextField
+                ref={field.ref}
+                label={t('auth.consent.name.label')}
+                hint={t('auth.consent.name.hint')}
+                error={fieldState.error?.message}
+                value={field.value}
+                autoComplete="name"
+                autoCapitalize="words"
+                autoCorrect={false}
+                onChangeText={field.onChange}
+              />
+            )}
+          />
+        )}
+        <View>
+          <SettingsGroup>
+            {DECLARATIONS_BY_ROLE[role].map(name => (
+              <DeclarationField
+                key={name}
                 control={control}
                 name={name}
-                rules={{ required: t('auth.consent.required') }}
-                render={({ field, fieldState }) => (
-                  <Checkbox
-                    label={t(`auth.consent.declarations.${name}.label`)}
-                    description={t(
-                      `auth.consent.declarations.${name}.description`,
-                    )}
-                    error={fieldState.error?.message}
-                    isChecked={field.value}
-                    onChange={field.onChange}
-                  />
-                )}
+                scrollToField={scrollToField}
               />
-            </View>
-          ))}
-        </SettingsGroup>
-        <DocumentLinks />
+            ))}
+          </SettingsGroup>
+          <DocumentLinks />
+        </View>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingBottom: spacing.sm },
+  content: { paddingBottom: spacing.sm },
+  form: { gap: spacing.lg },
   heading: { gap: spacing.xs },
-  declaration: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footer: { gap: spacing.md },
 });

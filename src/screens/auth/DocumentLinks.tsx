@@ -9,9 +9,11 @@ import {
   radii,
   spacing,
 } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 export default function DocumentLinks() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
 
   function renderLink(slug: 'terms' | 'privacy') {
@@ -31,7 +33,7 @@ export default function DocumentLinks() {
   return (
     <View style={styles.row}>
       {renderLink('terms')}
-      <View style={styles.separator} />
+      {!isLargeText && <View style={styles.separator} />}
       {renderLink('privacy')}
     </View>
   );

@@ -9,12 +9,14 @@ import IconCircle from '../../components/IconCircle';
 import LatticeBackground from '../../components/LatticeBackground';
 import Touchable from '../../components/Touchable';
 import { colors, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { roleImages } from './roleImages';
 
 type Props = { role: MemberRole; onPress: () => void };
 
 export default function RoleCard({ role, onPress }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable onPress={onPress} style={styles.fill}>
@@ -34,7 +36,7 @@ export default function RoleCard({ role, onPress }: Props) {
               {t(`auth.role.${role}.description`)}
             </AppText>
           </View>
-          <IconCircle icon={ArrowRight} />
+          {!isLargeText && <IconCircle icon={ArrowRight} />}
         </View>
       </Card>
     </Touchable>

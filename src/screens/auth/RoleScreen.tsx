@@ -1,13 +1,12 @@
-import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MemberRole } from '../../api/authApi';
 import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import TwoColorHeading from '../../components/TwoColorHeading';
 import { spacing } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/types';
+import SettingsButton from '../shared/SettingsButton';
 import BrandHeader from './BrandHeader';
 import RoleCard from './RoleCard';
 
@@ -21,17 +20,7 @@ export default function RoleScreen({ navigation }: ScreenProps<'Role'>) {
       isScrollable
       gutter="wide"
       contentStyle={styles.content}
-      header={
-        <BrandHeader
-          trailing={
-            <IconButton
-              icon={Settings}
-              label={t('settings.title')}
-              onPress={() => navigation.navigate('Settings')}
-            />
-          }
-        />
-      }
+      header={<BrandHeader trailing={<SettingsButton />} />}
     >
       <View style={styles.heading}>
         <TwoColorHeading i18nKey="auth.role.title" />

@@ -37,7 +37,7 @@ export default function SignInForm() {
   const [textByMethod, setTextByMethod] = useState({ phone: '', email: '' });
   const [errorMessage, setErrorMessage] = useState<string>();
   const [requestCode, codeRequest] = useRequestCodeMutation();
-  // The form does not wait for this response: without SMS the server refuses a phone number.
+  // The form does not wait for this response: without SMS the server rejects a phone number.
   const canSendSms = useGetSignInMethodsQuery().data?.canSendSms ?? true;
   const method = canSendSms ? selectedMethod : 'email';
   const isPhone = method === 'phone';

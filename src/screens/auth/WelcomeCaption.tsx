@@ -6,11 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import AppText from '../../components/AppText';
 import RichText from '../../components/RichText';
-import {
-  ANIMATION_DURATION_MS,
-  COMPACT_MAX_FONT_SCALE,
-  spacing,
-} from '../../constants/theme';
+import { ANIMATION_DURATION_MS, spacing } from '../../constants/theme';
 import { textVariants, typefaces } from '../../constants/typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -49,7 +45,6 @@ export default function WelcomeCaption({ pageName, isVisible }: Props) {
         color="onPrimary"
         highlightColor="goldOnPrimary"
         highlightWeight="accent"
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={{
           fontSize: Math.floor(fontSize * scale),
           lineHeight: Math.round(lineHeight * lineHeightScale * scale),

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import familyImage from '../../assets/images/illustrations/welcome-family.webp';
 import privacyImage from '../../assets/images/illustrations/welcome-privacy.webp';
@@ -12,9 +12,11 @@ import Screen from '../../components/Screen';
 import Touchable from '../../components/Touchable';
 import {
   ANIMATION_DURATION_MS,
+  COMPACT_MAX_FONT_SCALE,
   MIN_TOUCH_TARGET_SIZE,
   spacing,
 } from '../../constants/theme';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useIsRtl } from '../../hooks/useIsRtl';
 import type { ScreenProps } from '../../navigation/types';
 import LanguagePill from '../shared/LanguagePill';
@@ -33,6 +35,7 @@ const SWIPE_DISTANCE = 30;
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const isRtl = useIsRtl();
+  const scrollRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const isLastPage = pageIndex === PAGES.length - 1;
 
@@ -40,13 +43,24 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     navigation.navigate('SignIn');
   }
 
+  function showPage(index: number) {
+    setPageIndex(index);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  function showPreviousPage() {
+    showPage(Math.max(pageIndex - 1, 0));
+  }
+
   function showNextPage() {
     if (isLastPage) {
       openSignIn();
     } else {
-      setPageIndex(pageIndex + 1);
+      showPage(pageIndex + 1);
     }
   }
+
+  useHardwareBack(pageIndex > 0 ? showPreviousPage : undefined);
 
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
@@ -55,13 +69,14 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       if (isRtl ? translationX > 0 : translationX < 0) {
         showNextPage();
       } else {
-        setPageIndex(Math.max(pageIndex - 1, 0));
+        showPreviousPage();
       }
     });
 
   return (
     <Screen
       isScrollable
+      scrollRef={scrollRef}
       background="primary"
       backdrop={<LatticeBackground />}
       gutter="wide"
@@ -69,11 +84,17 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       contentStyle={styles.content}
       header={<BrandHeader isOnPrimary trailing={<LanguagePill />} />}
       hasFooterBorder={false}
+      isFooterPinned
       footer={
         <View style={styles.controls}>
           <View style={styles.leadingControl}>
             <Touchable onPress={openSignIn} style={styles.skip}>
-              <AppText variant="section" weight="semiBold" color="onPrimary">
+              <AppText
+                variant="section"
+                weight="semiBold"
+                color="onPrimary"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {t('auth.welcome.skip')}
               </AppText>
             </Touchable>

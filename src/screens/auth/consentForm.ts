@@ -6,7 +6,7 @@ import type {
 
 export type ConsentValues = CandidateRoleRequest & GuardianRoleRequest;
 
-type Declaration = Exclude<keyof ConsentValues, 'displayName'>;
+export type Declaration = Exclude<keyof ConsentValues, 'displayName'>;
 
 export const DECLARATIONS_BY_ROLE: Record<MemberRole, Declaration[]> = {
   candidate: [

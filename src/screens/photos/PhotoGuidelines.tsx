@@ -13,6 +13,7 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import SettingsGroup from '../../components/SettingsGroup';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const EXAMPLE_ROWS = [
   {
@@ -26,7 +27,7 @@ const EXAMPLE_ROWS = [
     ],
   },
   {
-    verdict: 'refused',
+    verdict: 'rejected',
     icon: X,
     color: colors.primary,
     examples: [
@@ -39,6 +40,7 @@ const EXAMPLE_ROWS = [
 
 export default function PhotoGuidelines() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <SettingsGroup
@@ -46,7 +48,7 @@ export default function PhotoGuidelines() {
       footnote={t('photos.guidelines.footnote')}
     >
       {EXAMPLE_ROWS.map(({ verdict, icon, color, examples }) => (
-        <View key={verdict} style={styles.row}>
+        <View key={verdict} style={isLargeText ? styles.list : styles.row}>
           {examples.map(({ name, source }) => {
             const caption = t(`photos.guidelines.examples.${name}`);
             return (
@@ -55,7 +57,7 @@ export default function PhotoGuidelines() {
                 accessible
                 role="img"
                 aria-label={t(`photos.guidelines.${verdict}`, { caption })}
-                style={styles.example}
+                style={isLargeText ? styles.listItem : styles.example}
               >
                 <View aria-hidden>
                   <Image source={source} style={styles.image} />
@@ -72,7 +74,8 @@ export default function PhotoGuidelines() {
                   variant="caption"
                   weight="medium"
                   color="textBody"
-                  isCentered
+                  isCentered={!isLargeText}
+                  style={styles.caption}
                 >
                   {caption}
                 </AppText>
@@ -88,6 +91,9 @@ export default function PhotoGuidelines() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs, padding: spacing.md },
   example: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  list: { gap: spacing.md, padding: spacing.md },
+  listItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  caption: { flexShrink: 1 },
   image: { width: 70, height: 70, borderRadius: radii.card },
   badge: {
     position: 'absolute',

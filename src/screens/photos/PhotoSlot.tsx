@@ -8,6 +8,7 @@ import MemberPhoto from '../../components/MemberPhoto';
 import StatusPill from '../../components/StatusPill';
 import Touchable from '../../components/Touchable';
 import { colors } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { slotStyles } from './slotStyles';
 
 type Props = {
@@ -19,6 +20,7 @@ type Props = {
 
 export default function PhotoSlot({ photo, index, isBusy, onPress }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isMain = index === 0;
 
   return (
@@ -39,7 +41,8 @@ export default function PhotoSlot({ photo, index, isBusy, onPress }: Props) {
       {isMain && (
         <StatusPill
           tone="solid"
-          icon={Star}
+          isOnPhoto
+          icon={isLargeText ? undefined : Star}
           label={t('photos.main')}
           style={styles.mainPill}
         />

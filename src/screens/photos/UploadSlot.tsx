@@ -4,10 +4,10 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
+import IconCircle from '../../components/IconCircle';
 import ProgressBar from '../../components/ProgressBar';
-import StatusPill from '../../components/StatusPill';
 import Touchable from '../../components/Touchable';
-import { colors, spacing } from '../../constants/theme';
+import { colors, MIN_TOUCH_TARGET_SIZE, spacing } from '../../constants/theme';
 import { slotStyles } from './slotStyles';
 import type { PhotoUpload } from './usePhotoUploads';
 
@@ -35,10 +35,10 @@ export default function UploadSlot({ upload, onRetry, onDiscard }: Props) {
             onPress={onRetry}
             style={styles.retryButton}
           >
-            <StatusPill
-              tone="solid"
+            <IconCircle
               icon={RotateCw}
-              label={t('common.retry')}
+              tone="solid"
+              size={MIN_TOUCH_TARGET_SIZE}
             />
           </Touchable>
           <IconButton

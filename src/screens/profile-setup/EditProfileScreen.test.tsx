@@ -77,7 +77,7 @@ test('shows an offline edit as waiting, with its new value', async () => {
   ).toHaveTextContent(/Leeds.*Waiting to save/);
 });
 
-test('reopens a refused edit with what was typed', async () => {
+test('reopens a rejected edit with its submitted values', async () => {
   await editBasics('City', 'Leeds', {
     response: buildErrorResult('invalid_input'),
   });

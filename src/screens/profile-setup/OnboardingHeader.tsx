@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import Header from '../../components/Header';
 import { useActor } from '../../hooks/useActor';
-import SettingsButton from './SettingsButton';
+import SettingsButton from '../shared/SettingsButton';
 
 type Props = { title: string };
 

@@ -45,7 +45,7 @@ test('resumes at the first unfinished step', async () => {
   expect(screen.getByText('Step 3 of 4')).toBeOnTheScreen();
 });
 
-test('moves on when the server is ahead of the cached profile', async () => {
+test('advances the step when the cached profile is stale', async () => {
   const { server } = await renderSetup(0);
   server.routes['GET /me'] = buildDraftMe(2);
 
@@ -75,7 +75,7 @@ test('the date picker has no prefilled value', async () => {
   expect(pickerProps.value).toBeNull();
 });
 
-test('refuses an underage birth date as soon as it is picked', async () => {
+test('rejects an underage birth date as soon as it is picked', async () => {
   const pickerProps = await openDatePicker();
 
   act(() => pickerProps.onConfirm(`${new Date().getFullYear() - 17}-01-01`));

@@ -11,7 +11,7 @@ export default function ProfileSetupScreen() {
   const { profile } = useMe();
   const [selectedStep, setSelectedStep] = useState<ProfileStep>();
   const [unsavedValues, setUnsavedValues] = useState<UnsavedValuesByStep>({});
-  // Derived on each render, because the cached profile at startup can be behind the server's.
+  // Derived on each render, because the cached profile at startup can be stale.
   const step =
     selectedStep ?? PROFILE_STEPS[profile?.completedSteps ?? 0] ?? 'about';
   const stepIndex = PROFILE_STEPS.indexOf(step);

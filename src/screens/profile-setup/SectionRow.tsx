@@ -7,6 +7,7 @@ import Icon from '../../components/Icon';
 import IconCircle from '../../components/IconCircle';
 import { rowStyles } from '../../components/rowStyles';
 import Touchable from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 type Props = PropsWithChildren<{
   icon: LucideIcon;
@@ -22,9 +23,11 @@ export default function SectionRow({
   onPress,
   children,
 }: Props) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Touchable onPress={onPress} style={rowStyles.row}>
-      <IconCircle icon={icon} size={44} />
+      {!isLargeText && <IconCircle icon={icon} size={44} />}
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="secondary" color="textMuted" numberOfLines={3}>

@@ -11,7 +11,7 @@ import {
   spacing,
 } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import SettingsButton from './SettingsButton';
+import SettingsButton from '../shared/SettingsButton';
 
 type Props = { stepNumber: number; onBack?: () => void };
 

@@ -1,11 +1,12 @@
-import { useRef, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner';
 import Screen from '../../components/Screen';
 import type { ProfileStep } from '../../constants/profileSteps';
 import { spacing } from '../../constants/theme';
+import { useScrollToField } from '../../hooks/useScrollToField';
 import AboutFields from './fields/AboutFields';
 import BasicsFields from './fields/BasicsFields';
 import CareerFields from './fields/CareerFields';
@@ -31,18 +32,9 @@ type Props = {
 
 export default function StepForm({ form, step, header, submitButton }: Props) {
   const { t } = useTranslation();
-  const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
+  const { scrollRef, contentRef, scrollToField } = useScrollToField();
   const Fields = fieldsByStep[step];
   const formError = form.formState.errors.root?.message;
-
-  function scrollToField(fieldView: View | null) {
-    if (contentRef.current) {
-      fieldView?.measureLayout(contentRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({ y: y - spacing.sm }),
-      );
-    }
-  }
 
   return (
     <Screen

@@ -5,16 +5,18 @@ import AppText from '../../components/AppText';
 import IconCircle from '../../components/IconCircle';
 import TwoColorHeading from '../../components/TwoColorHeading';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOwnerWording } from '../profile/useOwnerWording';
 
 type Props = { icon: LucideIcon; headingKey: ParseKeys; subtitle: string };
 
 export default function StepHeading({ icon, headingKey, subtitle }: Props) {
+  const isLargeText = useIsLargeText();
   const wording = useOwnerWording();
 
   return (
     <View style={styles.row}>
-      <IconCircle icon={icon} size={64} />
+      {!isLargeText && <IconCircle icon={icon} size={64} />}
       <View style={styles.text}>
         <TwoColorHeading i18nKey={headingKey} values={wording} />
         <AppText variant="secondary" color="textMuted">

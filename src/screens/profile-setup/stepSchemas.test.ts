@@ -34,7 +34,7 @@ test.each([
   ['about', 'prefAgeMin', '25.5', 'Enter an age from 18 to 99.'],
   ['about', 'prefAgeMax', 'thirty', 'Enter an age from 18 to 99.'],
   ['about', 'prefAgeMax', '20', 'This cannot be below the youngest age.'],
-])('%s refuses %s (case %#)', (step, fieldName, value, message) => {
+])('%s rejects %s (case %#)', (step, fieldName, value, message) => {
   const { error } = parseStep(step, { [fieldName]: value });
 
   expect(error.issues[0]).toMatchObject({ path: [fieldName], message });

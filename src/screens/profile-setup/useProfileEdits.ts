@@ -8,7 +8,7 @@ import { hasStepChanges } from './profileForm';
 type ProfileEdit = OutboxItem<'editProfile'>;
 
 type ProfileEdits = {
-  /** The stored profile with the edits applied that the server has not refused. */
+  /** The stored profile with the edits applied that the server has not rejected. */
   editedProfile: OwnProfile;
   listEdits(step: ProfileStep, status: ProfileEdit['status']): ProfileEdit[];
 };

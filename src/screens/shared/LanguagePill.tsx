@@ -6,7 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
-import { colors, radii, spacing } from '../../constants/theme';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../constants/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import LanguageSheet from './LanguageSheet';
@@ -28,7 +33,11 @@ export default function LanguagePill() {
       >
         <View style={styles.pill}>
           <Icon icon={Globe} size={16} color="onPrimary" />
-          <AppText weight="medium" color="onPrimary">
+          <AppText
+            weight="medium"
+            color="onPrimary"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {languageName}
           </AppText>
           <Icon icon={ChevronDown} size={16} color="onPrimary" />

@@ -1,14 +1,13 @@
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DocumentType } from '../../api/verificationApi';
 import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
+import MediaHeader from '../../components/MediaHeader';
 import Screen from '../../components/Screen';
 import {
   colors,
-  MIN_TOUCH_TARGET_SIZE,
+  COMPACT_MAX_FONT_SCALE,
   radii,
   spacing,
 } from '../../constants/theme';
@@ -36,24 +35,12 @@ export default function CaptureLayout({
       background="backgroundMedia"
       statusBarStyle="light"
       hasFooterBorder={false}
+      isFooterPinned
       header={
-        <View style={styles.header}>
-          <IconButton
-            icon={X}
-            label={t('common.close')}
-            variant="onPrimary"
-            onPress={onClose}
-          />
-          <AppText
-            role="heading"
-            variant="header"
-            color="onPrimary"
-            isCentered
-            style={styles.title}
-          >
-            {t(`verification.documents.${type}.title`)}
-          </AppText>
-        </View>
+        <MediaHeader
+          title={t(`verification.documents.${type}.title`)}
+          onClose={onClose}
+        />
       }
       footer={<View style={styles.footer}>{footer}</View>}
       contentStyle={styles.content}
@@ -63,6 +50,7 @@ export default function CaptureLayout({
         variant="bodyLarge"
         color="onPrimary"
         isCentered
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.instruction}
       >
         {instruction}
@@ -72,13 +60,6 @@ export default function CaptureLayout({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: 60,
-    paddingHorizontal: 13,
-  },
-  title: { flex: 1, marginEnd: MIN_TOUCH_TARGET_SIZE },
   content: { gap: spacing.lg, paddingBottom: spacing.xs },
   frame: {
     flexGrow: 1,

@@ -9,7 +9,8 @@ import IconCircle from '../../components/IconCircle';
 import { rowStyles } from '../../components/rowStyles';
 import RowText from '../../components/RowText';
 import StatusPill from '../../components/StatusPill';
-import { radii } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { LocalImage } from '../../services/types';
 
 export const DOCUMENT_TYPES: DocumentType[] = ['idImage', 'selfie'];
@@ -30,25 +31,30 @@ export default function DocumentRow({
   status,
 }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={rowStyles.row}>
-      <View aria-hidden>
-        {image ? (
-          <Image
-            source={{ uri: image.uri }}
-            cachePolicy="none"
-            style={styles.thumbnail}
-          />
-        ) : (
-          <IconCircle icon={icons[type]} />
-        )}
-      </View>
+      {!isLargeText && (
+        <View aria-hidden>
+          {image ? (
+            <Image
+              source={{ uri: image.uri }}
+              cachePolicy="none"
+              style={styles.thumbnail}
+            />
+          ) : (
+            <IconCircle icon={icons[type]} />
+          )}
+        </View>
+      )}
       <RowText
         title={t(`verification.documents.${type}.title`)}
         description={description}
-      />
-      <StatusPill {...status} style={styles.pill} />
+      >
+        {isLargeText && <StatusPill {...status} style={styles.stackedPill} />}
+      </RowText>
+      {!isLargeText && <StatusPill {...status} style={styles.pill} />}
     </View>
   );
 }
@@ -56,4 +62,5 @@ export default function DocumentRow({
 const styles = StyleSheet.create({
   thumbnail: { width: 38, height: 38, borderRadius: radii.control },
   pill: { maxWidth: '40%' },
+  stackedPill: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

@@ -8,6 +8,7 @@ import RowText from '../../components/RowText';
 import Touchable from '../../components/Touchable';
 import { useActor } from '../../hooks/useActor';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 /** The profile details that the reviewer compares with the ID. */
 export default function IdentityRow() {
@@ -15,23 +16,29 @@ export default function IdentityRow() {
   const navigation = useNavigation();
   const { formatDate } = useDateFormat();
   const { displayName, dob } = useActor().profile;
+  const isLargeText = useIsLargeText();
+  const editLabel = (
+    <AppText color="primary" weight="bold">
+      {t('common.edit')}
+    </AppText>
+  );
 
   return (
     <Touchable
       onPress={() => navigation.navigate('EditProfile')}
       style={rowStyles.row}
     >
-      <IconCircle icon={UserRound} />
+      {!isLargeText && <IconCircle icon={UserRound} />}
       <RowText
         title={t('verification.identity.title')}
         description={t('verification.identity.description', {
           name: displayName,
           birthDate: formatDate(dob),
         })}
-      />
-      <AppText weight="bold" color="primary">
-        {t('common.edit')}
-      </AppText>
+      >
+        {isLargeText && editLabel}
+      </RowText>
+      {!isLargeText && editLabel}
     </Touchable>
   );
 }

@@ -16,14 +16,15 @@ import ValueTagPicker from './ValueTagPicker';
 
 export default function FaithFields() {
   const { t } = useTranslation();
-  const gender = useFormContext<ProfileFormValues>().getValues('gender');
+  const gender =
+    useFormContext<ProfileFormValues>().getValues('gender') ?? undefined;
   const sectOptions = sectValues.map(value => ({
     value,
-    label: t(`options.sect.${value}`),
+    label: t(`options.sect.${value}`, { context: gender }),
   }));
   const maritalHistoryOptions = maritalHistoryValues.map(value => ({
     value,
-    label: t(`options.maritalHistory.${value}`),
+    label: t(`options.maritalHistory.${value}`, { context: gender }),
   }));
   const prayerOptions = prayerValues.map(value => ({
     value,

@@ -8,12 +8,11 @@ import {
 import { useController, type PathValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { ScrollToField } from '../../../hooks/useScrollToField';
 import { useOwnerWording } from '../../profile/useOwnerWording';
 import type { ProfileFieldName, ProfileFormValues } from '../profileForm';
 
-export const ScrollToFieldContext = createContext<
-  ((fieldView: View | null) => void) | null
->(null);
+export const ScrollToFieldContext = createContext<ScrollToField | null>(null);
 
 type InputProps<Value> = {
   label: string;
