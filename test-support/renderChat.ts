@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import ChatScreen from '../src/screens/chat/ChatScreen';
-import { buildChat } from './factories/chat';
+import { buildChat, buildMessageEvent } from './factories/chat';
 import { renderScreen } from './renderScreen';
 
 /** Renders the thread `chat` in an active app, and waits until it is loaded. */
@@ -24,4 +24,11 @@ export async function renderChat(
   const emitEvent = (eventName, payload) =>
     act(async () => result.server.emitServerEvent(eventName, payload));
   return { ...result, emitEvent };
+}
+
+/** Emits message:new, and waits until its body is rendered. */
+export async function receiveMessage(server, sequenceNumber, overrides) {
+  const event = buildMessageEvent(sequenceNumber, overrides);
+  await act(async () => server.emitServerEvent('message:new', event));
+  await screen.findByText(event.message.body, { includeHiddenElements: true });
 }

@@ -1,4 +1,4 @@
-import { getButton } from '../support/buttons';
+import { getButton, pressButton, pressDialogButton } from '../support/buttons';
 import { createChat, createMessages, getBubble } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import {
@@ -10,14 +10,11 @@ import {
   setChatAccess,
   submitInviteCode,
 } from '../support/guardians';
-
-function readLocalStorage(page) {
-  return page.evaluate('JSON.stringify(localStorage)');
-}
+import { readStorage, waitUntilStored } from '../support/storage';
 
 async function revokeGuardian(page) {
   await page.getByRole('button', { name: /^Revoke .+/ }).click();
-  await getButton(page.getByRole('dialog'), 'Revoke').click();
+  await pressDialogButton(page, 'Revoke');
 }
 
 test('acceptance 8: guardian link and edit', async ({ api, openApp, t }) => {
@@ -26,18 +23,18 @@ test('acceptance 8: guardian link and edit', async ({ api, openApp, t }) => {
   const candidatePage = await openApp(maryam, '/guardian-link');
   const guardianPage = await openApp(guardian);
 
-  await getButton(candidatePage, 'Create invite code').click();
+  await pressButton(candidatePage, 'Create invite code');
   const code = await candidatePage
     .getByRole('img', { name: 'Invite code' })
     .textContent();
-  await getButton(guardianPage, 'Enter a code').click();
+  await pressButton(guardianPage, 'Enter a code');
   await submitInviteCode(guardianPage, t, code);
   await expect(candidatePage.getByText('Father · linked')).toBeVisible();
 
   await openShortcut(guardianPage, t, 'guardian.home.editProfile');
   await guardianPage.getByRole('button', { name: /^Basics/ }).click();
   await guardianPage.getByRole('textbox', { name: 'City' }).fill('Bradford');
-  await getButton(guardianPage, 'Save').click();
+  await pressButton(guardianPage, 'Save');
 
   await expect(
     candidatePage.getByText('Imran edited your profile'),
@@ -57,7 +54,7 @@ test('acceptance 9: expired code', async ({ api, openApp, t }) => {
   const invite = await createInvite(api, maryam, 49);
   const page = await openApp(await api.createGuardian('Imran'));
 
-  await getButton(page, 'Enter a code').click();
+  await pressButton(page, 'Enter a code');
   await submitInviteCode(page, t, invite.code);
 
   await expect(page.getByText('This code has expired')).toBeVisible();
@@ -93,9 +90,7 @@ test('revoking closes the open candidate area and erases its cache', async ({
     await api.createGuardian('Imran', [maryam]),
   );
   await openShortcut(guardianPage, t, 'common.tabs.interests');
-  await expect
-    .poll(() => readLocalStorage(guardianPage))
-    .toContain('A private note');
+  await waitUntilStored(guardianPage, 'A private note');
 
   await revokeGuardian(await openApp(maryam, '/guardian-link'));
 
@@ -104,7 +99,7 @@ test('revoking closes the open candidate area and erases its cache', async ({
   ).toBeVisible();
   await expect(guardianPage.getByText('A private note')).toHaveCount(0);
   await expect
-    .poll(() => readLocalStorage(guardianPage))
+    .poll(() => readStorage(guardianPage))
     .not.toMatch(/Maryam|Yusuf|A private note/);
   await returnToFamily(guardianPage, t);
   await expect(guardianPage.getByText('0 of 5 candidates')).toBeVisible();
@@ -146,7 +141,7 @@ test('both chat parties see the banner appear and disappear', async ({
   await privacyPage
     .getByRole('switch', { name: 'Guardian can read chats' })
     .click();
-  await getButton(privacyPage, 'Allow').click();
+  await pressButton(privacyPage, 'Allow');
   await expect(ownBanner).toBeVisible();
   await expect(otherBanner).toBeVisible();
 
@@ -175,7 +170,7 @@ test('turning chat access off closes the chat that a guardian reads', async ({
     getVisibleText(page, 'Maryam’s chats are private'),
   ).toBeVisible();
   await expect(page.getByText('How is your family?')).toHaveCount(0);
-  expect(await readLocalStorage(page)).not.toContain('How is your family?');
+  expect(await readStorage(page)).not.toContain('How is your family?');
 });
 
 test('a candidate and their guardian share one shortlist', async ({
@@ -212,9 +207,9 @@ test('Discover filters do not pass from one candidate to another', async ({
   ];
   const page = await openApp(await api.createGuardian('Imran', candidates));
   await openShortcut(page, t, 'common.tabs.discover');
-  await getButton(page, 'Filters').click();
+  await pressButton(page, 'Filters');
   await page.getByRole('checkbox', { name: 'Sunni' }).click();
-  await getButton(page, 'Apply').click();
+  await pressButton(page, 'Apply');
   await expect(getButton(page, 'Remove Sunni')).toBeVisible();
 
   await returnToFamily(page, t);

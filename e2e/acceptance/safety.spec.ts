@@ -1,15 +1,11 @@
-import { getButton } from '../support/buttons';
+import { getButton, pressButton } from '../support/buttons';
+import { sendMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { chooseSafetyAction, confirmBlockDialog } from '../support/safety';
 
 /** `name` must be absent from the seed and from the other tests. */
 function getDiscoverCard(page, name) {
   return page.getByText(`${name}, `).filter({ visible: true }).first();
-}
-
-async function sendMessage(page, body) {
-  await page.getByRole('textbox', { name: 'Write a message' }).fill(body);
-  await getButton(page, 'Send').click();
 }
 
 test('acceptance 6: photo on request', async ({ api, openApp }) => {
@@ -31,7 +27,7 @@ test('acceptance 6: photo on request', async ({ api, openApp }) => {
   await expect(placeholder).toBeVisible();
   await expect(ownerPage.getByText('No requests yet')).toBeVisible();
 
-  await getButton(requesterPage, 'Request photos').click();
+  await pressButton(requesterPage, 'Request photos');
   await ownerPage.getByRole('button', { name: /^Grant/ }).click();
 
   await expect(placeholder).toBeHidden();
@@ -40,7 +36,7 @@ test('acceptance 6: photo on request', async ({ api, openApp }) => {
     .toBeGreaterThan(0);
 
   await ownerPage.getByRole('button', { name: /^Revoke/ }).click();
-  await getButton(ownerPage, 'Revoke').click();
+  await pressButton(ownerPage, 'Revoke');
 
   await expect(placeholder).toBeVisible();
   await expect(coverPhoto).toBeHidden();
@@ -49,11 +45,11 @@ test('acceptance 6: photo on request', async ({ api, openApp }) => {
 test('acceptance 7: profile lock', async ({ api, openApp }) => {
   const owner = await api.createCandidate('female', 'Wafiqa');
   await api.createCandidate('female', 'Barakah');
-  const stranger = await api.createCandidate('male', 'Luqman');
+  const otherMember = await api.createCandidate('male', 'Luqman');
   const acceptedMember = await api.createCandidate('male', 'Thabit');
   await api.createAcceptedInterest(acceptedMember, owner);
-  const strangerPage = await openApp(stranger, '/discover');
-  await expect(getDiscoverCard(strangerPage, 'Wafiqa')).toBeVisible();
+  const otherMemberPage = await openApp(otherMember, '/discover');
+  await expect(getDiscoverCard(otherMemberPage, 'Wafiqa')).toBeVisible();
   const ownerPage = await openApp(owner, '/privacy');
 
   const confirmation = ownerPage.waitForResponse(
@@ -62,11 +58,13 @@ test('acceptance 7: profile lock', async ({ api, openApp }) => {
   await ownerPage.getByRole('switch', { name: 'Lock my profile' }).click();
   await confirmation;
 
-  await strangerPage.reload();
-  await expect(getDiscoverCard(strangerPage, 'Barakah')).toBeVisible();
-  await expect(getDiscoverCard(strangerPage, 'Wafiqa')).toBeHidden();
-  await strangerPage.goto(`/profiles/${owner.profileId}`);
-  await expect(strangerPage.getByText('This profile is locked')).toBeVisible();
+  await otherMemberPage.reload();
+  await expect(getDiscoverCard(otherMemberPage, 'Barakah')).toBeVisible();
+  await expect(getDiscoverCard(otherMemberPage, 'Wafiqa')).toBeHidden();
+  await otherMemberPage.goto(`/profiles/${owner.profileId}`);
+  await expect(
+    otherMemberPage.getByText('This profile is locked'),
+  ).toBeVisible();
   const acceptedPage = await openApp(
     acceptedMember,
     `/profiles/${owner.profileId}`,
@@ -91,7 +89,7 @@ test('acceptance 10: block', async ({ api, openApp, t }) => {
     await expect(getDiscoverCard(page, otherName)).toBeVisible();
     await page.goto(`/chat/${interest.id}`);
   }
-  await sendMessage(blockedPage, 'Assalamu alaikum');
+  await sendMessage(blockedPage, t, 'Assalamu alaikum');
   await expect(blockerPage.getByText('Assalamu alaikum')).toBeVisible();
 
   await chooseSafetyAction(blockerPage, t, 'block');
@@ -103,7 +101,7 @@ test('acceptance 10: block', async ({ api, openApp, t }) => {
     await expect(
       page.getByRole('button', { name: 'Send', exact: true, disabled: false }),
     ).toBeHidden();
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
     await expect(page.getByText('shared values').first()).toBeVisible();
     await expect(getDiscoverCard(page, otherName)).toBeHidden();
   }
@@ -122,7 +120,7 @@ test('unblocking reopens the chat of the other member', async ({
   await expect(blockedPage.getByText('This chat is closed')).toBeVisible();
   const blockerPage = await openApp(blocker, '/privacy');
 
-  await getButton(blockerPage, 'Blocked members').click();
+  await pressButton(blockerPage, 'Blocked members');
   await blockerPage.getByRole('button', { name: /^Unblock/ }).click();
   await confirmBlockDialog(blockerPage, t, 'unblock', 'Thabit');
 
@@ -161,6 +159,7 @@ test('a report from a chat attaches it and offers Block', async ({
   const interest = await api.createAcceptedInterest(target, reporter);
   await sendMessage(
     await openApp(target, `/chat/${interest.id}`),
+    t,
     'Please send me money',
   );
   const page = await openApp(reporter, `/chat/${interest.id}`);
@@ -173,7 +172,7 @@ test('a report from a chat attaches it and offers Block', async ({
   await page.getByRole('radio', { name: 'Abusive behaviour' }).click();
   await page.getByRole('textbox', { name: 'Note' }).fill('He asked for money.');
   const request = page.waitForRequest(/\/reports$/);
-  await getButton(page, 'Submit report').click();
+  await pressButton(page, 'Submit report');
 
   await expect(page.getByText('Thank you for telling us')).toBeVisible();
   expect((await request).postDataJSON()).toMatchObject({

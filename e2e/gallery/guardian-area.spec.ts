@@ -1,4 +1,4 @@
-import { getButton } from '../support/buttons';
+import { getButton, pressButton } from '../support/buttons';
 import { createChat, createMessages } from '../support/chat';
 import { expect, test as baseTest } from '../support/fixtures';
 import {
@@ -37,7 +37,7 @@ function expectNoOtherPhoto(page, ownPhotoCount = 1) {
   ).toHaveCount(ownPhotoCount);
 }
 
-function clickFirstButton(page, name) {
+function pressFirstButton(page, name) {
   return page.getByRole('button', { name }).first().click();
 }
 
@@ -50,7 +50,7 @@ test('Discover', async ({ captureArea, page, t }) => {
   await captureArea('discover', t('discover.photoPlaceholder.hidden'));
   await expectNoOtherPhoto(page);
 
-  await clickFirstButton(page, t('discover.filters.title'));
+  await pressFirstButton(page, t('discover.filters.title'));
   await captureArea(
     'filters',
     t('discover.filters.useCandidatePreferences', { name: 'Maryam' }),
@@ -62,19 +62,19 @@ test('Shortlist and Profile Detail', async ({ captureArea, page, t }) => {
   await captureArea('shortlist', t('shortlist.addedByYou'));
   await expectNoOtherPhoto(page);
 
-  await clickFirstButton(page, 'Ibrahim');
+  await pressFirstButton(page, 'Ibrahim');
   await captureArea(
     'profile-detail',
     t('profileDetail.aboutMember', { name: 'Ibrahim' }),
   );
   await expectNoOtherPhoto(page, 2);
 
-  await getButton(page, t('common.moreOptions')).click();
+  await pressButton(page, t('common.moreOptions'));
   await captureArea('safety-menu', t('safety.menu.reportDescription'));
   await expect(getButton(page, t('safety.menu.block'))).toBeHidden();
-  await getButton(page, t('common.cancel')).click();
+  await pressButton(page, t('common.cancel'));
 
-  await getButton(page, t('interests.actions.send')).click();
+  await pressButton(page, t('interests.actions.send'));
   await captureArea(
     'send-interest',
     t('interests.sheet.message.guardian', { candidateName: 'Maryam' }),
@@ -88,7 +88,7 @@ test('Interests', async ({ captureArea, page, t }) => {
   await getButton(page, t('interests.actions.accept')).first().click();
   await expect(page.getByRole('dialog')).toContainText('Maryam');
   await captureArea('accept', t('common.cancel'));
-  await getButton(page, t('common.cancel')).click();
+  await pressButton(page, t('common.cancel'));
 
   await openTab(page, t('interests.categories.sent'));
   await captureArea('sent', 'Zakariya');
@@ -100,8 +100,10 @@ test('Interests', async ({ captureArea, page, t }) => {
 
 // Reading a chat adds to the activity log, so this test does not use the seed members.
 const chatTest = test.extend({
-  guardian: async ({ api }, provide) => {
-    const { maryam, yusuf, interestId } = await createChat(api);
+  chat: async ({ api }, provide) => provide(await createChat(api)),
+
+  guardian: async ({ api, chat }, provide) => {
+    const { maryam, yusuf, interestId } = chat;
     const omar = await api.createCandidate('male', 'Omar');
     const guardian = await api.createGuardian('Imran', [maryam, omar]);
     await createMessages(yusuf, interestId, ['How is your family?']);
@@ -116,15 +118,15 @@ chatTest('Chats with and without access', async ({ captureArea, page, t }) => {
   await captureArea('chats', 'Yusuf');
   await expectNoOtherPhoto(page);
 
-  await clickFirstButton(page, 'Yusuf');
+  await pressFirstButton(page, 'Yusuf');
   await captureArea('chat', t('chat.banner.reader'));
   await expectNoOtherPhoto(page);
 
   await returnToFamily(page, t);
-  await getButton(
+  await pressButton(
     page,
     t('guardian.home.lockedChatsLabel', { name: 'Omar' }),
-  ).click();
+  );
   await captureArea(
     'chats-private',
     t('chat.private.title', { name: 'Omar' }),
@@ -132,17 +134,33 @@ chatTest('Chats with and without access', async ({ captureArea, page, t }) => {
   );
 });
 
+chatTest(
+  'Chat after access ends',
+  async ({ api, captureArea, chat, page, t }) => {
+    await openShortcut(page, t, 'common.tabs.chats');
+    await pressFirstButton(page, 'Yusuf');
+    await expect(page.getByRole('article').last()).toBeVisible();
+
+    await setChatAccess(api, chat.maryam, false);
+
+    await captureArea(
+      'chat-private',
+      t('chat.private.title', { name: 'Maryam' }),
+    );
+  },
+);
+
 test('Profile tab, photos and preview', async ({ captureArea, page, t }) => {
   const values = { name: 'Maryam', context: 'guardian' };
-  await clickFirstButton(page, 'Maryam');
+  await pressFirstButton(page, 'Maryam');
   await captureArea('profile', t('profile.plan.guardianTitle', values));
 
-  await getButton(page, t('profile.changePhotos')).click();
+  await pressButton(page, t('profile.changePhotos'));
   await expect(page.getByRole('heading', { name: 'Maryam' })).toHaveCount(1);
   await captureArea('photos', 'Maryam');
 
-  await getButton(page, t('common.back')).click();
-  await getButton(page, t('profile.preview', values)).click();
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('profile.preview', values));
   await captureArea('preview', t('profileDetail.aboutMember', values));
 });
 
@@ -150,7 +168,7 @@ test('Edit profile', async ({ captureArea, page, t }) => {
   await openShortcut(page, t, 'guardian.home.editProfile');
   await captureArea('edit', t('profileSetup.steps.basics.title'));
 
-  await clickFirstButton(page, t('profileSetup.steps.basics.title'));
+  await pressFirstButton(page, t('profileSetup.steps.basics.title'));
   await captureArea('edit-basics', t('profileSetup.labels.displayName'));
 
   await page
@@ -165,7 +183,7 @@ test('Edit profile', async ({ captureArea, page, t }) => {
     }),
   );
 
-  await getButton(page, t('profile.leave.confirm')).click();
+  await pressButton(page, t('profile.leave.confirm'));
   await expect(page.getByText(t('guardian.home.greeting'))).toBeVisible();
 });
 
@@ -182,7 +200,7 @@ test('Settings and Notifications', async ({
   await expect(getVisibleText(page, 'Idris')).toBeVisible();
   await captureScreen(page, 'guardian-notifications');
 
-  await clickFirstButton(page, 'Bilal');
+  await pressFirstButton(page, 'Bilal');
   await captureArea('from-notification', t('interests.actions.decline'));
 });
 

@@ -1,4 +1,4 @@
-import { getButton } from '../support/buttons';
+import { getButton, pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { createInvite, submitInviteCode } from '../support/guardians';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
@@ -17,11 +17,11 @@ test('two candidates, and leaving one', async ({
   await expect(page.getByText(t('offline.note.message'))).toBeVisible();
   await captureScreen(page, 'guardian-home-offline-cached');
 
-  await getButton(page, t('guardian.leave.open')).click();
+  await pressButton(page, t('guardian.leave.open'));
   await expect(page.getByText(t('guardian.leave.sheetTitle'))).toBeInViewport();
   await captureScreen(page, 'guardian-home-leave-menu');
 
-  await getButton(page, 'Omar').click();
+  await pressButton(page, 'Omar');
   await expect(getButton(page, t('guardian.leave.confirm'))).toBeVisible();
   await captureScreen(page, 'guardian-home-leave');
 });
@@ -36,7 +36,7 @@ test('first run and code entry', async ({ api, captureScreen, openApp, t }) => {
   await expect(page.getByText(t('guardian.firstRun.title'))).toBeVisible();
   await captureScreen(page, 'guardian-home-first-run');
 
-  await getButton(page, t('guardian.home.enterCode')).click();
+  await pressButton(page, t('guardian.home.enterCode'));
   await captureScreen(page, 'guardian-code');
 
   await submitInviteCode(page, t, invite.code);
@@ -81,7 +81,7 @@ test('long names and a sixth candidate', async ({
   await expect(page.getByTestId('member-photo')).toHaveCount(5);
   await captureScreen(page, 'guardian-home-long-names');
 
-  await getButton(page, t('guardian.home.enterCode')).click();
+  await pressButton(page, t('guardian.home.enterCode'));
   await submitInviteCode(page, t, invite.code);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'guardian-code-candidate-limit');

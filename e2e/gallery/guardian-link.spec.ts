@@ -1,4 +1,4 @@
-import { getButton } from '../support/buttons';
+import { getButton, pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { createInvite, getVisibleText } from '../support/guardians';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
@@ -18,12 +18,12 @@ test('first invite and its replacement', async ({
   await expect(page.getByText(t('guardian.activity.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'guardian-link-empty');
 
-  await getButton(page, t('guardian.invite.create')).click();
-  await getButton(page, t('guardian.invite.replace')).click();
+  await pressButton(page, t('guardian.invite.create'));
+  await pressButton(page, t('guardian.invite.replace'));
   await captureScreen(page, 'guardian-link-replace');
 
   await abortRequests(page, '/guardian-invites');
-  await getButton(page, t('guardian.invite.replaceConfirm')).click();
+  await pressButton(page, t('guardian.invite.replaceConfirm'));
   await expect(page.getByText(t('errors.network'))).toBeVisible();
   await captureScreen(page, 'guardian-link-replace-failed');
 });
@@ -51,11 +51,11 @@ test('open code, linked guardian and revocation', async ({
   await expect(page.getByText(t('guardian.activity.seeAll'))).toBeVisible();
   await captureScreen(page, 'guardian-link');
 
-  await getButton(page, t('guardian.link.revokeLabel', { name })).click();
+  await pressButton(page, t('guardian.link.revokeLabel', { name }));
   await captureScreen(page, 'guardian-link-revoke');
 
   await page.context().setOffline(true);
-  await getButton(page, t('guardian.link.revoke')).click();
+  await pressButton(page, t('guardian.link.revoke'));
   await page.getByText(t('safety.write.waitingTitle')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'guardian-link-revoke-waiting');
 });
@@ -82,7 +82,7 @@ test('activity log', async ({ api, captureScreen, openApp, t }) => {
     '/guardian-link',
   );
 
-  await getButton(page, t('guardian.activity.seeAll')).click();
+  await pressButton(page, t('guardian.activity.seeAll'));
 
   await expect(
     getVisibleText(page, t('guardian.activity.title')),

@@ -1,5 +1,5 @@
 import { API_URL } from '../support/addresses';
-import { getButton } from '../support/buttons';
+import { getButton, pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
 import {
@@ -12,7 +12,7 @@ const LONG_NAME = 'Muhammad Abdurrahman Siddiqui al-Hashimi';
 
 async function openBlockedMembers({ openApp, t }, member, preparePage) {
   const page = await openApp(member, '/privacy', preparePage);
-  await getButton(page, t('privacy.blockedMembers.title')).click();
+  await pressButton(page, t('privacy.blockedMembers.title'));
   return page;
 }
 
@@ -140,7 +140,7 @@ test('photo request card', async ({ api, captureScreen, openApp, t }) => {
   await expect(getTitle('on_request')).toBeVisible();
   await captureScreen(page, 'photo-request');
 
-  await getButton(page, t('privacy.photoRequestCard.request')).click();
+  await pressButton(page, t('privacy.photoRequestCard.request'));
   await expect(getTitle('request_pending')).toBeVisible();
   await captureScreen(page, 'photo-request-pending');
 
@@ -164,15 +164,15 @@ test('blocked members', async ({ api, captureScreen, openApp, t }) => {
   ).toBeVisible();
   await captureScreen(page, 'blocked-members');
 
-  await getButton(
+  await pressButton(
     page,
     t('privacy.blockedMembers.unblockLabel', { name: 'Kamran' }),
-  ).click();
+  );
   await expect(page.getByText(t('safety.unblock.message'))).toBeVisible();
   await captureScreen(page, 'blocked-members-unblock-dialog');
 
   await confirmBlockDialog(page, t, 'unblock', 'Kamran');
-  await getButton(page, t('common.close')).click();
+  await pressButton(page, t('common.close'));
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(
     page.getByText(t('safety.unblock.waiting')).first(),
@@ -207,10 +207,10 @@ for (const [state, interceptRequests, getLocator] of [
   });
 }
 
-test('refused privacy change', async ({ api, captureScreen, openApp, t }) => {
+test('rejected privacy change', async ({ api, captureScreen, openApp, t }) => {
   const member = await api.createCandidate('female', 'Maryam');
   const page = await openApp(member, '/privacy');
-  // The server refuses this body, because the member has no guardian.
+  // The server rejects this body, because the member has no guardian.
   await page.route(`${API_URL}/privacy`, route =>
     route.continue({ postData: { guardianChatAccess: true } }),
   );
@@ -218,5 +218,5 @@ test('refused privacy change', async ({ api, captureScreen, openApp, t }) => {
   await page.getByRole('switch', { name: t('privacy.lock.title') }).click();
 
   await expect(page.getByText(t('safety.write.failedTitle'))).toBeVisible();
-  await captureScreen(page, 'privacy-refused');
+  await captureScreen(page, 'privacy-rejected');
 });

@@ -1,4 +1,4 @@
-import { getButton } from '../support/buttons';
+import { getButton, pressButton } from '../support/buttons';
 import { createChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { stallRequests } from '../support/network';
@@ -19,21 +19,21 @@ async function submitReport(page, t) {
   await page
     .getByRole('radio', { name: t('options.reportReason.abusive') })
     .click();
-  await getButton(page, t('safety.report.submit')).click();
+  await pressButton(page, t('safety.report.submit'));
 }
 
 test('safety menu and report', async ({ api, captureScreen, openApp, t }) => {
   const page = await openProfile(api, openApp);
 
-  await getButton(page, t('common.moreOptions')).click();
+  await pressButton(page, t('common.moreOptions'));
   await expect(getButton(page, t('common.cancel'))).toBeInViewport();
   await captureScreen(page, 'safety-menu');
 
-  await getButton(page, t('safety.menu.report')).click();
+  await pressButton(page, t('safety.menu.report'));
   await expect(getButton(page, t('safety.report.submit'))).toBeInViewport();
   await captureScreen(page, 'safety-report');
 
-  await getButton(page, t('safety.report.submit')).click();
+  await pressButton(page, t('safety.report.submit'));
   await expect(page.getByText(t('safety.report.reasonRequired'))).toBeVisible();
   await captureScreen(page, 'safety-report-invalid');
 
@@ -67,7 +67,7 @@ test('block', async ({ api, captureScreen, openApp, t }) => {
   ).toBeVisible();
   await captureScreen(page, 'safety-block-dialog-waiting');
 
-  await getButton(page, t('common.close')).click();
+  await pressButton(page, t('common.close'));
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText(t('safety.block.waiting'))).toBeVisible();
   await captureScreen(page, 'safety-block-not-applied');

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import { API_URL } from './addresses';
+import { getButton } from './buttons';
 
 /** Creates Maryam and Yusuf, and an interest from Yusuf that Maryam has accepted. */
 export async function createChat(api, senderName = 'Yusuf') {
@@ -42,10 +43,7 @@ export function getComposer(page, t) {
 }
 
 export function getSendButton(page, t) {
-  return page.getByRole('button', {
-    name: t('chat.composer.send'),
-    exact: true,
-  });
+  return getButton(page, t('chat.composer.send'));
 }
 
 export function getBubble(page, body) {

@@ -1,4 +1,4 @@
-import { getButton } from './buttons';
+import { pressButton } from './buttons';
 
 /** Ignores the screens that a navigator keeps mounted behind the current one. */
 export function getVisibleText(page, text) {
@@ -47,18 +47,15 @@ export async function submitInviteCode(page, t, code) {
       exact: true,
     })
     .click();
-  await getButton(page, t('guardian.redeem.submit')).click();
+  await pressButton(page, t('guardian.redeem.submit'));
 }
 
 /** Opens the shortcut `labelKey` on the Guardian Home card of the candidate `name`. */
 export function openShortcut(page, t, labelKey, name = 'Maryam') {
   const label = t(labelKey);
-  return getButton(
-    page,
-    t('guardian.home.shortcutLabel', { label, name }),
-  ).click();
+  return pressButton(page, t('guardian.home.shortcutLabel', { label, name }));
 }
 
 export function returnToFamily(page, t) {
-  return getButton(page, t('guardian.area.backToFamily')).click();
+  return pressButton(page, t('guardian.area.backToFamily'));
 }

@@ -1,4 +1,4 @@
-import { getButton } from './buttons';
+import { pressButton } from './buttons';
 
 export function sendPhotoRequest(api, requester, owner) {
   return api.sendRequest('POST', '/photo-requests', requester, {
@@ -16,13 +16,13 @@ export async function answerLatestPhotoRequest(api, owner, action) {
 }
 
 export async function chooseSafetyAction(page, t, action) {
-  await getButton(page, t('common.moreOptions')).click();
-  await getButton(page, t(`safety.menu.${action}`)).click();
+  await pressButton(page, t('common.moreOptions'));
+  await pressButton(page, t(`safety.menu.${action}`));
 }
 
 export function confirmBlockDialog(page, t, action, name) {
   const dialog = page.getByRole('dialog', {
     name: t(`safety.${action}.title`, { name }),
   });
-  return getButton(dialog, t(`safety.${action}.confirm`)).click();
+  return pressButton(dialog, t(`safety.${action}.confirm`));
 }

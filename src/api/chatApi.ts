@@ -18,9 +18,9 @@ export const chatApi = baseApi.injectEndpoints({
         { interestId },
         { dispatch, queryFulfilled },
       ): Promise<void> {
-        const [result] = await Promise.allSettled([queryFulfilled]);
-        if (result.status === 'fulfilled') {
-          dispatch(cacheMessage({ interestId, message: result.value.data }));
+        const result = await queryFulfilled.catch(() => null);
+        if (result) {
+          dispatch(cacheMessage({ interestId, message: result.data }));
         }
       },
     }),

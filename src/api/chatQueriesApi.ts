@@ -47,11 +47,11 @@ export const chatQueriesApi = baseApi.injectEndpoints({
         { actingProfileId, interestId },
         { dispatch, queryFulfilled },
       ): Promise<void> {
-        const [result] = await Promise.allSettled([queryFulfilled]);
-        if (result.status === 'rejected') {
+        const result = await queryFulfilled.catch(() => null);
+        if (result === null) {
           return;
         }
-        const { items } = result.value.data;
+        const { items } = result.data;
         dispatch(
           chatQueriesApi.util.updateQueryData(
             'getChat',

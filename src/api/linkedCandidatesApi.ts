@@ -43,7 +43,7 @@ export const linkedCandidatesApi = baseApi.injectEndpoints({
   }),
 });
 
-/** Erases all that the phone holds of the candidate `profileId`, without a request. */
+/** Erases the cached data, images and queued writes of the candidate `profileId`, without a request. */
 export function eraseLinkedCandidate(profileId: string): AppThunk {
   return (dispatch, getState) => {
     dispatch(

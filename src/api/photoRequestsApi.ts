@@ -34,7 +34,7 @@ export const photoRequestsApi = baseApi.injectEndpoints({
       SendPhotoRequestRequest
     >({
       query: data => ({ method: 'POST', url: '/photo-requests', data }),
-      // A refusal means that the cached card is out of date.
+      // An error response means that the cached card is stale.
       invalidatesTags: (_result, error, { toProfileId }) =>
         isResponseError(error) ? [createProfileTag(toProfileId)] : [],
     }),

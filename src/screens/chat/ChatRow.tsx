@@ -98,15 +98,15 @@ function getPreview(
   t: TFunction,
 ): string {
   if (!chat.lastMessage?.body) {
-    const isInviting = !isGuardian && chat.otherProfile.access === 'full';
-    return t(isInviting ? 'chat.list.newChat' : 'chat.list.noMessages');
+    const canStartChat = !isGuardian && chat.otherProfile.access === 'full';
+    return t(canStartChat ? 'chat.list.newChat' : 'chat.list.noMessages');
   }
   const body = chat.lastMessage.body.replace(/\s+/g, ' ');
   if (chat.lastMessage.senderUserId !== candidateUserId) {
     return body;
   }
   return isGuardian
-    ? t('chat.list.candidatePreview', { name: candidateName, body })
+    ? t('chat.message.withSender', { name: candidateName, body })
     : t('chat.list.ownPreview', { body });
 }
 

@@ -4,9 +4,8 @@ import {
   buildChatState,
   buildGuardianOptions,
   buildMessage,
-  buildMessageEvent,
 } from '../../../test-support/factories/chat';
-import { renderChat } from '../../../test-support/renderChat';
+import { receiveMessage, renderChat } from '../../../test-support/renderChat';
 import MessageBubble from './MessageBubble';
 
 jest.mock('./MessageBubble', () =>
@@ -102,12 +101,11 @@ test('typing renders no row', async () => {
 });
 
 test('an incoming message renders only its own row', async () => {
-  const { emitEvent } = await renderChat();
+  const { server } = await renderChat();
   MessageBubble.mockClear();
 
-  await emitEvent('message:new', buildMessageEvent(2));
+  await receiveMessage(server, 2);
 
-  await screen.findByText('Message 2');
   expect(listRenderedBodies()).toEqual(['Message 2']);
 });
 
@@ -129,14 +127,10 @@ describe('for a guardian', () => {
   });
 
   test('sends no receipt', async () => {
-    const { emitEvent, server } = await renderChat(
-      chat,
-      buildGuardianOptions(),
-    );
+    const { server } = await renderChat(chat, buildGuardianOptions());
 
-    await emitEvent('message:new', buildMessageEvent(2));
+    await receiveMessage(server, 2);
 
-    await screen.findByText('Message 2');
     expect(server.listRequests('message:delivered')).toEqual([]);
     expect(server.listRequests('message:read')).toEqual([]);
   });

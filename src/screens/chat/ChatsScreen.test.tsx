@@ -1,11 +1,11 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import {
   buildChatSummary,
   buildGuardianOptions,
   buildMessage,
-  buildMessageEvent,
 } from '../../../test-support/factories/chat';
 import { buildProfileCard } from '../../../test-support/factories/members';
+import { receiveMessage } from '../../../test-support/renderChat';
 import { renderScreen } from '../../../test-support/renderScreen';
 import ProfileAvatar from '../shared/ProfileAvatar';
 import ChatsScreen from './ChatsScreen';
@@ -56,18 +56,12 @@ test('a preview shows markup and placeholders literally', async () => {
   expect(await screen.findByText(`You: ${body}`)).toBeOnTheScreen();
 });
 
-async function receiveMessage(server) {
-  const event = buildMessageEvent(2, { sentAt: '2027-01-03T12:00:00Z' });
-  await act(async () => server.emitServerEvent('message:new', event));
-  await screen.findByText('Message 2');
-}
-
 test('an incoming message renders only the row of its chat', async () => {
   const { server } = await renderChats([HAMZA_CHAT, buildChatSummary()]);
   await screen.findByText('Message 1');
   ProfileAvatar.mockClear();
 
-  await receiveMessage(server);
+  await receiveMessage(server, 2, { sentAt: '2027-01-03T12:00:00Z' });
 
   const renderedIds = ProfileAvatar.mock.calls.map(([{ card }]) => card.id);
   expect(renderedIds).toEqual(['profile-yusuf']);

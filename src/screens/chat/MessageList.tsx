@@ -31,6 +31,7 @@ import MessageRow from './MessageRow';
 import OpeningLine from './OpeningLine';
 import { buildThreadRows, type ThreadRow } from './threadRows';
 import { useChatMembers } from './useChatMembers';
+import { useMessageAnnouncement } from './useMessageAnnouncement';
 import { useReadReceipt } from './useReadReceipt';
 
 /** Within this fraction of the list's height from its end, the list follows new messages. */
@@ -59,14 +60,15 @@ export default function MessageList({ chat }: Props) {
   const firstSequenceNumber = chat.messages[0]?.sequenceNumber ?? 1;
   const hasHistory = firstSequenceNumber > 1;
   const lastRow = rows.at(-1);
-  const justQueuedId = lastRow?.status === 'waiting' ? lastRow.id : undefined;
+  const lastQueuedId = lastRow?.status === 'waiting' ? lastRow.id : undefined;
   useReadReceipt(chat);
+  useMessageAnnouncement(rows, otherMember.name);
 
   useEffect(() => {
-    if (justQueuedId !== undefined) {
+    if (lastQueuedId !== undefined) {
       listRef.current?.scrollToEnd({ animated: true });
     }
-  }, [justQueuedId]);
+  }, [lastQueuedId]);
 
   function loadHistory() {
     if (hasHistory && !historyResult.isFetching) {

@@ -2,12 +2,13 @@ import { useEffect } from 'react';
 import { useActor } from '../../hooks/useActor';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { guardianChatAccessEnded } from '../../store/cache/cacheReducer';
+import { useCanOpenChats } from '../interests/useCanOpenChats';
 
 /** False for a guardian without access. It then drops the cached chats, in case chat:access was missed. */
 export function useHasChatAccess(): boolean {
   const dispatch = useAppDispatch();
-  const { isGuardian, profile } = useActor();
-  const hasAccess = !isGuardian || profile.guardianChatAccess;
+  const { profile } = useActor();
+  const hasAccess = useCanOpenChats();
 
   useEffect(() => {
     if (!hasAccess) {

@@ -9,7 +9,7 @@ import { listGaps } from '../../utils/messageSequence';
 
 const RETRY_INTERVAL_MS = 2000;
 
-/** Marks the loaded messages as read while the candidate has the thread in front of them. */
+/** Marks the loaded messages as read while the candidate's thread is focused in the active app. */
 export function useReadReceipt(chat: ChatResponse): void {
   const dispatch = useAppDispatch();
   const { isGuardian, profile } = useActor();

@@ -98,7 +98,7 @@ beforeEach(() => {
 test.each([
   ['an event', endLinkByEvent],
   ['a reconnection', endLinkBeforeReconnection],
-  ['a refused request', endLinkBeforeRequest],
+  ['a rejected request', endLinkBeforeRequest],
 ])(
   '%s reveals an ended link and erases the candidate',
   async (_name, endLink) => {

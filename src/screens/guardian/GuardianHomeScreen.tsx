@@ -53,7 +53,7 @@ export default function GuardianHomeScreen() {
           )}
         </QueryView>
       </ScrollView>
-      {/* Keeps the light status bar legible once the gradient has moved away. */}
+      {/* Keeps the light status bar legible once the gradient has scrolled out of view. */}
       {isScrolled && (
         <View style={[styles.statusBarBackground, { height: insets.top }]} />
       )}

@@ -11,9 +11,9 @@ import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import StatusPill from '../../components/StatusPill';
 import { spacing } from '../../constants/theme';
+import { useCountdown } from '../../hooks/useCountdown';
 import { useServices } from '../../services/ServicesContext';
 import { showErrorToast } from '../../utils/toast';
-import { useCountdown } from '../../hooks/useCountdown';
 import { formatInviteCode } from './inviteCode';
 import InviteCodeCells from './InviteCodeCells';
 
@@ -117,8 +117,8 @@ function formatRemainingTime(remainingSeconds: number, t: TFunction): string {
   const hours = Math.floor(minuteCount / 60);
   const minutes = minuteCount % 60;
   return hours > 0
-    ? t('guardian.invite.hoursLeft', { hours, minutes })
-    : t('guardian.invite.minutesLeft', { minutes });
+    ? t('guardian.invite.remainingHours', { hours, minutes })
+    : t('guardian.invite.remainingMinutes', { minutes });
 }
 
 const styles = StyleSheet.create({

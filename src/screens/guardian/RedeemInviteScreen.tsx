@@ -22,9 +22,9 @@ import Screen from '../../components/Screen';
 import Select from '../../components/Select';
 import TwoColorHeading from '../../components/TwoColorHeading';
 import { spacing } from '../../constants/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { showSuccessToast } from '../../utils/toast';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { INVITE_CODE_LENGTH } from './inviteCode';
 import InviteCodeField from './InviteCodeField';
 
@@ -47,9 +47,11 @@ export default function RedeemInviteScreen({
     if (error) {
       const isCodeError =
         isResponseError(error) && error.validationErrors[0]?.field === 'code';
-      setError(isCodeError ? 'code' : 'root', {
-        message: getErrorMessage(error),
-      });
+      setError(
+        isCodeError ? 'code' : 'root',
+        { message: getErrorMessage(error) },
+        { shouldFocus: isCodeError },
+      );
       return;
     }
     showSuccessToast(t('guardian.redeem.success', { name: data.displayName }));

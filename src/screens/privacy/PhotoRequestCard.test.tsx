@@ -40,7 +40,7 @@ test('a failed request shows the reason and keeps the button', async () => {
   expect(screen.getByRole('button', { name: 'Request photos' })).toBeEnabled();
 });
 
-test('a denied request states the wait', async () => {
+test('a denied request states the cooldown', async () => {
   const card = buildProfileCard({ photoAccess: 'request_denied' });
 
   await renderScreen(() => <PhotoRequestCard card={card} />);

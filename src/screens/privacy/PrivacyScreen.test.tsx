@@ -8,6 +8,7 @@ import {
   buildErrorResult,
   NETWORK_ERROR_RESULT,
 } from '../../../test-support/fakeTransports';
+import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
 import PrivacyScreen from './PrivacyScreen';
 
@@ -41,10 +42,6 @@ const getChatAccessSwitch = () =>
   screen.getByRole('switch', { name: 'Guardian can read chats' });
 const listQueuedArguments = store =>
   store.getState().outbox.items.map(item => item.args);
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('switches', () => {
   test('locking sends only that field', async () => {
@@ -80,7 +77,7 @@ describe('switches', () => {
     expect(listQueuedArguments(store)).toEqual([{ locked: true }]);
   });
 
-  test('a refused change reverts and shows the reason', async () => {
+  test('a rejected change reverts and shows the reason', async () => {
     await renderPrivacy(
       {},
       {
@@ -123,7 +120,7 @@ describe('switches', () => {
     expect(listQueuedArguments(store)).toEqual([{ guardianChatAccess: false }]);
   });
 
-  test('a member without a guardian is led to Guardian Link', async () => {
+  test('a member without a guardian can open Guardian Link', async () => {
     const { onNavigate } = await renderPrivacy({ hasGuardian: false });
 
     await pressButton('Link a guardian');

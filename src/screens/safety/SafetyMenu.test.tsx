@@ -8,6 +8,7 @@ import {
   buildErrorResult,
   NETWORK_ERROR_RESULT,
 } from '../../../test-support/fakeTransports';
+import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
 import SafetyMenu from './SafetyMenu';
 
@@ -35,10 +36,6 @@ function renderMenu({
     routes: { 'POST /reports': {}, [BLOCK_ROUTE]: {}, ...routes },
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function confirmBlock() {
@@ -117,7 +114,7 @@ describe('report', () => {
     expect(await screen.findByText('Your report is waiting')).toBeOnTheScreen();
   });
 
-  test('keeps the note after a refusal', async () => {
+  test('keeps the note after an error response', async () => {
     await renderMenu({
       routes: {
         'POST /reports': buildErrorResult(
@@ -135,7 +132,7 @@ describe('report', () => {
     );
   });
 
-  test('its confirmation leads to the block dialog', async () => {
+  test('its confirmation opens the block dialog', async () => {
     await renderMenu();
     await submitReport();
 
@@ -185,7 +182,7 @@ describe('block', () => {
     expect(screen.queryByText(/You have blocked/)).toBeNull();
   });
 
-  test('a refusal shows its reason and allows another attempt', async () => {
+  test('an error response shows its reason and allows another attempt', async () => {
     await renderMenu({
       routes: {
         [BLOCK_ROUTE]: buildErrorResult('not_found', 'No longer available.'),

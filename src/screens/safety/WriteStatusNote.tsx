@@ -15,7 +15,7 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** States that the server has not confirmed a protective `write`, or why it refused it. */
+/** States that the server has not confirmed `write`, or why it rejected it. */
 export default function WriteStatusNote({
   write,
   waitingMessage,

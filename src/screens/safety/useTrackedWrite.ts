@@ -15,7 +15,7 @@ type TrackedWrite = {
   stopTracking(): void;
 };
 
-/** Queues one write and follows it, for a dialog or sheet that shows its outcome. */
+/** Queues one write and tracks its status, for a dialog or sheet that shows its outcome. */
 export function useTrackedWrite(): TrackedWrite {
   const { discardWrite, enqueueWrite } = useOutboxActions();
   const [itemId, setItemId] = useState<string>();
