@@ -2,12 +2,16 @@ import { getBubble, sendMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import {
   createInvite,
-  getVisibleText,
   openShortcut,
   returnToFamily,
   submitInviteCode,
 } from '../support/guardians';
-import { pressDialogButton, writeInterestNote } from '../support/interests';
+import { writeInterestNote } from '../support/interests';
+import {
+  getVisibleText,
+  pressButton,
+  pressDialogButton,
+} from '../support/buttons';
 import { recordApiRequests } from '../support/network';
 import {
   completePhotos,
@@ -15,7 +19,6 @@ import {
   completeVerification,
   getProfileTextField,
   openProfileSection,
-  pressButton,
 } from '../support/profileSetup';
 import {
   chooseCandidateRole,

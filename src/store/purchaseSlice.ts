@@ -34,6 +34,7 @@ export const purchaseSlice = createSlice({
 
 export const purchasePersistConfig: PersistConfig<PurchaseState> = {
   key: 'purchase',
+  version: 1,
   storage: AsyncStorage,
   // After the default timeout, redux-persist would overwrite the stored receipt.
   timeout: 0,
