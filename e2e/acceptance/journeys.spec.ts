@@ -2,16 +2,13 @@ import { getBubble, sendMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import {
   createInvite,
+  getVisibleText,
   openShortcut,
   returnToFamily,
   submitInviteCode,
 } from '../support/guardians';
 import { writeInterestNote } from '../support/interests';
-import {
-  getVisibleText,
-  pressButton,
-  pressDialogButton,
-} from '../support/buttons';
+import { pressButton, pressDialogButton } from '../support/buttons';
 import { recordApiRequests } from '../support/network';
 import {
   completePhotos,
