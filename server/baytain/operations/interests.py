@@ -138,6 +138,7 @@ def mark_interests_read(actor: Actor, interest_ids: list[UUID]) -> None:
             Interest.id.in_(interest_ids),
             Interest.to_profile_id == actor.profile.id,
             Interest.status == InterestStatus.PENDING,
+            Interest.expires_at > get_current_time(),
             Interest.read_at.is_(None),
         )
         .values(read_at=get_current_time())

@@ -1,11 +1,11 @@
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, StrictBool
+from pydantic import AfterValidator, StrictBool
 
 from baytain.errors.auth import ConsentRequiredError
 from baytain.models.accounts import Language
 from baytain.schemas.common import Schema
-from baytain.schemas.text import SINGLE_LINE
+from baytain.schemas.profile_steps import DisplayName
 
 
 def require_consent(is_given: bool) -> bool:
@@ -24,7 +24,7 @@ class CandidateRoleRequest(Schema):
 
 
 class GuardianRoleRequest(Schema):
-    display_name: Annotated[str, Field(min_length=2, max_length=40), SINGLE_LINE]
+    display_name: DisplayName
     is_adult: Declaration
     accepts_terms: Declaration
 

@@ -1,9 +1,10 @@
-from baytain.models.profiles import AccountStatus, Profile
+from baytain.models.profiles import Profile
 from baytain.models.shortlist import ShortlistEntry
 from baytain.policies.actors import Actor
 from baytain.policies.pairs import load_pairs
 from baytain.schemas.profile_cards import UnavailableProfileCard
 from baytain.schemas.shortlist import ShortlistEntryResponse
+from baytain.serializers.guardian_names import get_guardian_name
 from baytain.serializers.profile_cards import serialize_profile_card
 
 
@@ -27,7 +28,6 @@ def serialize_shortlist_entries(
 
 
 def _get_added_by_name(entry: ShortlistEntry, candidate: Profile) -> str | None:
-    user = entry.added_by_user
-    if user is None or user.status is AccountStatus.DELETING:
-        return None
-    return candidate.display_name if user.id == candidate.user_id else user.display_name
+    if entry.added_by_user_id == candidate.user_id:
+        return candidate.display_name
+    return get_guardian_name(entry.added_by_user)

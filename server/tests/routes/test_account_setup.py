@@ -56,7 +56,7 @@ def test_guardian_name_is_kept(test_client, user, name):
     assert response.json["displayName"] == name
 
 
-@pytest.mark.parametrize("name", ["   ", "A", "A" * 41, "\x00\x00", "\ud800\ud800"])
+@pytest.mark.parametrize("name", ["   ", "A", "A" * 41, "123", "\x00\x00", "\ud800\ud800"])
 def test_invalid_guardian_name_is_rejected(test_client, user, name):
     assert choose_role(test_client, user, "guardian", displayName=name).status_code == 422
 

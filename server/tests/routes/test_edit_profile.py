@@ -139,6 +139,15 @@ def test_candidate_sees_guardian_as_last_editor(test_client, female_candidate):
     )
 
 
+def test_deleted_guardian_is_not_named_as_last_editor(test_client, female_candidate):
+    guardian = edit_as_guardian(test_client, female_candidate, {"city": "Leeds"})
+    test_client.delete("/me", guardian)
+
+    profile = test_client.get("/me", female_candidate).json["profile"]
+
+    assert profile["updatedByGuardianName"] is None
+
+
 def test_activity_log_lists_only_changed_fields(test_client, female_candidate):
     changes = {"city": "Manchester", "prefAgeMax": 40, "values": female_candidate.values[::-1]}
 

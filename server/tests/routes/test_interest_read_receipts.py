@@ -92,3 +92,11 @@ def test_withdrawn_interest_is_not_marked_read(test_client, female_candidate, ma
     mark_read(test_client, female_candidate, interest)
 
     assert interest.read_at is None
+
+
+def test_expired_interest_is_not_marked_read(test_client, female_candidate, male_candidate):
+    interest = create_interest(male_candidate, female_candidate, expires_at=get_current_time())
+
+    mark_read(test_client, female_candidate, interest)
+
+    assert interest.read_at is None
