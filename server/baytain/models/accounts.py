@@ -27,18 +27,24 @@ class User(Model):
     __tablename__ = "users"
     __table_args__ = (
         Index(None, "deletion_requested_at", postgresql_where=text("status = 'deleting'")),
+        # Updating a column with a full unique index locks the row FOR UPDATE. That lock blocks
+        # inserts that reference the user, whose transactions can hold a profile lock: a deadlock.
+        Index(
+            None, "phone_or_email", unique=True, postgresql_where=text("phone_or_email IS NOT NULL")
+        ),
+        Index(None, "push_token", unique=True, postgresql_where=text("push_token IS NOT NULL")),
     )
 
     # The subject of this user's session tokens.
     auth_uid: Mapped[str] = mapped_column(default=lambda: token_urlsafe(16))
     role: Mapped[Role | None]
     # Null after a deletion request has released the identifier.
-    phone_or_email: Mapped[str | None] = mapped_column(unique=True)
+    phone_or_email: Mapped[str | None]
     status: Mapped[AccountStatus] = mapped_column(default=AccountStatus.ACTIVE)
     # Guardians and staff only: a candidate's name is Profile.display_name.
     display_name: Mapped[str | None]
     language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
-    push_token: Mapped[str | None] = mapped_column(unique=True)
+    push_token: Mapped[str | None]
     premium_until: Mapped[datetime | None]
     consent_version: Mapped[str | None]
     consented_at: Mapped[datetime | None]

@@ -33,7 +33,9 @@ def lock_or_create_user(identifier: str) -> User:
         insert(User)
         .values(phone_or_email=identifier)
         .on_conflict_do_update(
-            index_elements=[User.phone_or_email], set_={"phone_or_email": identifier}
+            index_elements=[User.phone_or_email],
+            index_where=User.phone_or_email.is_not(None),
+            set_={"phone_or_email": identifier},
         )
         .returning(User)
     )

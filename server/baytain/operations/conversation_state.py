@@ -5,7 +5,7 @@ Each locks the conversations, so a concurrent message either commits first or se
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, false, or_, select
 
 from baytain.database import db
 from baytain.models.chat import Conversation, Message, MessageKind
@@ -35,7 +35,7 @@ ConversationSides = tuple[Conversation, Participant, Participant]
 def update_conversation_closure(profile: Profile, other_profile_id: UUID | None = None) -> None:
     """Recompute closed for the conversation with other_profile_id, or for all of profile's."""
     conditions = [build_participation_condition(other_profile_id)] if other_profile_id else []
-    conversations = lock_conversations(profile, *conditions)
+    conversations = lock_conversations([profile], *conditions)
     other_ids = [conversation.get_other_profile_id(profile.id) for conversation in conversations]
     pairs = load_pairs(Actor(profile.user, profile), other_ids)
     for conversation, own_side, other_side in _load_sides(profile, conversations):
@@ -50,7 +50,7 @@ def update_conversation_closure(profile: Profile, other_profile_id: UUID | None 
 
 def emit_conversation_updates(profile: Profile) -> None:
     """Emit the current state of each conversation of profile to its readers."""
-    for conversation, own_side, other_side in _load_sides(profile, lock_conversations(profile)):
+    for conversation, own_side, other_side in _load_sides(profile, lock_conversations([profile])):
         _emit_state(ConversationUpdateEvent, conversation, own_side, other_side)
         _emit_state(ConversationUpdateEvent, conversation, other_side, own_side)
 
@@ -62,7 +62,7 @@ def add_guardian_access_notices(profile: Profile, is_started: bool) -> None:
         GuardianChatAccessEvent(profile_id=profile.id, is_allowed=is_started),
     )
     kind = MessageKind.GUARDIAN_ACCESS_STARTED if is_started else MessageKind.GUARDIAN_ACCESS_ENDED
-    for conversation, own_side, other_side in _load_sides(profile, lock_conversations(profile)):
+    for conversation, own_side, other_side in _load_sides(profile, lock_conversations([profile])):
         conversation.last_sequence_number += 1
         notice = Message(
             conversation_id=conversation.id,
@@ -79,12 +79,16 @@ def add_guardian_access_notices(profile: Profile, is_started: bool) -> None:
     emit_conversation_updates(profile)
 
 
-def lock_conversations(profile: Profile, *conditions: ColumnElement[bool]) -> list[Conversation]:
-    """Lock the conversations of profile that match conditions."""
-    statement = select(Conversation.id).where(
-        build_participation_condition(profile.id), *conditions
+def lock_conversations(
+    profiles: list[Profile], *conditions: ColumnElement[bool]
+) -> list[Conversation]:
+    """Lock the conversations of profiles that match conditions."""
+    has_participant = or_(
+        false(), *(build_participation_condition(profile.id) for profile in profiles)
     )
-    conversation_ids = list(db.session.scalars(statement))
+    conversation_ids = list(
+        db.session.scalars(select(Conversation.id).where(has_participant, *conditions))
+    )
     return lock_rows(Conversation, conversation_ids) if conversation_ids else []
 
 

@@ -12,7 +12,7 @@ from baytain.database import db
 from baytain.models.guardians import GuardianAction, GuardianActivity
 from baytain.models.profiles import Profile
 from baytain.pagination import Page, fetch_page
-from baytain.policies.actors import Actor, resolve_actor
+from baytain.policies.actors import Actor
 from baytain.realtime.publishing import emit_event
 from baytain.schemas.common import PageQuery
 from baytain.schemas.guardians import GuardianActivityEvent
@@ -31,12 +31,10 @@ def record_guardian_activity(
 ) -> None:
     """Add action to the candidate's activity log if actor is a guardian.
 
-    changed_fields holds the camelCase names of the edited profile fields. Raises
-    GuardianLinkInactiveError if the link ended while the request waited for a lock or an upload.
+    changed_fields holds the camelCase names of the edited profile fields.
     """
     if not actor.is_guardian:
         return
-    resolve_actor(actor.user, actor.profile.id)
     if action in CHAT_VIEW_ACTIONS and _has_recent_entry(actor, action, other_profile_id):
         return
     db.session.add(

@@ -28,10 +28,9 @@ from baytain.models.notifications import NotificationKind
 from baytain.models.profiles import AccountStatus, Profile
 from baytain.operations.guardian_links import publish_link_change
 from baytain.operations.linked_candidates import list_candidate_links
-from baytain.operations.locks import lock_row
+from baytain.operations.locks import lock_own_profile, lock_row
 from baytain.operations.notifications import send_notification
 from baytain.operations.own_profile import require_complete_profile
-from baytain.operations.profile_edits import lock_own_profile
 from baytain.operations.sessions import require_active_account
 from baytain.policies.actors import Actor
 from baytain.realtime.publishing import emit_event

@@ -12,7 +12,7 @@ from baytain.models.accounts import User
 from baytain.models.guardians import GuardianLink, GuardianLinkStatus
 from baytain.models.notifications import NotificationKind
 from baytain.models.profiles import Profile
-from baytain.operations.conversation_state import add_guardian_access_notices
+from baytain.operations.conversation_state import add_guardian_access_notices, lock_conversations
 from baytain.operations.locks import lock_row, lock_rows
 from baytain.operations.notifications import send_notification
 from baytain.operations.profile_access_events import emit_profile_access_event
@@ -56,18 +56,25 @@ def revoke_all_links(user: User) -> None:
             _build_membership_condition(user), GuardianLink.status != GuardianLinkStatus.REVOKED
         )
     ).all()
-    lock_rows(Profile, [link.candidate_id for link in links])
+    lock_candidates([link.candidate_id for link in links])
     for link in links:
         _end_link(user, link)
 
 
+def lock_candidates(profile_ids: list[UUID]) -> list[Profile]:
+    """Also lock all their conversations, which would otherwise be locked out of id order."""
+    profiles = lock_rows(Profile, profile_ids)
+    lock_conversations(profiles)
+    return profiles
+
+
 @contextmanager
 def publish_link_change(profile: Profile) -> Iterator[None]:
-    """Update the chat banners and the guardian badge after the block changes a link of profile."""
-    could_guardian_read = _can_guardian_read(profile)
+    """Update the chat banners and the guardian badge after the body changes a link of profile."""
+    was_chat_shared = _is_chat_shared(profile)
     yield
-    if _can_guardian_read(profile) != could_guardian_read:
-        add_guardian_access_notices(profile, is_started=not could_guardian_read)
+    if _is_chat_shared(profile) != was_chat_shared:
+        add_guardian_access_notices(profile, is_started=not was_chat_shared)
     emit_user_event(profile.user_id, GuardianLinkUpdateEvent())
     emit_profile_access_event(profile)
 
@@ -92,5 +99,6 @@ def _build_membership_condition(user: User) -> ColumnElement[bool]:
     return GuardianLink.candidate_id == user.profile.id
 
 
-def _can_guardian_read(profile: Profile) -> bool:
-    return load_participants([profile.id])[profile.id].can_guardian_read
+def _is_chat_shared(profile: Profile) -> bool:
+    """Ignore a staff block of profile, which adds no notice when it starts or ends."""
+    return bool(load_participants([profile.id])[profile.id].allowed_guardian_ids)

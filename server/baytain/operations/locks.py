@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import select
 
 from baytain.database import db
-from baytain.errors.common import NotFoundError
+from baytain.errors.common import AccountBlockedError, GuardianLinkInactiveError, NotFoundError
 from baytain.models.base import Model
-from baytain.models.profiles import Profile
-from baytain.policies.actors import Actor
+from baytain.models.profiles import AccountStatus, Profile
+from baytain.policies.actors import Actor, list_acting_user_ids
 from baytain.policies.pairs import Pair, load_pair
 
 ModelType = TypeVar("ModelType", bound=Model)
@@ -35,7 +35,23 @@ def lock_row(model: type[ModelType], row_id: UUID) -> ModelType:
     return rows[0]
 
 
+def lock_own_profile(actor: Actor) -> Profile:
+    """Lock actor.profile. Every write that involves only that profile starts here."""
+    profile = lock_row(Profile, actor.profile.id)
+    _reauthorize_actor(actor)
+    return profile
+
+
 def lock_pair(actor: Actor, target_id: UUID) -> Pair:
     """Lock both profiles, then load their state. Every write that involves both starts here."""
     lock_rows(Profile, [actor.profile.id, target_id])
+    _reauthorize_actor(actor)
     return load_pair(actor, target_id)
+
+
+def _reauthorize_actor(actor: Actor) -> None:
+    """A revocation, staff block or deletion can commit during an upload or a lock wait."""
+    if actor.is_guardian and actor.user.id not in list_acting_user_ids(actor.profile):
+        raise GuardianLinkInactiveError
+    if actor.profile.account_status is not AccountStatus.ACTIVE:
+        raise AccountBlockedError

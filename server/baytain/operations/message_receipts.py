@@ -76,7 +76,7 @@ def mark_messages_read(actor: Actor, request: ReceiptRequest) -> None:
 
 def _lock_receipt(actor: Actor, request: ReceiptRequest) -> Receipt:
     conversations = lock_conversations(
-        actor.profile, Conversation.interest_id == request.interest_id
+        [actor.profile], Conversation.interest_id == request.interest_id
     )
     if not conversations:
         raise NotFoundError

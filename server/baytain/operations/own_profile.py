@@ -16,13 +16,9 @@ from baytain.models.profile_options import Beard, Gender, Hijab
 from baytain.models.profiles import Profile
 from baytain.models.verification import VerificationStatus
 from baytain.operations.conversation_state import emit_conversation_updates
-from baytain.operations.locks import lock_row
+from baytain.operations.locks import lock_own_profile, lock_row
 from baytain.operations.profile_access_events import emit_profile_access_event
-from baytain.operations.profile_edits import (
-    is_identity_change,
-    lock_own_profile,
-    record_profile_edit,
-)
+from baytain.operations.profile_edits import is_identity_change, record_profile_edit
 from baytain.policies.actors import Actor
 from baytain.schemas.profile_steps import (
     STEP_COUNT,

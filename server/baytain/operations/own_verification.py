@@ -10,9 +10,9 @@ from baytain.models.verification import (
     VerificationStatus,
     VerificationSubmission,
 )
+from baytain.operations.locks import lock_own_profile
 from baytain.operations.own_profile import require_complete_profile
 from baytain.operations.photos import list_photos
-from baytain.operations.profile_edits import lock_own_profile
 from baytain.operations.stored_files import store_files
 from baytain.policies.actors import Actor
 from baytain.realtime.publishing import emit_profile_event

@@ -12,7 +12,8 @@ from baytain.models.guardians import GuardianAction
 from baytain.models.photos import MAX_PHOTO_COUNT, Photo
 from baytain.models.profiles import Profile
 from baytain.models.verification import VerificationStatus
-from baytain.operations.profile_edits import lock_own_profile, record_profile_edit
+from baytain.operations.locks import lock_own_profile
+from baytain.operations.profile_edits import record_profile_edit
 from baytain.operations.stored_files import delete_files_after_commit, store_files
 from baytain.policies.actors import Actor
 from baytain.policies.photo_files import can_fetch_photo_file

@@ -6,7 +6,7 @@ from baytain.database import db
 from baytain.errors.privacy import GuardianRequiredError
 from baytain.models.profiles import Profile
 from baytain.operations.conversation_state import add_guardian_access_notices
-from baytain.operations.locks import lock_row
+from baytain.operations.locks import lock_own_profile
 from baytain.operations.profile_access_events import emit_profile_access_event
 from baytain.policies.actors import Actor, select_guardian_ids
 from baytain.realtime.publishing import emit_profile_event
@@ -16,7 +16,7 @@ from baytain.schemas.privacy import UpdatePrivacyRequest
 
 def update_privacy(actor: Actor, request: UpdatePrivacyRequest) -> Profile:
     """Apply the fields of request. An unchanged value causes no notice and no viewer event."""
-    profile = lock_row(Profile, actor.profile.id)
+    profile = lock_own_profile(actor)
     previous_visibility = (profile.photo_visibility, profile.locked)
 
     if request.photo_visibility is not None:

@@ -1,26 +1,15 @@
-"""The first and last step of every write to a candidate's own profile."""
+"""The last step of every change to a profile's fields or photos."""
 
 from collections.abc import Sequence
 
 from baytain.clock import get_current_time
-from baytain.errors.common import NotFoundError
 from baytain.models.guardians import GuardianAction
 from baytain.models.notifications import NotificationKind
-from baytain.models.profiles import AccountStatus, Profile
 from baytain.operations.guardian_activity import record_guardian_activity
-from baytain.operations.locks import lock_row
 from baytain.operations.notifications import send_notification
 from baytain.policies.actors import Actor
 from baytain.realtime.publishing import emit_profile_event
 from baytain.schemas.me import AccountUpdateEvent
-
-
-def lock_own_profile(actor: Actor) -> Profile:
-    """Lock actor.profile, whose account can be blocked or deleted during a slow upload."""
-    profile = lock_row(Profile, actor.profile.id)
-    if profile.account_status is not AccountStatus.ACTIVE:
-        raise NotFoundError
-    return profile
 
 
 def record_profile_edit(

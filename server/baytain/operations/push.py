@@ -7,10 +7,10 @@ from sqlalchemy import func, select, update
 from baytain.adapters.push import PushMessage
 from baytain.context import get_adapters
 from baytain.database import db, run_after_commit
-from baytain.models.accounts import User
+from baytain.models.accounts import AuthSession, User
 from baytain.models.notifications import NotificationCategory
 from baytain.models.profiles import AccountStatus
-from baytain.operations.locks import lock_rows
+from baytain.operations.locks import lock_row, lock_rows
 from baytain.translations import TranslatedText
 
 PUSH_TITLE = TranslatedText(en="Baytain", ar="بيتين", ur="بیتین")
@@ -58,13 +58,16 @@ def send_push(user: User, category: NotificationCategory, notification_id: UUID 
     run_after_commit(lambda: push_sender.send_push(message))
 
 
-def register_push_token(user: User, push_token: str) -> None:
-    """Store push_token for user, and remove it from the account that held it before."""
+def register_push_token(auth_session: AuthSession, push_token: str) -> None:
+    """Store push_token for auth_session.user, and remove it from its previous account."""
+    user = auth_session.user
     if user.push_token == push_token:
         return
     # A token that no account holds yet has no row to lock.
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(push_token))))
     previous_user_ids = db.session.scalars(select(User.id).filter_by(push_token=push_token))
     lock_rows(User, [user.id, *previous_user_ids])
+    # Raises if a concurrent sign-out or deletion has revoked auth_session.
+    lock_row(AuthSession, auth_session.id)
     db.session.execute(update(User).filter_by(push_token=push_token).values(push_token=None))
     user.push_token = push_token

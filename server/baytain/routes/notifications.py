@@ -1,4 +1,4 @@
-from baytain.http.authentication import get_current_user
+from baytain.http.authentication import get_current_session, get_current_user
 from baytain.http.blueprint import create_blueprint
 from baytain.operations import notification_preferences, notifications, push
 from baytain.schemas.common import EmptyResponse, IdPath, PageQuery
@@ -49,5 +49,5 @@ def set_preference(body: CategoryPreference) -> EmptyResponse:
 
 @blueprint.put("/push-token", responses={200: EmptyResponse})
 def register_push_token(body: PushTokenRequest) -> EmptyResponse:
-    push.register_push_token(get_current_user(), body.push_token)
+    push.register_push_token(get_current_session(), body.push_token)
     return EmptyResponse()

@@ -54,8 +54,6 @@ def upgrade() -> None:
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
-        sa.UniqueConstraint("phone_or_email", name=op.f("uq_users_phone_or_email")),
-        sa.UniqueConstraint("push_token", name=op.f("uq_users_push_token")),
     )
     op.create_index(
         op.f("ix_users_deletion_requested_at"),
@@ -63,6 +61,20 @@ def upgrade() -> None:
         ["deletion_requested_at"],
         unique=False,
         postgresql_where=sa.text("status = 'deleting'"),
+    )
+    op.create_index(
+        op.f("ix_users_phone_or_email"),
+        "users",
+        ["phone_or_email"],
+        unique=True,
+        postgresql_where=sa.text("phone_or_email IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_users_push_token"),
+        "users",
+        ["push_token"],
+        unique=True,
+        postgresql_where=sa.text("push_token IS NOT NULL"),
     )
     op.create_table(
         "auth_sessions",
@@ -1271,6 +1283,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_last_used_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(
+        op.f("ix_users_push_token"),
+        table_name="users",
+        postgresql_where=sa.text("push_token IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_users_phone_or_email"),
+        table_name="users",
+        postgresql_where=sa.text("phone_or_email IS NOT NULL"),
+    )
     op.drop_index(
         op.f("ix_users_deletion_requested_at"),
         table_name="users",

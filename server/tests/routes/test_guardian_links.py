@@ -108,6 +108,14 @@ def test_link_beside_suspended_guardian_adds_notice(test_client, candidate, guar
     assert list_message_kinds() == ["guardian_access_started"]
 
 
+def test_leaving_staff_blocked_candidate_adds_notice(test_client, candidate, guardian, link_path):
+    candidate.user.set_status(AccountStatus.BLOCKED)
+
+    test_client.delete(link_path, guardian)
+
+    assert list_message_kinds() == ["guardian_access_ended"]
+
+
 def test_parallel_revocations_succeed_and_add_one_notice(
     test_client, candidate, guardian, link_path
 ):

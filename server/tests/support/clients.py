@@ -5,10 +5,18 @@ from contextvars import Context
 from functools import partial, partialmethod
 from threading import Barrier
 
-from baytain.database import db
+from sqlalchemy import text
+
+from baytain.database import commit_transaction, db
 from baytain.models.profiles import Profile
 from baytain.operations.sessions import create_session_token
 from baytain.realtime.publishing import socketio
+from tests.support.waiting import wait_until
+
+HAS_BLOCKED_QUERY_STATEMENT = text(
+    "SELECT EXISTS (SELECT FROM pg_locks"
+    " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+)
 
 
 def create_token(member):
@@ -33,6 +41,21 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return call_server(lambda: list(executor.map(call_after_barrier, functions)))
+
+
+def call_during_transaction(function, finish_transaction=lambda: None):
+    """Call function, and commit the test's transaction once function waits for one of its locks."""
+    with ThreadPoolExecutor(1) as executor:
+        future = executor.submit(Context().run, function)
+        try:
+            wait_until(lambda: future.done() or db.session.scalar(HAS_BLOCKED_QUERY_STATEMENT))
+            finish_transaction()
+            commit_transaction()
+        finally:
+            # After an error, the executor would otherwise wait for function indefinitely.
+            db.session.rollback()
+    db.session.expire_all()
+    return future.result()
 
 
 class ApiClient:
