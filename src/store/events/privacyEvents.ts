@@ -9,6 +9,15 @@ export const privacyEventHandlers = {
   'profile:access':
     ({ otherProfileId }) =>
     dispatch => {
-      dispatch(baseApi.util.invalidateTags([createProfileTag(otherProfileId)]));
+      // A list that omitted a hidden profile has no tag for it, so the lists are named too.
+      dispatch(
+        baseApi.util.invalidateTags([
+          createProfileTag(otherProfileId),
+          'Interests',
+          'Me',
+          'PhotoRequests',
+          'Shortlist',
+        ]),
+      );
     },
 } satisfies Partial<ServerEventHandlers>;
