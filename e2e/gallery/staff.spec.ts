@@ -8,6 +8,7 @@ import {
   openStaffTab,
 } from '../support/staff';
 
+const PENDING_MEMBER_NAME = 'Zayd';
 const LONG_NAME = 'Fatima Zahra bint Abdurrahman Al-Hashimi';
 
 const test = baseTest.extend({
@@ -46,15 +47,15 @@ function refuseRequests(page, glob, code) {
 
 async function openReport(page, t) {
   await openStaffTab(page, t, 'reports');
-  await pressButton(page, t('options.reportReason.abusive'));
+  await pressButton(page, t('options.reportReason.not_serious'));
 }
 
 test('verification', async ({ captureScreen, openConsole, t }) => {
   const page = await openConsole();
-  await page.getByText(t('staff.verifications.first')).first().waitFor();
+  await page.getByText(PENDING_MEMBER_NAME).first().waitFor();
   await captureScreen(page, 'staff-verifications');
 
-  await pressButton(page, t('staff.verifications.first'));
+  await pressButton(page, PENDING_MEMBER_NAME);
   await expect(
     page.getByRole('button', { name: t('staff.review.approve') }),
   ).toBeEnabled();
@@ -77,7 +78,7 @@ test('review states', async ({ captureScreen, openConsole, t }) => {
     identity: { displayName: LONG_NAME, dob: '1998-09-28', gender: 'female' },
     previousRejectReason: 'image_unreadable',
   });
-  await pressButton(page, t('staff.verifications.first'));
+  await pressButton(page, PENDING_MEMBER_NAME);
   await expect(page.getByText(t('staff.review.imageFailed'))).toBeVisible();
   await captureScreen(page, 'staff-review-image-error');
   await pressButton(page, t('common.back'));
@@ -87,13 +88,13 @@ test('review states', async ({ captureScreen, openConsole, t }) => {
     '/staff/verifications/*',
     'submission_already_decided',
   );
-  await pressButton(page, t('staff.verifications.first'));
+  await pressButton(page, PENDING_MEMBER_NAME);
   await expect(page.getByText(t('staff.review.decided.title'))).toBeVisible();
   await captureScreen(page, 'staff-review-decided');
   await pressButton(page, t('common.back'));
 
   await stallRequests(page, '/staff/verifications/');
-  await pressButton(page, t('staff.verifications.first'));
+  await pressButton(page, PENDING_MEMBER_NAME);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'staff-review-loading');
 });
@@ -123,27 +124,13 @@ test('queue states', async ({ captureScreen, openConsole, t }) => {
 
 test('report', async ({ captureScreen, openConsole, t }) => {
   const page = await openConsole();
-  await overrideResponses(page, '/staff/reports/*', {
-    otherReports: [
-      {
-        id: 'report-1',
-        status: 'dismissed',
-        reason: 'not_serious',
-        text: 'He will not involve his family.',
-        createdAt: '2026-11-02T12:00:00Z',
-      },
-    ],
-  });
   await openStaffTab(page, t, 'reports');
-  await page.getByText(t('options.reportReason.abusive')).first().waitFor();
+  await page.getByText(t('options.reportReason.not_serious')).first().waitFor();
   await captureScreen(page, 'staff-reports');
 
   await openReport(page, t);
   await expect(page.getByText(t('staff.report.messages'))).toBeVisible();
   await captureScreen(page, 'staff-report');
-
-  await page.getByText('He will not involve').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'staff-report-profile');
 
   for (const [screenName, label] of [
     ['staff-report-dismiss', t('staff.report.dismiss')],
@@ -158,6 +145,16 @@ test('report', async ({ captureScreen, openConsole, t }) => {
   await pressButton(page, t('staff.removePhotos.title'));
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'staff-report-remove-photo');
+});
+
+test('report with other reports', async ({ captureScreen, openConsole, t }) => {
+  const page = await openConsole();
+  await openStaffTab(page, t, 'reports');
+  await pressButton(page, t('options.reportReason.fake'));
+
+  await page.getByText('A friend at my masjid').scrollIntoViewIfNeeded();
+
+  await captureScreen(page, 'staff-report-profile');
 });
 
 test('report states', async ({ captureScreen, openConsole, t }) => {

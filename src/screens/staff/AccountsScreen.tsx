@@ -8,7 +8,7 @@ import {
   replaceLookupResult,
   useFindAccountQuery,
 } from '../../api/staffAccountsApi';
-import introImage from '../../assets/images/illustrations/lantern.webp';
+import introImage from '../../assets/images/illustrations/verification-intro.webp';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import StatusView from '../../components/StatusView';

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +11,7 @@ import Touchable from '../../components/Touchable';
 import {
   colors,
   COMPACT_MAX_FONT_SCALE,
+  iconSizes,
   radii,
   spacing,
 } from '../../constants/theme';
@@ -36,6 +38,7 @@ export default function ImageTile({
 }: Props) {
   const { t } = useTranslation();
   const [hasFailed, setHasFailed] = useState(false);
+  const captionColor = kind === 'photo' ? 'textMuted' : 'primary';
 
   function retryDownload() {
     setHasFailed(false);
@@ -75,15 +78,17 @@ export default function ImageTile({
           />
         )}
       </View>
-      <AppText
-        variant="caption"
-        weight="semiBold"
-        color={kind === 'photo' ? 'textMuted' : 'primary'}
-        isCentered
-        style={styles.caption}
-      >
-        {label}
-      </AppText>
+      <View style={styles.caption}>
+        <Icon icon={ZoomIn} size={iconSizes.sm} color={captionColor} />
+        <AppText
+          variant="caption"
+          weight="semiBold"
+          color={captionColor}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {label}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
@@ -109,5 +114,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   idImageFrame: { aspectRatio: ID_CARD_ASPECT_RATIO },
-  caption: { padding: spacing.xs },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+    padding: spacing.xs,
+  },
 });

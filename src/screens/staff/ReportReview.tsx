@@ -8,10 +8,12 @@ import {
   useResolveReportMutation,
   type Resolution,
 } from '../../api/staffReportsApi';
+import accountClosedImage from '../../assets/images/illustrations/account-closed.webp';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import Illustration from '../../components/Illustration';
 import AccountStatusDialog from './AccountStatusDialog';
 import AccountSummaryCard from './AccountSummaryCard';
 import AttachedMessages from './AttachedMessages';
@@ -97,7 +99,10 @@ export default function ReportReview({
             account={target}
           />
         ) : (
-          <Banner tone="neutral" message={t('staff.report.targetDeleted')} />
+          <>
+            <Banner tone="neutral" message={t('staff.report.targetDeleted')} />
+            <Illustration source={accountClosedImage} />
+          </>
         )}
         {target?.profile && (
           <ProfileEvidenceCard
