@@ -15,7 +15,9 @@ export default function ReviewLayout({ actions, error, children }: Props) {
       </ScrollView>
       {actions ? (
         <View style={styles.footer}>
-          {error && <Banner tone="error" message={getErrorMessage(error)} />}
+          {error && (
+            <Banner isPinned tone="error" message={getErrorMessage(error)} />
+          )}
           {actions}
         </View>
       ) : null}
