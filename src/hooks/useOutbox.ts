@@ -1,5 +1,9 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
+import {
+  writeDisplayed,
+  writeHidden,
+} from '../store/outbox/displayedWriteSlice';
 import {
   writeQueued,
   writeRemoved,
@@ -29,6 +33,20 @@ export function useOutboxActions(): OutboxActions {
     }),
     [dispatch],
   );
+}
+
+/** Suppresses the failure toast of the outbox item `itemId`, whose error the caller shows. */
+export function useSuppressFailureToast(itemId: string | undefined): void {
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    if (itemId !== undefined) {
+      dispatch(writeDisplayed(itemId));
+      return () => {
+        dispatch(writeHidden());
+      };
+    }
+  }, [dispatch, itemId]);
 }
 
 /** Returns the outbox items of `type`, oldest first. */

@@ -71,7 +71,7 @@ test('a note of 301 characters is not sent', async () => {
   expect(server.listRequests(SEND_ROUTE)).toEqual([]);
 });
 
-test('a refusal keeps the typed note', async () => {
+test('a rejection keeps the typed note', async () => {
   await renderSheet(buildErrorResult('profile_locked'));
 
   await submitNote('Salaam');
@@ -80,7 +80,16 @@ test('a refusal keeps the typed note', async () => {
   expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Salaam');
 });
 
-test('sending again replaces the refused outbox item', async () => {
+test('the reason of a rejection is not repeated in a toast', async () => {
+  await renderSheet(buildErrorResult('profile_locked', 'Profile locked.'));
+
+  await submitNote('Salaam');
+
+  await screen.findByText('Not sent');
+  expect(screen.getAllByText('Profile locked.')).toHaveLength(1);
+});
+
+test('sending again replaces the rejected outbox item', async () => {
   const { store } = await renderSheet(buildErrorResult('profile_locked'));
   await submitNote('First');
   await screen.findByText('Not sent');

@@ -40,7 +40,7 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
   const isNoteTooLong = countCodePoints(note) > MAX_NOTE_LENGTH;
   const canBuyPremium = user.role === 'candidate' && !user.isPremium;
 
-  function closeThen(callback: () => void) {
+  function closeAndRun(callback: () => void) {
     afterCloseRef.current = callback;
     onClose();
   }
@@ -59,6 +59,15 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
     );
   }
 
+  const closeButton = (
+    <Button
+      label={t('common.close')}
+      variant="text"
+      size="compact"
+      onPress={onClose}
+    />
+  );
+
   function renderFooter() {
     if (outcome === null) {
       return (
@@ -76,14 +85,9 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
         <>
           <Button
             label={t('interests.sheet.crossed.action')}
-            onPress={() => closeThen(openReceived)}
+            onPress={() => closeAndRun(openReceived)}
           />
-          <Button
-            label={t('common.close')}
-            variant="text"
-            size="compact"
-            onPress={onClose}
-          />
+          {closeButton}
         </>
       );
     }
@@ -93,14 +97,9 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
           <Button
             label={t('interests.sheet.limit.action')}
             icon={Crown}
-            onPress={() => closeThen(() => navigation.navigate('Premium'))}
+            onPress={() => closeAndRun(() => navigation.navigate('Premium'))}
           />
-          <Button
-            label={t('common.close')}
-            variant="text"
-            size="compact"
-            onPress={onClose}
-          />
+          {closeButton}
         </>
       );
     }

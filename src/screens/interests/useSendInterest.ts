@@ -5,7 +5,10 @@ import { hasErrorCode } from '../../api/errors';
 import { useActor } from '../../hooks/useActor';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useIsWriteDelayed } from '../../hooks/useIsWriteDelayed';
-import { useOutboxActions } from '../../hooks/useOutbox';
+import {
+  useOutboxActions,
+  useSuppressFailureToast,
+} from '../../hooks/useOutbox';
 import { useQueuedSend } from './useInterestWrites';
 
 export type SendOutcome = 'sent' | 'waiting' | 'crossed' | 'limit';
@@ -28,6 +31,7 @@ export function useSendInterest(
   // Offline, the cached quota can be from an earlier day, so the server decides later.
   const isAtLimit = interestQuota.remainingInterestCount === 0 && !isOffline;
   const shouldRefreshQuota = isOpen && isAtLimit && !isSubmitted;
+  useSuppressFailureToast(isOpen ? write?.id : undefined);
 
   useEffect(() => {
     if (shouldRefreshQuota) {

@@ -14,7 +14,11 @@ export function startOutbox(flushStorage: () => Promise<unknown>): AppThunk {
     dispatch(
       addAppListener({
         actionCreator: writeFailed,
-        effect: ({ payload }) => showErrorToast(getErrorMessage(payload.error)),
+        effect: ({ payload }, { getState }) => {
+          if (payload.id !== getState().displayedWrite.itemId) {
+            showErrorToast(getErrorMessage(payload.error));
+          }
+        },
       }),
     );
     dispatch(
