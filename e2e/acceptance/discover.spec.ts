@@ -1,5 +1,9 @@
+import { API_URL } from '../support/addresses';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { abortRequests, recordApiRequests } from '../support/network';
+
+const MAX_MOUNTED_CARDS = 10;
 
 /** Returns a viewer and the member who ranks first in the viewer's Discover. */
 async function createPair(api, memberName) {
@@ -29,7 +33,17 @@ function getCard(page, displayName) {
   return getCards(page).filter({ hasText: displayName });
 }
 
-/** Scrolls until the card at `index` is mounted, and returns it. */
+/** Scrolls until the card that contains `text` is mounted, and returns it. */
+async function scrollToCard(page, text) {
+  const card = getCard(page, text).first();
+  await getCards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 700);
+    await expect(card).toBeAttached({ timeout: 250 });
+  }).toPass({ intervals: [0] });
+  return card;
+}
+
 async function scrollToSuggestion(api, page, viewer, index) {
   const { items } = await api.sendRequest(
     'GET',
@@ -37,13 +51,32 @@ async function scrollToSuggestion(api, page, viewer, index) {
     viewer,
   );
   const { displayName, age } = items[index];
-  const card = getCard(page, `${displayName}, ${age}`).first();
-  await getCards(page).first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 700);
-    await expect(card).toBeAttached({ timeout: 500 });
-  }).toPass({ intervals: [0] });
-  return card;
+  return scrollToCard(page, `${displayName}, ${age}`);
+}
+
+/** Answers each page request with copies of `cards`, named "Member <index>". */
+function serveEndlessSuggestions(page, cards) {
+  return page.route(`${API_URL}/discover*`, route => {
+    const { searchParams } = new URL(route.request().url());
+    const offset = Number(searchParams.get('cursor'));
+    const items = cards.map((card, index) => ({
+      ...card,
+      id: `profile-${offset + index}`,
+      displayName: `Member ${offset + index}`,
+    }));
+    const nextCursor = String(offset + items.length);
+    return route.fulfill({ json: { items, nextCursor } });
+  });
+}
+
+async function dragThumb(page, name, deltaX) {
+  const thumb = page.getByRole('slider', { name });
+  await thumb.hover();
+  const { x, y, width, height } = await thumb.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + deltaX, y + height / 2, { steps: 5 });
+  await page.mouse.up();
+  return thumb;
 }
 
 test('acceptance 2: unverified Discover', async ({ api, openApp }) => {
@@ -93,6 +126,21 @@ test('scrolling loads the next page', async ({ api, openApp }) => {
   await expect(card).toBeVisible();
 });
 
+test('paging keeps a bounded number of cards mounted', async ({
+  api,
+  openApp,
+}) => {
+  const viewer = await api.createSession('yusuf@example.com');
+  const { items } = await api.sendRequest('GET', '/discover', viewer);
+  const page = await openApp(viewer, '/', newPage =>
+    serveEndlessSuggestions(newPage, items),
+  );
+
+  await scrollToCard(page, 'Member 100,');
+
+  expect(await getCards(page).count()).toBeLessThanOrEqual(MAX_MOUNTED_CARDS);
+});
+
 test('going back from a profile keeps the scroll position', async ({
   api,
   openApp,
@@ -120,7 +168,7 @@ test('age and country filters narrow the suggestions', async ({
   const page = await openApp(viewer);
 
   await page.getByRole('button', { name: 'Filters' }).click();
-  await page.getByRole('slider', { name: 'Youngest' }).click();
+  await dragThumb(page, 'Youngest', 160);
   await page.getByRole('button', { name: 'Countries' }).click();
   await page.getByRole('textbox', { name: 'Search' }).fill('Iceland');
   await page.getByRole('checkbox', { name: 'Iceland' }).click();
@@ -128,6 +176,23 @@ test('age and country filters narrow the suggestions', async ({
   await page.getByRole('button', { name: 'Apply' }).click();
 
   await expect(getCards(page)).toHaveText([/^Rabab/]);
+});
+
+test.describe('in Arabic', () => {
+  test.use({ locale: 'ar-SA' });
+
+  test('dragging the minimum age to the left raises it', async ({
+    api,
+    openApp,
+    t,
+  }) => {
+    const page = await openApp(await api.createCandidate('male', 'Idris'));
+    await pressButton(page, t('discover.filters.title'));
+
+    const thumb = await dragThumb(page, t('discover.filters.minAge'), -158);
+
+    await expect(thumb).toHaveAttribute('aria-valuenow', '44');
+  });
 });
 
 test('cached suggestions and profiles open after an offline restart', async ({

@@ -14,6 +14,7 @@ import {
   buildErrorResult,
   NETWORK_ERROR_RESULT,
 } from '../../../test-support/fakeTransports';
+import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
 import { EMPTY_FILTERS } from '../../store/discoverFiltersSlice';
 import DiscoverScreen from './DiscoverScreen';
@@ -36,10 +37,6 @@ function buildMeAtStage(verificationStage, role = 'candidate') {
     user: { role },
     profile: buildOwnProfile({ verificationStage }),
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function applyPreferences() {
@@ -191,15 +188,17 @@ describe('filters', () => {
     expect(getLastParameters(server).sect).toEqual([]);
   });
 
-  test('raising the minimum age above the maximum raises both', async () => {
+  test('a screen reader can adjust an age bound', async () => {
     const { server } = await renderDiscover();
     await pressButton('Filters');
     await pressButton('Use my preferences');
 
-    fireEvent(screen.getByLabelText('Youngest'), 'valueChange', 40);
+    fireEvent(screen.getByLabelText('Youngest'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
     await pressButton('Apply');
 
-    expect(getLastParameters(server)).toMatchObject({ minAge: 40, maxAge: 40 });
+    expect(getLastParameters(server)).toMatchObject({ minAge: 27, maxAge: 33 });
   });
 
   test('the empty state clears the filters', async () => {
@@ -256,7 +255,7 @@ describe('shortlist button', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a refused write reverts the button', async () => {
+  test('a rejected write reverts the button', async () => {
     await renderDiscover({
       routes: { [SHORTLIST_ROUTE]: buildErrorResult('profile_locked') },
     });
