@@ -2,6 +2,8 @@ import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
 
+const FEMALE = { context: 'female' };
+
 async function openFilters(page, t) {
   await page.getByRole('button', { name: t('discover.filters.title') }).click();
 }
@@ -30,7 +32,7 @@ test('suggestions and filters', async ({ api, captureScreen, openApp, t }) => {
   await page
     .getByRole('button', { name: t('discover.filters.usePreferences') })
     .click();
-  await getCheckbox(page, t('options.sect.sunni')).click();
+  await getCheckbox(page, t('options.sect.sunni', FEMALE)).click();
   await captureScreen(page, 'discover-filters');
 
   await applyFilters(page, t);
@@ -38,7 +40,7 @@ test('suggestions and filters', async ({ api, captureScreen, openApp, t }) => {
   await captureScreen(page, 'discover-filtered');
 
   await openFilters(page, t);
-  await getCheckbox(page, t('options.maritalHistory.widowed')).click();
+  await getCheckbox(page, t('options.maritalHistory.widowed', FEMALE)).click();
   await applyFilters(page, t);
   await expect(page.getByText(t('discover.noMatches.title'))).toBeVisible();
   await captureScreen(page, 'discover-no-matches');

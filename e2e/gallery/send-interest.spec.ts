@@ -72,7 +72,7 @@ test('queued', async ({ captureScreen, t }) => {
   await captureScreen(page, 'send-interest-profile-waiting');
 });
 
-test('queued, then refused', async ({ api, captureScreen, t }) => {
+test('queued, then rejected', async ({ api, captureScreen, t }) => {
   await page.context().setOffline(true);
   await submitInterest(t, 'waiting');
   await pressDialogButton(page, t('common.done'));

@@ -72,7 +72,7 @@ function listMutationTags(
   if (interest) {
     return listInterestChangeTags(otherProfileId, interest.status);
   }
-  // A refusal implies that the cached quota, list or card is out of date.
+  // A rejection implies that the cached quota, list or card is out of date.
   return isTransportError(error)
     ? []
     : (['Interests', 'Me', createProfileTag(otherProfileId)] as const);

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import type { ActorQuery } from '../api/baseApi';
 import type {
   BadgeCounts,
+  Gender,
   InterestQuota,
   OwnProfile,
 } from '../api/schema.generated';
@@ -12,8 +13,12 @@ export const ActorQueryContext = createContext<ActorQuery>({});
 
 export type Actor = {
   actorQuery: ActorQuery;
+  role: 'candidate' | 'guardian';
   isGuardian: boolean;
+  canReadChats: boolean;
   profile: OwnProfile;
+  /** The gender of every other member whom the candidate sees. A locked card omits it. */
+  otherMemberGender: Gender;
   interestQuota: InterestQuota;
   badgeCounts: BadgeCounts;
 };
@@ -30,5 +35,14 @@ export function useActor(): Actor {
     throw new Error(`useActor requires a profile; user ${user.id} has none`);
   }
   const isGuardian = user.role === 'guardian';
-  return { actorQuery, isGuardian, profile, interestQuota, badgeCounts };
+  return {
+    actorQuery,
+    role: isGuardian ? 'guardian' : 'candidate',
+    isGuardian,
+    canReadChats: !isGuardian || profile.guardianChatAccess,
+    profile,
+    otherMemberGender: profile.gender === 'female' ? 'male' : 'female',
+    interestQuota,
+    badgeCounts,
+  };
 }

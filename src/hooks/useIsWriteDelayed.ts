@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useAppSelector } from './useAppStore';
 import type { OutboxItem } from '../store/outbox/outboxSlice';
+import { useAppSelector } from './useAppStore';
 
 const DELAY_THRESHOLD_MS = 800;
 

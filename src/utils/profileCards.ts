@@ -6,6 +6,7 @@ import type {
 import i18n from '../i18n/i18n';
 import type { Language } from '../i18n/languages';
 import { getCountryName } from './countries';
+import { getSectLabel } from './optionLabels';
 
 export type VisibleProfileCard = FullProfileCard | LockedProfileCard;
 
@@ -35,7 +36,7 @@ export function getCardSubtitle(card: ProfileCard, language: Language): string {
           : 'discover.card.subtitle',
         {
           city: card.city,
-          sect: i18n.t(`options.sect.${card.sect}`),
+          sect: getSectLabel(card.sect, card.gender),
           occupation: card.occupation,
         },
       );

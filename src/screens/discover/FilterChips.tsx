@@ -27,5 +27,5 @@ export default function FilterChips() {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 6, paddingHorizontal: spacing.lg },
+  chips: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.lg },
 });

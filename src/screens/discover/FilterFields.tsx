@@ -8,6 +8,7 @@ import { useActor } from '../../hooks/useActor';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { DiscoverFilters } from '../../store/discoverFiltersSlice';
 import { getCountryOptions } from '../../utils/countries';
+import { getMaritalHistoryLabel, getSectLabel } from '../../utils/optionLabels';
 import { createAgeRange } from './ageRange';
 import AgeRangeField from './AgeRangeField';
 import ChipsField from './ChipsField';
@@ -20,7 +21,7 @@ type Props = {
 export default function FilterFields({ filters, onChange }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isGuardian, profile } = useActor();
+  const { isGuardian, otherMemberGender, profile } = useActor();
   const countryOptions = useMemo(() => getCountryOptions(language), [language]);
 
   function copyPreferences() {
@@ -57,14 +58,16 @@ export default function FilterFields({ filters, onChange }: Props) {
         label={t('discover.filters.sect')}
         options={sectValues}
         values={filters.sect}
-        getOptionLabel={value => t(`options.sect.${value}`)}
+        getOptionLabel={value => getSectLabel(value, otherMemberGender)}
         onChange={sect => onChange({ sect })}
       />
       <ChipsField
         label={t('discover.filters.maritalHistory')}
         options={maritalHistoryValues}
         values={filters.maritalHistory}
-        getOptionLabel={value => t(`options.maritalHistory.${value}`)}
+        getOptionLabel={value =>
+          getMaritalHistoryLabel(value, otherMemberGender)
+        }
         onChange={maritalHistory => onChange({ maritalHistory })}
       />
     </>

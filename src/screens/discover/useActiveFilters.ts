@@ -1,9 +1,11 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { useActor } from '../../hooks/useActor';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { DiscoverFilters } from '../../store/discoverFiltersSlice';
 import { toggleItem } from '../../utils/arrays';
 import { getCountryName } from '../../utils/countries';
+import { getMaritalHistoryLabel, getSectLabel } from '../../utils/optionLabels';
 import { useDiscoverFilters } from './useDiscoverFilters';
 
 type ActiveFilter = { label: string; onRemove(): void };
@@ -12,6 +14,7 @@ type ActiveFilter = { label: string; onRemove(): void };
 export function useActiveFilters(): ActiveFilter[] {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { otherMemberGender } = useActor();
   const { filters, applyFilters } = useDiscoverFilters();
   const { country, sect, maritalHistory } = filters;
   const ageLabel = getAgeLabel(filters, t);
@@ -30,12 +33,12 @@ export function useActiveFilters(): ActiveFilter[] {
       }),
     ),
     ...sect.map(value =>
-      createEntry(t(`options.sect.${value}`), {
+      createEntry(getSectLabel(value, otherMemberGender), {
         sect: toggleItem(sect, value),
       }),
     ),
     ...maritalHistory.map(value =>
-      createEntry(t(`options.maritalHistory.${value}`), {
+      createEntry(getMaritalHistoryLabel(value, otherMemberGender), {
         maritalHistory: toggleItem(maritalHistory, value),
       }),
     ),

@@ -7,10 +7,10 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconCircle from '../../components/IconCircle';
 import Touchable from '../../components/Touchable';
+import { useActor } from '../../hooks/useActor';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import ProfileRow from '../shared/ProfileRow';
 import { interestRowStyles } from './interestRowStyles';
-import { useCanOpenChats } from './useCanOpenChats';
 
 type Props = { interest: InterestResponse };
 
@@ -19,11 +19,11 @@ export default function AcceptedInterestRow({ interest }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeTime } = useDateFormat();
-  const canOpenChats = useCanOpenChats();
+  const { canReadChats } = useActor();
   const card = interest.otherProfile;
 
   function openInterest() {
-    if (canOpenChats) {
+    if (canReadChats) {
       navigation.navigate('Chat', { interestId: interest.id });
     } else {
       navigation.navigate('ProfileDetail', { profileId: card.id });
@@ -33,7 +33,7 @@ export default function AcceptedInterestRow({ interest }: Props) {
   return (
     <Touchable
       accessibilityHint={t(
-        `interests.actions.${canOpenChats ? 'openChat' : 'viewProfile'}`,
+        `interests.actions.${canReadChats ? 'openChat' : 'viewProfile'}`,
       )}
       onPress={openInterest}
     >
@@ -41,7 +41,7 @@ export default function AcceptedInterestRow({ interest }: Props) {
         <ProfileRow
           card={card}
           trailing={
-            <IconCircle icon={canOpenChats ? MessageCircle : ChevronRight} />
+            <IconCircle icon={canReadChats ? MessageCircle : ChevronRight} />
           }
           style={interestRowStyles.member}
         >

@@ -4,18 +4,18 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import RowText from '../../components/RowText';
 import { spacing } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ProfileCard } from '../../utils/profileCards';
 import InterestAnswerButtons from './InterestAnswerButtons';
 import InterestWriteStatus from './InterestWriteStatus';
 import ResolveInterestButton from './ResolveInterestButton';
 import SendInterestSheet from './SendInterestSheet';
-import { useCanOpenChats } from './useCanOpenChats';
 import { useRelationship } from './useRelationship';
 
 type Props = { card: ProfileCard };
@@ -25,8 +25,8 @@ export default function InterestActions({ card }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatShortDate } = useDateFormat();
-  const candidateName = useActor().profile.displayName;
-  const canOpenChats = useCanOpenChats();
+  const { canReadChats, profile } = useActor();
+  const isLargeText = useIsLargeText();
   const relationship = useRelationship(card);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -51,11 +51,15 @@ export default function InterestActions({ card }: Props) {
         );
       case 'sent':
         return (
-          <View style={styles.sent}>
-            <RowText
-              title={t('interests.relationship.sent')}
-              description={t('interests.relationship.awaitingAnswer')}
-            />
+          <View style={[styles.sent, !isLargeText && styles.row]}>
+            <View style={styles.sentText}>
+              <AppText variant="label">
+                {t('interests.relationship.sent')}
+              </AppText>
+              <AppText variant="secondary" color="textMuted">
+                {t('interests.relationship.awaitingAnswer')}
+              </AppText>
+            </View>
             <ResolveInterestButton
               action="withdraw"
               variant="outline"
@@ -65,7 +69,7 @@ export default function InterestActions({ card }: Props) {
           </View>
         );
       case 'accepted':
-        return canOpenChats ? (
+        return canReadChats ? (
           <Button
             label={t('interests.actions.openChat')}
             icon={MessageCircle}
@@ -80,7 +84,9 @@ export default function InterestActions({ card }: Props) {
         ) : (
           <Banner
             tone="success"
-            message={t('interests.chatIsPrivate', { candidateName })}
+            message={t('interests.chatIsPrivate', {
+              candidateName: profile.displayName,
+            })}
           />
         );
       case 'cooldown':
@@ -110,10 +116,7 @@ export default function InterestActions({ card }: Props) {
 }
 
 const styles = StyleSheet.create({
-  sent: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingStart: spacing.xs,
-  },
+  sent: { gap: spacing.sm, paddingStart: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  sentText: { flexGrow: 1, flexShrink: 1 },
 });

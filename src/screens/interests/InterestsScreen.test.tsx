@@ -12,7 +12,7 @@ import { renderScreen } from '../../../test-support/renderScreen';
 import InterestsScreen from './InterestsScreen';
 
 const ACCEPT_ROUTE = 'POST /interests/interest-1/accept';
-const REFUSAL = buildErrorResult('verification_required', 'Verify first.');
+const ERROR_RESULT = buildErrorResult('verification_required', 'Verify first.');
 const GUARDIAN_OPTIONS = {
   me: buildMe({ user: { role: 'guardian' } }),
   actorQuery: { actingProfileId: 'profile-maryam' },
@@ -90,14 +90,14 @@ test('an acceptance without a network is shown as waiting', async () => {
   expect(await screen.findByText('Waiting to accept')).toBeOnTheScreen();
 });
 
-test('a refused acceptance shows its reason', async () => {
-  await acceptInterest(REFUSAL);
+test('a rejected acceptance shows its reason', async () => {
+  await acceptInterest(ERROR_RESULT);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Verify first/);
 });
 
-test('Retry sends a refused acceptance again', async () => {
-  const { server } = await acceptInterest(REFUSAL);
+test('Retry sends a rejected acceptance again', async () => {
+  const { server } = await acceptInterest(ERROR_RESULT);
   await screen.findByRole('alert');
   server.routes[ACCEPT_ROUTE] = buildInterest({ status: 'accepted' });
 
@@ -106,8 +106,8 @@ test('Retry sends a refused acceptance again', async () => {
   expect(await screen.findByText(/The chat is now open/)).toBeOnTheScreen();
 });
 
-test('Discard restores the buttons after a refusal', async () => {
-  await acceptInterest(REFUSAL);
+test('Discard restores the buttons after a rejection', async () => {
+  await acceptInterest(ERROR_RESULT);
 
   await pressButton('Discard');
 

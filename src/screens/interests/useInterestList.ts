@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useListInterestsInfiniteQuery } from '../../api/interestsApi';
+import { signedUrlRefreshOptions } from '../../api/profilesApi';
 import type { InterestCategory } from '../../api/schema.generated';
 import emptyChatsImage from '../../assets/images/illustrations/empty-chats.webp';
 import emptyInterestsImage from '../../assets/images/illustrations/empty-interests.webp';
@@ -22,7 +23,10 @@ export function useInterestList(category: InterestCategory) {
   const navigation = useNavigation();
   const { actorQuery, isGuardian, profile } = useActor();
   const { role, values } = useInterestWording();
-  const query = useListInterestsInfiniteQuery({ ...actorQuery, category });
+  const query = useListInterestsInfiniteQuery(
+    { ...actorQuery, category },
+    signedUrlRefreshOptions,
+  );
   const isVerified = profile.verification === 'verified';
   const stateName = isVerified ? category : 'unverified';
 

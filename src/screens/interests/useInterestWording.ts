@@ -1,21 +1,20 @@
-import { useActor } from '../../hooks/useActor';
+import { useActor, type Actor } from '../../hooks/useActor';
 
 type InterestWording = {
-  role: 'candidate' | 'guardian';
+  role: Actor['role'];
   values: Record<string, string | undefined>;
 };
 
 /** Returns the key suffix and the values of the sentences that differ for a guardian. */
 export function useInterestWording(name?: string): InterestWording {
-  const { isGuardian, profile } = useActor();
+  const { otherMemberGender, profile, role } = useActor();
 
   return {
-    role: isGuardian ? 'guardian' : 'candidate',
+    role,
     values: {
       name,
       candidateName: profile.displayName,
-      // The gender of the other member, which a locked card omits.
-      context: profile.gender === 'female' ? 'male' : 'female',
+      context: otherMemberGender,
     },
   };
 }

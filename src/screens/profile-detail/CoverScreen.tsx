@@ -14,6 +14,7 @@ import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import { ANIMATION_DURATION_MS, colors, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const COVER_HEIGHT_RATIO = 0.55;
 /** The header's height plus that of the cover's caption. */
@@ -28,7 +29,8 @@ type Props = PropsWithChildren<{
   cover: ReactNode;
   isCoverDark?: boolean;
   title?: string;
-  footer?: ReactNode;
+  /** With large text it scrolls below the cover, because it would hide most of a small screen. */
+  footer: ReactNode;
   onMenuPress?: () => void;
 }>;
 
@@ -43,6 +45,7 @@ export default function CoverScreen({
 }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const coverHeight = Math.round(
     useWindowDimensions().height * COVER_HEIGHT_RATIO,
@@ -67,7 +70,7 @@ export default function CoverScreen({
       gutter="none"
       edges={['bottom']}
       statusBarStyle={isCoverDark && !isHeaderSolid ? 'light' : 'dark'}
-      footer={footer}
+      footer={!isLargeText && footer}
     >
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <Animated.View
@@ -92,6 +95,7 @@ export default function CoverScreen({
         }
       >
         <View style={{ minHeight: coverHeight }}>{cover}</View>
+        {isLargeText && <View style={styles.inlineFooter}>{footer}</View>}
         <View style={styles.sections}>{children}</View>
       </ScrollView>
     </Screen>
@@ -109,6 +113,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   transparent: { opacity: 0 },
+  inlineFooter: { padding: spacing.lg, backgroundColor: colors.surface },
   sections: {
     gap: 14,
     paddingHorizontal: spacing.lg,

@@ -22,12 +22,7 @@ export default function MemberProfile({ profile, query }: Props) {
   const footer = (
     <View style={styles.footer}>
       {card.access === 'full' && (
-        <ShortlistButton
-          card={card}
-          variant="surface"
-          size={50}
-          style={styles.shortlistButton}
-        />
+        <ShortlistButton card={card} size={50} style={styles.shortlistButton} />
       )}
       <View style={styles.interestActions}>
         <InterestActions card={card} />

@@ -17,6 +17,7 @@ import Card from '../../components/Card';
 import UserText from '../../components/UserText';
 import { useLanguage } from '../../hooks/useLanguage';
 import { getCountryName } from '../../utils/countries';
+import { getMaritalHistoryLabel, getSectLabel } from '../../utils/optionLabels';
 import ValueTags from '../shared/ValueTags';
 import FieldsCard from './FieldsCard';
 import NoticeRow from './NoticeRow';
@@ -40,7 +41,7 @@ export default function ProfileSections({ card, details, isPreview }: Props) {
     {
       icon: MoonStar,
       label: t('profileDetail.fields.sect'),
-      value: t(`options.sect.${card.sect}`),
+      value: getSectLabel(card.sect, card.gender),
     },
     {
       icon: Sunrise,
@@ -60,7 +61,7 @@ export default function ProfileSections({ card, details, isPreview }: Props) {
     {
       icon: HeartHandshake,
       label: t('profileDetail.fields.maritalHistory'),
-      value: t(`options.maritalHistory.${details.maritalHistory}`),
+      value: getMaritalHistoryLabel(details.maritalHistory, card.gender),
     },
   ];
   const careerFields = [

@@ -27,6 +27,10 @@ export default function ProfileView({
 }: Props) {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const photos = details?.photos ?? [];
+  // Photo access can end while the viewer is open.
+  if (viewerIndex !== null && photos.length === 0) {
+    setViewerIndex(null);
+  }
   const scoreBadge = card.access === 'full' && !isPreview && (
     <ScoreBadge score={card.valuesScore} />
   );
@@ -52,7 +56,7 @@ export default function ProfileView({
       ) : (
         <LockedSections />
       )}
-      {viewerIndex !== null && photos.length > 0 && (
+      {viewerIndex !== null && (
         <ImageViewer
           images={photos.map(photo => getPhotoImage(photo, 'full'))}
           initialIndex={viewerIndex}

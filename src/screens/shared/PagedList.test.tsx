@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { buildInterest } from '../../../test-support/factories/interests';
 import {
   buildErrorResult,
   NETWORK_ERROR_RESULT,
@@ -40,7 +41,7 @@ test('Retry loads the items after an error', async () => {
   const { server } = await renderList(buildErrorResult('internal_error'));
   const retryButton = await screen.findByRole('button', { name: 'Retry' });
   server.routes['GET /interests'] = {
-    items: [{ id: '1', note: 'Salaam' }],
+    items: [buildInterest({ note: 'Salaam' })],
     nextCursor: null,
   };
 

@@ -53,7 +53,7 @@ export default function PagedList<Item extends { id: string }>({
     <QueryView query={query} skeleton={skeleton}>
       {() => (
         <>
-          <StaleDataNote query={query} style={styles.note} />
+          <StaleDataNote query={query} isPinned style={styles.note} />
           {items.length === 0 ? (
             <StatusView refreshControl={refreshControl} {...emptyState} />
           ) : (

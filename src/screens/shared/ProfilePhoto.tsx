@@ -4,8 +4,6 @@ import PhotoPlaceholder from '../../components/PhotoPlaceholder';
 import { useActor } from '../../hooks/useActor';
 import type { VisibleProfileCard } from '../../utils/profileCards';
 
-const OPPOSITE_GENDERS = { female: 'male', male: 'female' } as const;
-
 type Props = {
   card: VisibleProfileCard;
   layout: 'card' | 'cover';
@@ -15,16 +13,14 @@ type Props = {
 /** Fills its parent with the main photo of `card`, or with a placeholder that states why it is hidden. */
 export default function ProfilePhoto({ card, layout, captionHeight }: Props) {
   const { t } = useTranslation();
-  const { profile } = useActor();
+  const { otherMemberGender, profile } = useActor();
 
   if (card.access === 'full' && card.mainPhoto !== null) {
     const size = layout === 'cover' ? 'full' : 'card';
     return <MemberPhoto photo={card.mainPhoto} size={size} />;
   }
 
-  // A locked card has no gender field. Every card but the actor's own is of the opposite gender.
-  const gender =
-    card.id === profile.id ? profile.gender : OPPOSITE_GENDERS[profile.gender];
+  const gender = card.id === profile.id ? profile.gender : otherMemberGender;
   const reason = card.access === 'full' ? card.photoAccess : 'locked';
 
   return (

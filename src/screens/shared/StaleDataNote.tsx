@@ -9,6 +9,7 @@ import type { QueryResult } from './QueryView';
 type Props = {
   query: QueryResult<unknown>;
   isFullBleed?: boolean;
+  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 

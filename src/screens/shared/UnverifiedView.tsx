@@ -19,8 +19,7 @@ type Props = { stage: keyof typeof illustrations };
 export default function UnverifiedView({ stage }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isGuardian, profile } = useActor();
-  const role = isGuardian ? 'guardian' : 'candidate';
+  const { isGuardian, profile, role } = useActor();
   const values = { name: profile.displayName };
   const action = {
     label: t(`discover.unverified.candidate.${stage}.action`),

@@ -2,9 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import IconButton, {
-  type IconButtonVariant,
-} from '../../components/IconButton';
+import IconButton from '../../components/IconButton';
 import IconCircle from '../../components/IconCircle';
 import { useActorQuery } from '../../hooks/useActor';
 import { useIsWriteDelayed } from '../../hooks/useIsWriteDelayed';
@@ -15,16 +13,11 @@ import { useShortlistWrites } from './useShortlistWrites';
 type Props = {
   /** A locked card must come from the shortlist, because a locked profile cannot be added. */
   card: VisibleProfileCard;
-  variant?: IconButtonVariant;
   size?: number;
   style?: StyleProp<ViewStyle>;
 };
 
-export default function ShortlistButton({
-  card,
-  style,
-  ...buttonProps
-}: Props) {
+export default function ShortlistButton({ card, size, style }: Props) {
   const { t } = useTranslation();
   const actorQuery = useActorQuery();
   const { enqueueWrite } = useOutboxActions();
@@ -57,9 +50,10 @@ export default function ShortlistButton({
       <IconButton
         icon={Bookmark}
         label={isWaiting ? t('shortlist.waitingLabel', { label }) : label}
+        variant="surface"
+        size={size}
         isActive={isShortlisted}
         onPress={toggleShortlisted}
-        {...buttonProps}
       />
       {isWaiting && (
         <View style={styles.waitingBadge}>

@@ -49,11 +49,7 @@ export default function ShortlistCard({ entry, onSendInterest }: Props) {
           />
         }
         trailing={
-          <ShortlistButton
-            card={card}
-            variant="surface"
-            style={styles.shortlistButton}
-          />
+          <ShortlistButton card={card} style={styles.shortlistButton} />
         }
         onPress={() =>
           navigation.navigate('ProfileDetail', { profileId: card.id })

@@ -4,7 +4,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useListShortlistInfiniteQuery } from '../../api/profilesApi';
+import {
+  signedUrlRefreshOptions,
+  useListShortlistInfiniteQuery,
+} from '../../api/profilesApi';
 import type { ShortlistEntryResponse } from '../../api/schema.generated';
 import emptyIllustration from '../../assets/images/illustrations/empty-shortlist.webp';
 import AppText from '../../components/AppText';
@@ -24,14 +27,16 @@ type SheetState = { card: VisibleProfileCard; isOpen: boolean };
 export default function ShortlistEntries() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { actorQuery, isGuardian, profile } = useActor();
-  const query = useListShortlistInfiniteQuery(actorQuery);
+  const { actorQuery, profile, role } = useActor();
+  const query = useListShortlistInfiniteQuery(
+    actorQuery,
+    signedUrlRefreshOptions,
+  );
   const waitingWrites = useShortlistWrites().filter(
     write => write.status === 'waiting',
   );
   const isWaiting = useIsWriteDelayed(waitingWrites[0]);
   const [sheet, setSheet] = useState<SheetState>();
-  const role = isGuardian ? 'guardian' : 'candidate';
   const values = { name: profile.displayName };
 
   const renderEntry = useCallback<ListRenderItem<ShortlistEntryResponse>>(
@@ -50,6 +55,7 @@ export default function ShortlistEntries() {
         <Banner
           tone="neutral"
           icon={Clock}
+          isPinned
           message={t('shortlist.waitingChanges', {
             count: waitingWrites.length,
           })}
@@ -77,7 +83,6 @@ export default function ShortlistEntries() {
       />
       {sheet && (
         <SendInterestSheet
-          key={sheet.card.id}
           {...sheet}
           onClose={() => setSheet({ ...sheet, isOpen: false })}
         />
