@@ -3,6 +3,7 @@ import {
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
+import { meApi } from '../api/meApi';
 import { colors } from '../constants/theme';
 import { useSession } from '../hooks/useSession';
 import { useServices } from '../services/ServicesContext';
@@ -22,9 +23,23 @@ const theme: Theme = {
 export default function RootNavigator() {
   const { isSignedIn } = useSession();
   const direction = useServices().layoutDirection.getDirection();
+  const { isBlocked } = meApi.endpoints.getMe.useQueryState(
+    {},
+    {
+      selectFromResult: ({ data }) => ({
+        isBlocked: data?.user.status === 'blocked',
+      }),
+    },
+  );
 
+  // Without the key, the next navigator inherits the shared routes, but not its own first screen.
   return (
-    <NavigationContainer direction={direction} linking={linking} theme={theme}>
+    <NavigationContainer
+      key={String(isBlocked)}
+      direction={direction}
+      linking={linking}
+      theme={theme}
+    >
       {isSignedIn ? <SignedInNavigator /> : <AuthNavigator />}
     </NavigationContainer>
   );

@@ -1,9 +1,11 @@
 """The immediate effects of a deletion request. account_purge.py erases the data later."""
 
+import logging
+
 from sqlalchemy import select
 
 from baytain.clock import get_current_time
-from baytain.database import db
+from baytain.database import db, run_after_commit
 from baytain.models.accounts import User
 from baytain.models.profiles import AccountStatus
 from baytain.operations.conversation_state import update_conversation_closure
@@ -11,6 +13,8 @@ from baytain.operations.guardian_links import revoke_all_links
 from baytain.operations.locks import lock_row
 from baytain.operations.profile_access_events import emit_profile_access_event
 from baytain.operations.sessions import revoke_all_sessions
+
+logger = logging.getLogger(__name__)
 
 
 def delete_account(user: User) -> None:
@@ -33,6 +37,8 @@ def delete_account(user: User) -> None:
         user.set_status(AccountStatus.DELETING)
         update_conversation_closure(user.profile)
     revoke_all_sessions(user)
+    # After a restore from backup, the operator repeats each deletion that is logged here.
+    run_after_commit(lambda: logger.info("Account deleted: %s", user.id))
 
 
 def find_user(identifier: str) -> User | None:

@@ -88,6 +88,14 @@ def test_push_token_is_cleared(test_client):
     assert user.push_token is None
 
 
+def test_deletion_is_logged_by_id_only(test_client, caplog, female_candidate):
+    caplog.set_level("INFO", "baytain")
+
+    test_client.delete("/me", female_candidate)
+
+    assert caplog.messages == [f"Account deleted: {female_candidate.user_id}"]
+
+
 def test_profile_is_not_found(test_client, female_candidate, male_candidate):
     test_client.delete("/me", female_candidate)
 

@@ -1,4 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Button } from 'react-native';
 import { buildMe } from '../../../test-support/factories/members';
 import {
   buildErrorResult,
@@ -17,9 +19,11 @@ const CONDITIONAL_TEXTS = [
 ];
 
 function DeletionFlow() {
+  const [isMounted, setIsMounted] = useState(true);
   return (
     <AccountClosureProvider>
-      <DeleteAccountScreen />
+      {isMounted && <DeleteAccountScreen />}
+      <Button title="Unmount" onPress={() => setIsMounted(false)} />
     </AccountClosureProvider>
   );
 }
@@ -85,6 +89,17 @@ test('signs out and shows the closing screen after the deletion', async () => {
 
   expect(await screen.findByText('Your account is deleted')).toBeVisible();
   expect(session.signOut).toHaveBeenCalledTimes(1);
+});
+
+test('shows the closing screen when sign-out precedes the response', async () => {
+  let sendResponse;
+  await renderFlow(() => new Promise(resolve => (sendResponse = resolve)));
+  await confirmDeletion();
+  await pressButton('Unmount');
+
+  await act(async () => sendResponse({}));
+
+  expect(await screen.findByText('Your account is deleted')).toBeVisible();
 });
 
 test('stays signed in when the request fails', async () => {

@@ -35,7 +35,6 @@ export default function DeletionConfirmationStep({ onBack, onCancel }: Props) {
   return (
     <Screen
       isScrollable
-      gutter="wide"
       contentStyle={styles.content}
       header={<DeletionHeader stepNumber={2} onBack={goBack} />}
       footer={

@@ -1,25 +1,46 @@
-import { use } from 'react';
-import { useTranslation } from 'react-i18next';
+import { use, useEffect } from 'react';
 import { useDeleteAccountMutation } from '../../api/accountApi';
-import { getErrorMessage, hasErrorCode } from '../../api/errors';
+import { httpRequestSettled } from '../../api/baseApi';
+import {
+  getErrorMessage,
+  hasErrorCode,
+  type QueryError,
+} from '../../api/errors';
+import { useAppDispatch } from '../../hooks/useAppStore';
 import { useSession } from '../../hooks/useSession';
+import i18n from '../../i18n/i18n';
+import { addAppListener } from '../../store/listeners';
 import { showErrorToast } from '../../utils/toast';
 import { AccountClosureContext } from './AccountClosureProvider';
 
 export function useAccountDeletion() {
-  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { signOut } = useSession();
   const setIsClosed = use(AccountClosureContext);
-  const [sendRequest, { error, isLoading }] = useDeleteAccountMutation();
+  const [sendRequest, { error, isError, isLoading }] =
+    useDeleteAccountMutation();
 
-  // The revoked socket can sign the phone out before the response, so this may outlive its screen.
+  // If only the response was lost, the next request finds the session revoked and signs out.
+  useEffect(() => {
+    if (!isError) {
+      return;
+    }
+    return dispatch(
+      addAppListener({
+        actionCreator: httpRequestSettled,
+        effect: ({ payload }) => reportUnconfirmedDeletion(payload.error),
+      }),
+    );
+  }, [dispatch, isError]);
+
+  // Another request's 401 can sign the phone out first, so this function can outlive its screen.
   async function deleteAccount() {
     const result = await sendRequest();
     if (result.error === undefined) {
       setIsClosed(true);
       await signOut();
-    } else if (hasErrorCode(result.error, 'invalid_session')) {
-      showErrorToast(t('account.deletion.unconfirmed'));
+    } else {
+      reportUnconfirmedDeletion(result.error);
     }
   }
 
@@ -28,4 +49,11 @@ export function useAccountDeletion() {
     isDeleting: isLoading,
     errorMessage: error && getErrorMessage(error),
   };
+}
+
+/** A session also expires, so `invalid_session` does not prove that the account is deleted. */
+function reportUnconfirmedDeletion(error?: QueryError): void {
+  if (hasErrorCode(error, 'invalid_session')) {
+    showErrorToast(i18n.t('account.deletion.unconfirmed'));
+  }
 }
