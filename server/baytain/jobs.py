@@ -7,7 +7,7 @@ from apscheduler.schedulers.base import BaseScheduler
 from flask import Flask
 
 from baytain.clock import get_current_time
-from baytain.operations.account_purge import erase_deleted_account_images, purge_deleted_accounts
+from baytain.operations.account_purge import purge_deleted_accounts
 from baytain.operations.interest_expiry import expire_interests
 from baytain.operations.orphaned_files import delete_orphaned_files
 from baytain.operations.sessions import delete_expired_sessions
@@ -18,7 +18,6 @@ Job = Callable[[], None]
 
 INTERVAL_BY_JOB: dict[Job, timedelta] = {
     refresh_subscriptions: timedelta(minutes=5),
-    erase_deleted_account_images: timedelta(hours=1),
     purge_deleted_accounts: timedelta(hours=1),
     expire_interests: timedelta(hours=1),
     delete_expired_sign_in_codes: timedelta(hours=1),

@@ -1,4 +1,4 @@
-"""The scheduled jobs that erase a deleted account: first its images, then its rows."""
+"""The scheduled job that erases a deleted account: first its images, then its rows."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -20,7 +20,13 @@ PURGE_DELAY = timedelta(days=7)
 SUBMISSION_HAS_FILES = VerificationSubmission.id_image_key.is_not(None)
 
 
-def erase_deleted_account_images() -> None:
+def purge_deleted_accounts() -> None:
+    # As two simultaneous jobs, each step would skip the accounts that the other has locked.
+    _erase_remaining_images()
+    _purge_due_accounts()
+
+
+def _erase_remaining_images() -> None:
     has_images = exists().where(Photo.profile_id == Profile.id) | exists().where(
         VerificationSubmission.profile_id == Profile.id, SUBMISSION_HAS_FILES
     )
@@ -30,7 +36,7 @@ def erase_deleted_account_images() -> None:
     )
 
 
-def purge_deleted_accounts() -> None:
+def _purge_due_accounts() -> None:
     cutoff = get_current_time() - PURGE_DELAY
     due_users = _select_deleted_users().where(User.deletion_requested_at <= cutoff)
     process_due_rows(due_users, _purge_users, batch_size=1)

@@ -52,6 +52,8 @@ def download_export(path: TokenPath) -> Response:
     limit = f"{MAX_EXPORT_DOWNLOADS_PER_HOUR} per hour"
     with limiter.limit(limit, key_func=lambda: g.export_owner_id):
         archive = data_export.build_export_archive(user)
-    response = send_file(archive, as_attachment=True, download_name="baytain-data.zip")
+    response = send_file(
+        archive, as_attachment=True, download_name="baytain-data.zip", conditional=False
+    )
     response.headers["Cache-Control"] = "private, no-store"
     return response

@@ -12,7 +12,6 @@ from baytain.models.profiles import AccountStatus
 from baytain.models.reports import Report, ReportedMessage
 from baytain.operations.account_purge import (
     PURGE_DELAY,
-    erase_deleted_account_images,
     purge_deleted_accounts,
 )
 from dev.factories.members import create_user
@@ -136,16 +135,13 @@ def test_related_member_can_load_lists(
     assert test_client.get(path, viewer).status_code == 200
 
 
-@pytest.mark.parametrize(
-    ("job", "delay"),
-    [(erase_deleted_account_images, timedelta()), (purge_deleted_accounts, PURGE_DELAY)],
-)
-def test_only_files_of_other_members_remain(test_client, clock, records, job, delay):
+@pytest.mark.parametrize("delay", [timedelta(), PURGE_DELAY])
+def test_only_files_of_other_members_remain(test_client, clock, records, delay):
     other_photo = create_photo(records.other_candidate)
     test_client.delete("/me", records.candidate)
     clock.shift(delay)
 
-    execute_job(job)
+    execute_job(purge_deleted_accounts)
 
     assert list_stored_keys() == {other_photo.storage_key, other_photo.card_storage_key}
 

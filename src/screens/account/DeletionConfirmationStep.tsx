@@ -37,62 +37,58 @@ export default function DeletionConfirmationStep({ onBack, onCancel }: Props) {
       isScrollable
       contentStyle={styles.content}
       header={<DeletionHeader stepNumber={2} onBack={goBack} />}
-      footer={
-        <View style={styles.group}>
-          {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
-          <Button
-            variant="destructive"
-            label={t(
-              errorMessage ? 'common.retry' : 'account.deletion.confirm',
-            )}
-            isDisabled={!isAcknowledged}
-            isBusy={isDeleting}
-            onPress={deleteAccount}
-          />
-          <Button
-            variant="neutral"
-            label={t('account.deletion.keep')}
-            isDisabled={isDeleting}
-            onPress={onCancel}
-          />
-        </View>
-      }
     >
-      {!isShortScreen && (
-        <Illustration source={closedIllustration} maxHeight={240} />
-      )}
-      <View style={styles.group}>
-        <TwoColorHeading i18nKey="account.deletion.confirmTitle" isCentered />
-        <AppText variant="bodyLarge" color="textMuted" isCentered>
-          {t(
-            user.status === 'blocked'
-              ? 'account.deletion.identifierReserved'
-              : 'account.deletion.identifierReleased',
-            { identifier: isolateLeftToRight(user.phoneOrEmail) },
-          )}
-        </AppText>
+      <View style={styles.question}>
+        {!isShortScreen && (
+          <Illustration source={closedIllustration} maxHeight={240} />
+        )}
+        <View style={styles.group}>
+          <TwoColorHeading i18nKey="account.deletion.confirmTitle" isCentered />
+          <AppText variant="bodyLarge" color="textMuted" isCentered>
+            {t(
+              user.status === 'blocked'
+                ? 'account.deletion.identifierReserved'
+                : 'account.deletion.identifierReleased',
+              { identifier: isolateLeftToRight(user.phoneOrEmail) },
+            )}
+          </AppText>
+        </View>
+        <Card
+          isTinted={isAcknowledged}
+          isPadded={false}
+          style={styles.acknowledgement}
+        >
+          <Checkbox
+            label={t('account.deletion.acknowledgement')}
+            isChecked={isAcknowledged}
+            onChange={setIsAcknowledged}
+          />
+        </Card>
       </View>
-      <Card
-        isTinted={isAcknowledged}
-        isPadded={false}
-        style={styles.acknowledgement}
-      >
-        <Checkbox
-          label={t('account.deletion.acknowledgement')}
-          isChecked={isAcknowledged}
-          onChange={setIsAcknowledged}
+      {/* Not a fixed footer, which would cover the checkbox at large font sizes. */}
+      <View style={styles.group}>
+        {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+        <Button
+          variant="destructive"
+          label={t(errorMessage ? 'common.retry' : 'account.deletion.confirm')}
+          isDisabled={!isAcknowledged}
+          isBusy={isDeleting}
+          onPress={deleteAccount}
         />
-      </Card>
+        <Button
+          variant="neutral"
+          label={t('account.deletion.keep')}
+          isDisabled={isDeleting}
+          onPress={onCancel}
+        />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    justifyContent: 'center',
-    gap: spacing.lg,
-    paddingTop: spacing.sm,
-  },
+  content: { gap: spacing.lg, paddingTop: spacing.sm },
+  question: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   acknowledgement: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

@@ -51,7 +51,6 @@ export default function DeletionEffectsStep({ onBack, onContinue }: Props) {
       isScrollable
       contentStyle={styles.content}
       header={<DeletionHeader stepNumber={1} onBack={onBack} />}
-      footer={<Button label={t('common.continue')} onPress={onContinue} />}
     >
       <TwoColorHeading i18nKey="account.deletion.reviewTitle" />
       <SettingsGroup>
@@ -92,11 +91,18 @@ export default function DeletionEffectsStep({ onBack, onContinue }: Props) {
           <DownloadDataRow />
         </SettingsGroup>
       )}
+      {/* Not a fixed footer, so that the member scrolls past every effect first. */}
+      <Button
+        label={t('common.continue')}
+        onPress={onContinue}
+        style={styles.action}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingTop: spacing.md },
+  action: { marginTop: 'auto' },
   subscription: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });
