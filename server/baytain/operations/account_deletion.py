@@ -24,9 +24,7 @@ def delete_account(user: User) -> None:
         return
 
     # A blocked member could otherwise evade the block by deleting and signing up again.
-    if user.status is not AccountStatus.BLOCKED:
-        user.phone_or_email = None
-    user.push_token = None
+    is_identifier_reserved = user.status is AccountStatus.BLOCKED
     user.deletion_requested_at = get_current_time()
     # This call also locks user.profile.
     revoke_all_links(user)
@@ -37,6 +35,12 @@ def delete_account(user: User) -> None:
         user.set_status(AccountStatus.DELETING)
         update_conversation_closure(user.profile)
     revoke_all_sessions(user)
+
+    # Unique columns change last: their update blocks every insert that references user, which
+    # would deadlock with a request that holds one of the locks above.
+    user.push_token = None
+    if not is_identifier_reserved:
+        user.phone_or_email = None
     # After a restore from backup, the operator repeats each deletion that is logged here.
     run_after_commit(lambda: logger.info("Account deleted: %s", user.id))
 

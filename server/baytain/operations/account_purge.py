@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, delete, exists, select, update
+from sqlalchemy import Select, delete, exists, func, select, update
 
 from baytain.clock import get_current_time
 from baytain.database import db
@@ -52,6 +52,8 @@ def _lock_profiles(user_ids: list[UUID]) -> list[UUID]:
 
 
 def _purge_users(user_ids: list[UUID]) -> None:
+    # A cascade has no lock order, so two schedulers that purge related accounts would deadlock.
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("account-purge"))))
     profile_ids = _lock_profiles(user_ids)
     _erase_images(profile_ids)
     _redact_reports(user_ids, profile_ids)

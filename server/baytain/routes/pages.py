@@ -25,7 +25,7 @@ LANGUAGE_NAMES = {Language.ENGLISH: "English", Language.ARABIC: "العربية"
 LABELS = {
     "tagline": TranslatedText(
         en="Marriage, with family beside you",
-        ar="زواج وأهلك إلى جانبك",
+        ar="زواج، وأهلك إلى جانبك",
         ur="شادی، گھر والوں کے ساتھ",
     ),
     "language": TranslatedText(en="Language", ar="اللغة", ur="زبان"),

@@ -65,7 +65,6 @@ export default function DeletionConfirmationStep({ onBack, onCancel }: Props) {
           />
         </Card>
       </View>
-      {/* Not a fixed footer, which would cover the checkbox at large font sizes. */}
       <View style={styles.group}>
         {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
         <Button

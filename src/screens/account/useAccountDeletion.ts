@@ -1,3 +1,4 @@
+import { removeListener } from '@reduxjs/toolkit';
 import { use, useEffect } from 'react';
 import { useDeleteAccountMutation } from '../../api/accountApi';
 import { httpRequestSettled } from '../../api/baseApi';
@@ -13,6 +14,12 @@ import { addAppListener } from '../../store/listeners';
 import { showErrorToast } from '../../utils/toast';
 import { AccountClosureContext } from './AccountClosureProvider';
 
+const REVOCATION_LISTENER = {
+  actionCreator: httpRequestSettled,
+  effect: ({ payload }: ReturnType<typeof httpRequestSettled>) =>
+    reportUnconfirmedDeletion(payload.error),
+};
+
 export function useAccountDeletion() {
   const dispatch = useAppDispatch();
   const { signOut } = useSession();
@@ -25,12 +32,10 @@ export function useAccountDeletion() {
     if (!isError) {
       return;
     }
-    return dispatch(
-      addAppListener({
-        actionCreator: httpRequestSettled,
-        effect: ({ payload }) => reportUnconfirmedDeletion(payload.error),
-      }),
-    );
+    dispatch(addAppListener(REVOCATION_LISTENER));
+    return () => {
+      dispatch(removeListener(REVOCATION_LISTENER));
+    };
   }, [dispatch, isError]);
 
   // Another request's 401 can sign the phone out first, so this function can outlive its screen.
