@@ -29,9 +29,9 @@ function listPlaceholders(text) {
   return [...placeholders].sort().join(' ');
 }
 
-/** The server sends its errors in English, and the staff console is not translated. */
+/** The English error messages are the server's own. */
 const sourceTexts = [
-  ...flattenTexts({ ...en, staff: {} }),
+  ...flattenTexts(en),
   ...Object.entries(
     openApiDocument.components.schemas.ErrorCode['x-message-templates'],
   ).map(([code, template]) => [

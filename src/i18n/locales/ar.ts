@@ -21,6 +21,7 @@ import safety from './ar/safety.json';
 import serverErrors from './ar/serverErrors.json';
 import settings from './ar/settings.json';
 import shortlist from './ar/shortlist.json';
+import staff from './ar/staff.json';
 import verification from './ar/verification.json';
 
 export default {
@@ -47,5 +48,6 @@ export default {
   serverErrors,
   settings,
   shortlist,
+  staff,
   verification,
 };

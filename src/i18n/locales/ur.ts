@@ -21,6 +21,7 @@ import safety from './ur/safety.json';
 import serverErrors from './ur/serverErrors.json';
 import settings from './ur/settings.json';
 import shortlist from './ur/shortlist.json';
+import staff from './ur/staff.json';
 import verification from './ur/verification.json';
 
 export default {
@@ -47,5 +48,6 @@ export default {
   serverErrors,
   settings,
   shortlist,
+  staff,
   verification,
 };
