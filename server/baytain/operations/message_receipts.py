@@ -1,7 +1,6 @@
 """Delivered and read receipts. Each covers every earlier message and is idempotent."""
 
 from dataclasses import dataclass
-from uuid import UUID
 
 from sqlalchemy import func, update
 
@@ -37,15 +36,11 @@ class Receipt:
     sender: Participant
     sequence_number: int
 
-    @property
-    def notified_user_ids(self) -> list[UUID]:
-        return [] if self.conversation.closed else self.sender.reader_ids
-
 
 def mark_messages_delivered(actor: Actor, request: ReceiptRequest) -> None:
     receipt = _lock_receipt(actor, request)
     if _store_receipt(receipt, Message.delivered_at):
-        emit_event(receipt.notified_user_ids, _build_delivered_event(receipt))
+        emit_event(receipt.sender.reader_ids, _build_delivered_event(receipt))
 
 
 def emit_undelivered_messages(user: User) -> None:
@@ -71,7 +66,7 @@ def mark_messages_read(actor: Actor, request: ReceiptRequest) -> None:
         unread_count=count_unread_messages(actor, [conversation_id])[conversation_id],
     )
     # Each device of the reader clears its unread badges on this event.
-    emit_event([actor.user.id, *(receipt.notified_user_ids if is_changed else [])], event)
+    emit_event([actor.user.id, *(receipt.sender.reader_ids if is_changed else [])], event)
 
 
 def _lock_receipt(actor: Actor, request: ReceiptRequest) -> Receipt:
@@ -92,6 +87,9 @@ def _lock_receipt(actor: Actor, request: ReceiptRequest) -> Receipt:
 
 def _store_receipt(receipt: Receipt, receipt_column: ReceiptColumn) -> bool:
     """Set receipt_column, and delivered_at if it is null. Return whether any row changed."""
+    # A receipt would disclose the reader's activity to a member whom they have blocked.
+    if receipt.conversation.closed:
+        return False
     now = get_current_time()
     result = db.session.connection().execute(
         update(Message)

@@ -27,18 +27,11 @@ from baytain.policies.chat_access import (
 from baytain.realtime.publishing import emit_event, emit_user_event
 from baytain.schemas.chat import MessageResponse, NewMessageEvent, SendMessageRequest
 
-SENDER_USER_ID = bindparam("user_id", type_=Uuid())
-
 LOCKED_CONVERSATION = (
     update(Conversation)
     .where(
         Conversation.interest_id == bindparam("thread_interest_id"),
         build_participation_condition(bindparam("profile_id", type_=Uuid())),
-        # The message's foreign key locks the user. Doing so first preserves the lock order.
-        select(User.id)
-        .where(User.id == SENDER_USER_ID)
-        .with_for_update(read=True, key_share=True)
-        .exists(),
     )
     .values(
         last_sequence_number=Conversation.last_sequence_number + 1,
@@ -55,7 +48,7 @@ MESSAGE_VALUES = select(
     LOCKED_CONVERSATION.c.id.label("conversation_id"),
     LOCKED_CONVERSATION.c.last_sequence_number.label("sequence_number"),
     LOCKED_CONVERSATION.c.last_activity_at.label("sent_at"),
-    SENDER_USER_ID.label("sender_user_id"),
+    bindparam("user_id", type_=Uuid()).label("sender_user_id"),
     bindparam("message_kind", MessageKind.TEXT.value, Text()).label("kind"),
     bindparam("message_client_id", type_=Text()).label("client_id"),
     bindparam("message_body", type_=Text()).label("body"),
@@ -79,7 +72,7 @@ INSERT_MESSAGE_STATEMENT = select(
 def send_message(actor: Actor, request: SendMessageRequest) -> MessageResponse:
     """Create a message, or return the one that request.client_id already created.
 
-    A replay overrides every refusal. Looking it up only after one saves a statement per message.
+    A replay overrides every ApiError. Looking it up only after one saves a statement per message.
     """
     try:
         return _create_message(actor, request)
@@ -106,7 +99,7 @@ def _repeat_message_event(actor: Actor, message: MessageResponse) -> None:
 
 
 def _create_message(actor: Actor, request: SendMessageRequest) -> MessageResponse:
-    """Insert, then authorize under the conversation lock. The caller rolls a refusal back."""
+    """Insert, then authorize under the conversation lock. The caller rolls back on error."""
     _enforce_rate_limit(actor.user)
     parameters = {
         "message_id": uuid4(),
@@ -139,7 +132,7 @@ def _enforce_rate_limit(user: User) -> None:
     try:
         is_allowed = limiter.limiter.hit(rate_limit, "message", str(user.id))
     except RedisError:
-        # Flask-Limiter's in-memory fallback covers only routes. Messages must outlast an outage.
+        # Flask-Limiter's in-memory fallback covers only routes. This limit fails open.
         return
     if not is_allowed:
         raise RateLimitError

@@ -33,7 +33,7 @@ def list_unread_conversation_ids(actor: Actor) -> list[UUID]:
     """A guardian has none, because a guardian's reading could never clear them."""
     if actor.is_guardian:
         return []
-    unread_messages = _select_unacknowledged(Message.read_at, _select_other_user_id(actor.profile))
+    unread_messages = _select_incoming_unacknowledged(Message.read_at, actor.profile)
     statement = select(Conversation.id).where(
         build_participation_condition(actor.profile.id),
         # PostgreSQL can turn EXISTS into a join that reads every unread message.
@@ -46,7 +46,7 @@ def count_unread_messages(actor: Actor, conversation_ids: list[UUID]) -> dict[UU
     """Count the incoming unread messages of each conversation, up to MAX_UNREAD_COUNT."""
     if actor.is_guardian:
         return dict.fromkeys(conversation_ids, 0)
-    unread_messages = _select_unacknowledged(Message.read_at, _select_other_user_id(actor.profile))
+    unread_messages = _select_incoming_unacknowledged(Message.read_at, actor.profile)
     unread_count = func.cardinality(
         func.array(unread_messages.limit(MAX_UNREAD_COUNT).scalar_subquery())
     )
@@ -74,7 +74,7 @@ def load_last_undelivered_messages(recipient: Profile) -> dict[UUID, Message]:
     """Return the latest undelivered message of each open conversation, by interest id."""
     message = aliased(
         Message,
-        _select_unacknowledged(Message.delivered_at, _select_other_user_id(recipient))
+        _select_incoming_unacknowledged(Message.delivered_at, recipient)
         .with_only_columns(Message)
         .order_by(None)
         .order_by(Message.sequence_number.desc())
@@ -84,8 +84,7 @@ def load_last_undelivered_messages(recipient: Profile) -> dict[UUID, Message]:
     statement = (
         select(Conversation.interest_id, message)
         .join_from(Conversation, message, true())
-        # A blocked member must not learn from a receipt when the other one connects.
-        .where(build_participation_condition(recipient.id), ~Conversation.closed)
+        .where(build_participation_condition(recipient.id))
     )
     return dict(db.session.execute(statement).all())
 
@@ -95,6 +94,14 @@ def _build_last_acknowledged(
 ) -> ColumnElement[int]:
     first_missing = _select_unacknowledged(receipt_column, sender_user_id).limit(1)
     return func.coalesce(first_missing.scalar_subquery() - 1, Conversation.last_sequence_number)
+
+
+def _select_incoming_unacknowledged(
+    receipt_column: ReceiptColumn, recipient: Profile
+) -> Select[int]:
+    """A closed conversation has none, because it stores no receipt that could clear them."""
+    statement = _select_unacknowledged(receipt_column, _select_other_user_id(recipient))
+    return statement.where(~Conversation.closed)
 
 
 def _select_unacknowledged(

@@ -70,6 +70,21 @@ def test_closed_conversation_emits_no_receipt_to_sender(
 
 
 @for_each_receipt
+@pytest.mark.parametrize("path_template", ["/chats", "/chats/{}", "/chats/{}/messages"])
+def test_receipt_after_block_changes_no_response_to_blocked_member(
+    test_client, conversation, sender, recipient, recipient_socket, event_name, path_template
+):
+    create_message(conversation, sender)
+    test_client.put(f"/blocks/{sender.id}", recipient)
+    path = path_template.format(conversation.interest_id)
+    expected_body = test_client.get(path, sender).json
+
+    emit_receipt(recipient_socket, event_name, conversation)
+
+    assert test_client.get(path, sender).json == expected_body
+
+
+@for_each_receipt
 def test_guardian_cannot_set_receipt(test_client, conversation, recipient, event_name):
     recipient.guardian_chat_access = True
     socket = test_client.connect_socket(create_guardian(recipient))

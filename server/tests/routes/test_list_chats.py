@@ -99,3 +99,12 @@ def test_guardian_view_of_previews_is_logged(test_client, female_candidate):
     test_client.get("/chats", create_guardian(female_candidate), acting_for=female_candidate)
 
     assert db.session.scalar(select(GuardianActivity.action)) is GuardianAction.CHAT_LIST_VIEWED
+
+
+def test_closed_conversation_has_no_unread_messages(test_client, female_candidate):
+    create_unread_conversation(female_candidate).closed = True
+
+    [chat] = test_client.get("/chats", female_candidate).json["items"]
+    badge_counts = test_client.get("/me", female_candidate).json["badgeCounts"]
+
+    assert (chat["unreadCount"], badge_counts["unreadConversationIds"]) == (0, [])
