@@ -3,7 +3,6 @@ from contextlib import contextmanager
 
 import pytest
 from PIL import Image
-from sqlalchemy import func, select
 
 from baytain.database import db
 from baytain.models.photos import Photo
@@ -13,6 +12,7 @@ from dev.factories.members import create_candidate
 from dev.factories.photos import create_photo
 from tests.support.clients import create_token
 from tests.support.images import encode_image
+from tests.support.queries import count_rows
 from tests.support.smtp_inbox import run_smtp_inbox
 
 FILE_SIZE_LIMIT_BYTES = 10_000
@@ -33,10 +33,6 @@ def limit_file_size(server):
     resource.prlimit(pid, resource.RLIMIT_FSIZE, (FILE_SIZE_LIMIT_BYTES, limits[1]))
     yield
     resource.prlimit(pid, resource.RLIMIT_FSIZE, limits)
-
-
-def count_rows(model):
-    return db.session.scalar(select(func.count()).select_from(model))
 
 
 @pytest.mark.parametrize(

@@ -49,10 +49,12 @@ def app_context(app, settings, adapters):
         limiter.reset()
         yield
         db.session.rollback()
-        table_names = [table.name for table in reversed(Model.metadata.sorted_tables)]
-        for table_name in table_names:
-            db.session.execute(text(f"DELETE FROM {table_name}"))
+        db.session.execute(text(_build_delete_script()))
         db.session.commit()
+
+
+def _build_delete_script():
+    return ";".join(f"DELETE FROM {table.name}" for table in reversed(Model.metadata.sorted_tables))
 
 
 @pytest.fixture

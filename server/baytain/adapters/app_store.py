@@ -61,7 +61,7 @@ STATE_BY_STATUS = {
 
 
 def _decode_signed_payload(signed_payload: str) -> object:
-    # TLS authenticates signed_payload: it is Apple's answer to our request, never client input.
+    # TLS authenticates signed_payload: it is Apple's response to our request, never client input.
     try:
         return jwt.decode(signed_payload, options={"verify_signature": False})
     except jwt.InvalidTokenError as error:

@@ -23,7 +23,7 @@ class ReceiptOwnerMismatchError(InvalidReceiptError):
 
 
 class StoreRequestError(Exception):
-    """The store returned no usable answer. The receipt may still be valid."""
+    """The store returned no usable response. The receipt may still be valid."""
 
 
 class SubscriptionState(Enum):
@@ -56,4 +56,4 @@ class StoreSubscription:
 
 class ReceiptVerifier(Protocol):
     def verify_receipt(self, receipt: str, user_id: UUID) -> StoreSubscription:
-        """Return the store's current answer, or raise InvalidReceiptError or StoreRequestError."""
+        """Return the store's current status, or raise InvalidReceiptError or StoreRequestError."""

@@ -74,7 +74,7 @@ def generate_invite_code() -> str:
 
 
 def redeem_invite(guardian: User, request: RedeemInviteRequest) -> tuple[GuardianLink, Profile]:
-    """Activate the invite with request.code. A refusal leaves the invite open."""
+    """Activate the invite with request.code. After an error, the invite stays open."""
     # The lock serializes both the attempt count and the candidate count of guardian.
     require_active_account(lock_row(User, guardian.id))
     _require_remaining_attempts(guardian)

@@ -54,7 +54,7 @@ def send_photo_request(actor: Actor, owner_profile_id: UUID) -> PhotoAccess:
         return photo_access
 
     if pair.photo_request is not None:
-        # The new request gets a new id, so that a replayed denial cannot answer it.
+        # The new request gets a new id, so that a replayed denial cannot resolve it.
         db.session.delete(pair.photo_request)
         db.session.flush()
     db.session.add(PhotoRequest(from_profile_id=actor.profile.id, to_profile_id=pair.target.id))

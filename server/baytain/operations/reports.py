@@ -19,7 +19,7 @@ MAX_ATTACHED_MESSAGE_COUNT = 50
 def submit_report(actor: Actor, request: SubmitReportRequest) -> None:
     """Create an open report, unless request.client_id already created one.
 
-    A chat that actor may not read is left out instead of refused, so the report is never lost.
+    A chat that actor may not read is omitted without an error, so the report is never lost.
     """
     pair = lock_pair(actor, request.target_profile_id)
     require_ever_visible_target(pair)

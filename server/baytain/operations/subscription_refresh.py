@@ -20,7 +20,7 @@ RETRY_INTERVAL = timedelta(minutes=5)
 
 
 def refresh_subscriptions() -> None:
-    """Ask the stores about each due purchase. One failure does not stop the others."""
+    """Query the store for each due purchase. One failure does not stop the others."""
     due_at = get_current_time()
     while purchase := _claim_due_purchase(due_at):
         purchase_id = purchase.id

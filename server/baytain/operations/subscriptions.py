@@ -1,4 +1,4 @@
-"""Stores a store's answer as a Purchase, and derives User.premium_until from it."""
+"""Saves a store's subscription status as a Purchase, and derives User.premium_until from it."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -26,7 +26,7 @@ PENDING_CHECK_INTERVAL = timedelta(hours=1)
 
 
 def sync_subscription(user_id: UUID, store: Store, receipt: str) -> Purchase:
-    """Apply the store's current answer, or raise InvalidReceiptError or StoreRequestError."""
+    """Apply the store's current status, or raise InvalidReceiptError or StoreRequestError."""
     # The commit releases all locks and the connection for the duration of the store request.
     commit_transaction()
     subscription = get_adapters().receipt_verifiers[store].verify_receipt(receipt, user_id)

@@ -32,7 +32,7 @@ def seed_interest(record: InterestRecord, profiles: dict[str, Profile], guardian
         responded_at=responded_at,
         read_at=get_past_time(record.read_hours_ago) if record.read_hours_ago else responded_at,
     )
-    _notify_family(recipient, NotificationKind.INTEREST_RECEIVED, record.created_at, sender)
+    _notify_acting_users(recipient, NotificationKind.INTEREST_RECEIVED, record.created_at, sender)
 
     if record.is_by_guardian:
         activity = GuardianActivityRecord(
@@ -43,11 +43,11 @@ def seed_interest(record: InterestRecord, profiles: dict[str, Profile], guardian
         )
         seed_guardian_activity(activity, profiles, guardian)
     if responded_at and record.status is InterestStatus.ACCEPTED:
-        _notify_family(sender, NotificationKind.INTEREST_ACCEPTED, responded_at, recipient)
+        _notify_acting_users(sender, NotificationKind.INTEREST_ACCEPTED, responded_at, recipient)
         _seed_conversation(interest, record, profiles)
 
 
-def _notify_family(
+def _notify_acting_users(
     profile: Profile, kind: NotificationKind, created_at: datetime, other_profile: Profile
 ) -> None:
     guardians = db.session.scalars(

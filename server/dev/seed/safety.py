@@ -29,11 +29,9 @@ def seed_photo_request(record: PhotoRequestRecord, profiles: dict[str, Profile])
 
 def seed_block(record: BlockRecord, profiles: dict[str, Profile]) -> None:
     blocker, blocked = profiles[record.blocker], profiles[record.blocked]
-    block = create_block(blocker, blocked)
-    block.blocked_name = blocked.display_name
-    block.created_at = record.created_at
+    create_block(blocker, blocked).created_at = record.created_at
     db.session.execute(
-        update(Conversation).where(_build_pair_filter(blocker, blocked)).values(closed=True)
+        update(Conversation).where(_build_pair_condition(blocker, blocked)).values(closed=True)
     )
 
 
@@ -43,7 +41,7 @@ def seed_report(record: ReportRecord, profiles: dict[str, Profile]) -> None:
     message_ids = db.session.scalars(
         select(Message.id)
         .join(Conversation)
-        .where(_build_pair_filter(reporter, target), Message.kind == MessageKind.TEXT)
+        .where(_build_pair_condition(reporter, target), Message.kind == MessageKind.TEXT)
     )
     create_report(
         reporter,
@@ -55,7 +53,7 @@ def seed_report(record: ReportRecord, profiles: dict[str, Profile]) -> None:
     )
 
 
-def _build_pair_filter(profile: Profile, other_profile: Profile) -> ColumnElement[bool]:
+def _build_pair_condition(profile: Profile, other_profile: Profile) -> ColumnElement[bool]:
     profile_ids = [profile.id, other_profile.id]
     return and_(
         Conversation.profile_a_id.in_(profile_ids), Conversation.profile_b_id.in_(profile_ids)

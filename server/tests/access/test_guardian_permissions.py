@@ -66,14 +66,14 @@ def test_only_allowed_routes_accept_acting_profile_id(app):
 
 
 @pytest.mark.parametrize("route", FORBIDDEN_ROUTES)
-def test_forbidden_action_is_refused(test_client, records, guardian, route):
+def test_forbidden_action_is_rejected(test_client, records, guardian, route):
     response = call_route(test_client, route, records, guardian)
 
     assert response.json["code"] == "permission_denied"
 
 
 @pytest.mark.parametrize("route", FORBIDDEN_ROUTES)
-def test_forbidden_action_is_refused_with_acting_profile_id(test_client, records, guardian, route):
+def test_forbidden_action_is_rejected_with_acting_profile_id(test_client, records, guardian, route):
     response = call_route(test_client, route, records, guardian, acting_for=records.profile)
 
     # A route with a query string rejects the undeclared parameter first.
@@ -97,7 +97,7 @@ def test_allowed_action_succeeds(test_client, records, guardian, route):
 
 
 @pytest.mark.parametrize("route", ALLOWED_ROUTES)
-def test_guardian_of_other_candidate_is_refused(test_client, records, other_candidate, route):
+def test_guardian_of_other_candidate_is_rejected(test_client, records, other_candidate, route):
     guardian = create_guardian(other_candidate)
 
     response = call_route(test_client, route, records, guardian, acting_for=records.profile)
@@ -106,7 +106,7 @@ def test_guardian_of_other_candidate_is_refused(test_client, records, other_cand
 
 
 @pytest.mark.parametrize("route", ALLOWED_ROUTES)
-def test_revoked_link_is_refused(test_client, records, guardian, revoke_link, route):
+def test_revoked_link_is_rejected(test_client, records, guardian, revoke_link, route):
     revoke_link()
 
     response = call_route(test_client, route, records, guardian, acting_for=records.profile)
@@ -115,7 +115,7 @@ def test_revoked_link_is_refused(test_client, records, guardian, revoke_link, ro
 
 
 @pytest.mark.parametrize("route", ALLOWED_ROUTES)
-def test_suspended_link_is_refused(test_client, records, guardian, route):
+def test_suspended_link_is_rejected(test_client, records, guardian, route):
     records.profile.user.set_status(AccountStatus.BLOCKED)
 
     response = call_route(test_client, route, records, guardian, acting_for=records.profile)

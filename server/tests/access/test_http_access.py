@@ -21,11 +21,11 @@ from tests.support.access_matrix import (
     each_row,
 )
 
-REFUSAL_STATUS_CODES = (403, 404)
+DENIED_STATUS_CODES = (403, 404)
 
 
 def get_items(response):
-    return [] if response.status_code in REFUSAL_STATUS_CODES else response.json["items"]
+    return [] if response.status_code in DENIED_STATUS_CODES else response.json["items"]
 
 
 def describe_card(card):
@@ -43,12 +43,12 @@ def describe_expected_cards(row, column, *, is_in_thread=False):
 
 @each_row
 @each_column
-def test_profile(test_client, row, column):
+def test_profile_follows_matrix(test_client, row, column):
     scenario = create_scenario(row, column)
 
     response = test_client.get(f"/profiles/{scenario.owner.id}", **scenario.request_options)
 
-    cards = [] if response.status_code in REFUSAL_STATUS_CODES else [response.json["card"]]
+    cards = [] if response.status_code in DENIED_STATUS_CODES else [response.json["card"]]
     details = response.json.get("details") or {}
     assert [describe_card(card) for card in cards] == describe_expected_cards(row, column)
     assert set(details) == (keys.DETAIL_KEYS if row.get_card_access(column) == "full" else set())
@@ -69,7 +69,7 @@ def test_hidden_profile_is_indistinguishable_from_missing_one(test_client, row):
 
 @each_row
 @each_column
-def test_discover(test_client, row, column):
+def test_discover_follows_matrix(test_client, row, column):
     scenario = create_scenario(row, column)
 
     cards = get_items(test_client.get("/discover", **scenario.request_options))
@@ -81,7 +81,7 @@ def test_discover(test_client, row, column):
 
 @each_row
 @each_column
-def test_interest_list(test_client, row, column):
+def test_interest_list_follows_matrix(test_client, row, column):
     scenario = create_scenario(row, column)
 
     items = get_items(
@@ -107,7 +107,7 @@ def test_resolving_interest_discloses_no_name_of_hidden_profile(
 
 @each_row
 @pytest.mark.parametrize("column", ["all", "locked"])
-def test_guardian_activity_list(test_client, row, column):
+def test_guardian_activity_list_follows_matrix(test_client, row, column):
     scenario = create_scenario(row, column)
     insert_row(
         GuardianActivity(
@@ -125,7 +125,7 @@ def test_guardian_activity_list(test_client, row, column):
 
 @each_row
 @each_column
-def test_shortlist(test_client, row, column):
+def test_shortlist_follows_matrix(test_client, row, column):
     scenario = create_scenario(row, column)
     insert_row(
         ShortlistEntry(profile_id=scenario.candidate.id, listed_profile_id=scenario.owner.id)
@@ -139,7 +139,7 @@ def test_shortlist(test_client, row, column):
 
 @each_row
 @each_column
-def test_photo_request_list(test_client, row, column):
+def test_photo_request_list_follows_matrix(test_client, row, column):
     scenario = create_scenario(row, column)
     scenario.candidate.photo_visibility = PhotoVisibility.REQUEST
     create_photo_request(scenario.owner, scenario.candidate)
@@ -153,7 +153,7 @@ def test_photo_request_list(test_client, row, column):
 
 @each_row
 @each_column
-def test_chat_list(test_client, row, column):
+def test_chat_list_follows_matrix(test_client, row, column):
     scenario = create_scenario(row, column)
 
     items = get_items(test_client.get("/chats", **scenario.request_options))
@@ -165,12 +165,12 @@ def test_chat_list(test_client, row, column):
 
 @each_row
 @each_column
-def test_chat(test_client, row, column):
+def test_chat_follows_matrix(test_client, row, column):
     scenario = create_scenario(row, column)
 
     response = test_client.get(f"/chats/{scenario.interest_id}", **scenario.request_options)
 
-    chats = [] if response.status_code in REFUSAL_STATUS_CODES else [response.json]
+    chats = [] if response.status_code in DENIED_STATUS_CODES else [response.json]
     can_open_chats = row.viewer != "guardian"
     expected_cards = (
         describe_expected_cards(row, column, is_in_thread=True) if can_open_chats else []
@@ -182,7 +182,7 @@ def test_chat(test_client, row, column):
 
 
 @each_row
-def test_message_list(test_client, row):
+def test_message_list_follows_matrix(test_client, row):
     scenario = create_scenario(row)
 
     messages = get_items(
@@ -194,7 +194,7 @@ def test_message_list(test_client, row):
 
 @each_row
 @pytest.mark.parametrize("column", ["all", "locked"])
-def test_notification_list(test_client, row, column):
+def test_notification_list_follows_matrix(test_client, row, column):
     scenario = create_scenario(row, column)
     recipient = scenario.candidate.user if row.viewer == "staff" else scenario.viewer
     insert_row(

@@ -76,7 +76,7 @@ def test_interest_event_of_locked_owner_holds_no_profile_field(test_client, row)
     assert set(payload["interest"]) == keys.INTEREST_SUMMARY_KEYS
 
 
-def test_free_sender_learns_nothing_when_interest_is_read(test_client):
+def test_free_sender_receives_no_read_time_or_event(test_client):
     scenario = create_scenario(Row("candidate", "sent", None))
     socket = test_client.connect_socket(scenario.viewer)
 

@@ -162,7 +162,9 @@ def test_other_account_token_is_rejected(store, verifier, account_token):
         (200, "<html>", StoreRequestError),
     ],
 )
-def test_only_definite_answer_rejects_receipt(store, verifier, status_code, body, expected_error):
+def test_only_definitive_response_rejects_receipt(
+    store, verifier, status_code, body, expected_error
+):
     store.set_response(STATUS_ROUTE, body, status_code)
 
     with pytest.raises(expected_error):
@@ -176,7 +178,7 @@ def test_malformed_signed_payload_is_request_error(store, verifier):
         verifier.verify_receipt("1001", USER_ID)
 
 
-def test_refused_connection_is_request_error(verifier):
+def test_connection_failure_is_request_error(verifier):
     with bind_unused_port() as bound_socket:
         verifier = replace(verifier, api_url=f"http://{LOOPBACK_HOST}:{get_port(bound_socket)}")
 

@@ -12,10 +12,12 @@ from baytain.adapters.email import SmtpEmailSender, SmtpSecurity
 from tests.support.local_servers import (
     LOOPBACK_HOST,
     bind_unused_port,
+    find_unused_port,
     get_port,
     write_self_signed_certificate,
 )
 from tests.support.sign_in import EMAIL_ADDRESS, request_code
+from tests.support.waiting import TIMEOUT_SECONDS
 
 ENCRYPTED_MODES = [SmtpSecurity.STARTTLS, SmtpSecurity.TLS]
 
@@ -54,12 +56,12 @@ def start_server(handler, tmp_path, monkeypatch):
     context.load_cert_chain(certificate_path)
 
     def start_controller(security, **options):
-        with bind_unused_port() as bound_socket:
-            port = get_port(bound_socket)
+        port = find_unused_port()
         controller = Controller(
             handler,
             hostname=LOOPBACK_HOST,
             port=port,
+            ready_timeout=TIMEOUT_SECONDS,
             ssl_context=context if security is SmtpSecurity.TLS else None,
             tls_context=context if security is SmtpSecurity.STARTTLS else None,
             **options,

@@ -158,7 +158,9 @@ def test_other_account_id_is_rejected(store, verifier, identifiers):
         (ACKNOWLEDGE_ROUTE, 500, StoreRequestError),
     ],
 )
-def test_only_definite_answer_rejects_receipt(store, verifier, route, status_code, expected_error):
+def test_only_definitive_response_rejects_receipt(
+    store, verifier, route, status_code, expected_error
+):
     set_purchase(store, acknowledgement="PENDING")
     store.set_response(route, {"error": {"code": status_code}}, status_code)
 

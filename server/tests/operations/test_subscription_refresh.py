@@ -11,6 +11,7 @@ from baytain.operations.subscription_refresh import RETRY_INTERVAL, refresh_subs
 from dev.factories.members import create_candidate
 from dev.factories.purchases import create_purchase
 from tests.support.clients import run_concurrently
+from tests.support.jobs import execute_job, prepare_job
 from tests.support.mock_store import build_subscription, install_stub_verifier
 
 
@@ -24,26 +25,18 @@ def purchase(clock, female_candidate):
     return create_purchase(female_candidate.user, provider_ref="1000")
 
 
-def run_job(app, scheduler_count=1):
-    def refresh_in_app_context():
-        with app.app_context():
-            refresh_subscriptions()
+def test_renewal_extends_premium(verifier, purchase, female_candidate):
+    verifier.result = build_subscription(remaining_time=timedelta(days=60))
 
-    run_concurrently([refresh_in_app_context] * scheduler_count)
+    execute_job(refresh_subscriptions)
 
-
-def test_renewal_extends_premium(app, verifier, purchase, female_candidate):
-    verifier.answer = build_subscription(remaining_time=timedelta(days=60))
-
-    run_job(app)
-
-    assert female_candidate.user.premium_until == purchase.period_end == verifier.answer.period_end
+    assert female_candidate.user.premium_until == purchase.period_end == verifier.result.period_end
 
 
-def test_refund_ends_premium_and_checks(app, verifier, purchase, female_candidate):
-    verifier.answer = build_subscription(SubscriptionState.ENDED)
+def test_refund_ends_premium_and_checks(verifier, purchase, female_candidate):
+    verifier.result = build_subscription(SubscriptionState.ENDED)
 
-    run_job(app)
+    execute_job(refresh_subscriptions)
 
     assert (female_candidate.user.is_premium, purchase.next_check_at) == (False, None)
 
@@ -57,15 +50,15 @@ def test_refund_ends_premium_and_checks(app, verifier, purchase, female_candidat
     ],
 )
 def test_pending_payment_follows_store(
-    app, verifier, female_candidate, state, remaining_time, expected_status, is_premium_expected
+    verifier, female_candidate, state, remaining_time, expected_status, is_premium_expected
 ):
     user = female_candidate.user
     purchase = create_purchase(
         user, provider_ref="1000", status=PurchaseStatus.PENDING, period_end=None
     )
-    verifier.answer = build_subscription(state, remaining_time)
+    verifier.result = build_subscription(state, remaining_time)
 
-    run_job(app)
+    execute_job(refresh_subscriptions)
 
     assert (purchase.status, user.is_premium) == (expected_status, is_premium_expected)
 
@@ -79,81 +72,81 @@ def test_pending_payment_follows_store(
     ],
 )
 def test_checks_are_more_frequent_near_period_end(
-    app, verifier, purchase, remaining_time, expected_interval
+    verifier, purchase, remaining_time, expected_interval
 ):
-    verifier.answer = build_subscription(remaining_time=remaining_time)
+    verifier.result = build_subscription(remaining_time=remaining_time)
 
-    run_job(app)
+    execute_job(refresh_subscriptions)
 
     assert purchase.next_check_at == get_current_time() + expected_interval
 
 
 @pytest.mark.usefixtures("purchase")
-def test_repeated_and_parallel_runs_ask_store_once(app, verifier):
-    run_job(app, scheduler_count=3)
-    run_job(app)
+def test_repeated_and_parallel_runs_query_store_once(verifier):
+    run_concurrently([prepare_job(refresh_subscriptions)] * 3)
+    execute_job(refresh_subscriptions)
 
     assert verifier.receipts == ["1000"]
 
 
 @pytest.mark.parametrize("error", [StoreRequestError(), InvalidReceiptError()])
 def test_error_within_paid_period_keeps_premium_and_retries(
-    app, verifier, purchase, female_candidate, error
+    verifier, purchase, female_candidate, error
 ):
-    verifier.answer = error
+    verifier.result = error
 
-    run_job(app)
+    execute_job(refresh_subscriptions)
 
     assert female_candidate.user.is_premium
     assert purchase.next_check_at == get_current_time() + RETRY_INTERVAL
 
 
-def test_rejection_after_period_end_stops_checks(app, verifier, clock, purchase):
-    verifier.answer = InvalidReceiptError()
+def test_rejection_after_period_end_stops_checks(verifier, clock, purchase):
+    verifier.result = InvalidReceiptError()
     clock.shift(timedelta(days=31))
 
-    run_job(app)
+    execute_job(refresh_subscriptions)
 
     assert purchase.next_check_at is None
 
 
-def test_failing_purchase_does_not_stop_others(app, verifier, purchase):
+def test_failing_purchase_does_not_stop_others(verifier, purchase):
     earlier_time = get_current_time() - timedelta(hours=1)
     create_purchase(create_candidate().user, provider_ref="2000", next_check_at=earlier_time)
     renewal = build_subscription(remaining_time=timedelta(days=60))
-    verifier.answer = {"2000": RuntimeError(), "1000": renewal}.get
+    verifier.result = {"2000": RuntimeError(), "1000": renewal}.get
 
-    run_job(app)
+    execute_job(refresh_subscriptions)
 
     assert (verifier.receipts, purchase.period_end) == (["2000", "1000"], renewal.period_end)
 
 
-def test_deleted_account_is_skipped(app, verifier, purchase, female_candidate):
+def test_deleted_account_is_skipped(verifier, purchase, female_candidate):
     female_candidate.user.set_status(AccountStatus.DELETING)
 
-    run_job(app)
+    execute_job(refresh_subscriptions)
 
     assert verifier.receipts == []
 
 
-def test_purchase_without_verifier_stays_due(app, verifier, purchase):
+def test_purchase_without_verifier_stays_due(verifier, purchase):
     purchase.store = Store.GOOGLE_PLAY
 
-    run_job(app)
+    execute_job(refresh_subscriptions)
 
     assert purchase.next_check_at == get_current_time()
 
 
 @pytest.mark.usefixtures("purchase")
-def test_job_holds_no_transaction_during_store_request(app, verifier):
+def test_job_holds_no_transaction_during_store_request(verifier):
     transaction_states = []
 
     def record_transaction_state(receipt):
         transaction_states.append(db.session().in_transaction())
         return build_subscription()
 
-    verifier.answer = record_transaction_state
+    verifier.result = record_transaction_state
 
-    run_job(app)
+    execute_job(refresh_subscriptions)
 
     assert transaction_states == [False]

@@ -121,7 +121,7 @@ def test_access_change_updates_banner_of_other_member(sender, recipient_socket, 
 
 
 @pytest.mark.usefixtures("conversation")
-def test_guardian_learns_only_that_access_ended(test_client, sender):
+def test_end_of_access_emits_only_access_event_to_guardian(test_client, sender):
     guardian_socket = test_client.connect_socket(create_guardian(sender))
 
     set_guardian_access(sender, is_allowed=False)

@@ -35,7 +35,7 @@ def test_parallel_replays_return_one_message(test_client, conversation, sender):
     assert conversation.last_sequence_number == 1
 
 
-def test_send_that_waits_for_block_is_refused(conversation, sender, recipient, sender_socket):
+def test_send_that_waits_for_block_is_rejected(conversation, sender, recipient, sender_socket):
     create_block(recipient, sender)
     update_conversation_closure(recipient, sender.id)
 

@@ -5,7 +5,7 @@ import pytest
 from dev.factories.members import create_candidate, create_guardian
 from dev.factories.pairs import create_message
 
-for_each_receipt = pytest.mark.parametrize("event_name", ["message:delivered", "message:read"])
+each_receipt = pytest.mark.parametrize("event_name", ["message:delivered", "message:read"])
 
 
 def emit_receipt(socket, event_name, conversation, sequence_number=1):
@@ -34,7 +34,7 @@ def test_receipt_covers_incoming_messages_up_to_sequence_number(
     assert has_receipts == [True, False, True, False]
 
 
-@for_each_receipt
+@each_receipt
 def test_repeated_receipt_reaches_sender_once(
     conversation, sender, sender_socket, recipient_socket, event_name
 ):
@@ -46,7 +46,7 @@ def test_repeated_receipt_reaches_sender_once(
     assert sender_socket.list_event_names() == [event_name]
 
 
-@for_each_receipt
+@each_receipt
 def test_receipt_cannot_cover_future_messages(
     conversation, sender, sender_socket, recipient_socket, event_name
 ):
@@ -57,7 +57,7 @@ def test_receipt_cannot_cover_future_messages(
     assert sender_socket.list_payloads(event_name)[0]["sequenceNumber"] == 1
 
 
-@for_each_receipt
+@each_receipt
 def test_closed_conversation_emits_no_receipt_to_sender(
     conversation, sender, sender_socket, recipient_socket, event_name
 ):
@@ -69,7 +69,7 @@ def test_closed_conversation_emits_no_receipt_to_sender(
     assert sender_socket.list_event_names() == []
 
 
-@for_each_receipt
+@each_receipt
 @pytest.mark.parametrize("path_template", ["/chats", "/chats/{}", "/chats/{}/messages"])
 def test_receipt_after_block_changes_no_response_to_blocked_member(
     test_client, conversation, sender, recipient, recipient_socket, event_name, path_template
@@ -84,7 +84,7 @@ def test_receipt_after_block_changes_no_response_to_blocked_member(
     assert test_client.get(path, sender).json == expected_body
 
 
-@for_each_receipt
+@each_receipt
 def test_guardian_cannot_set_receipt(test_client, conversation, recipient, event_name):
     recipient.guardian_chat_access = True
     socket = test_client.connect_socket(create_guardian(recipient))
@@ -92,14 +92,14 @@ def test_guardian_cannot_set_receipt(test_client, conversation, recipient, event
     assert emit_receipt(socket, event_name, conversation)["error"]["code"] == "permission_denied"
 
 
-@for_each_receipt
+@each_receipt
 def test_third_member_cannot_set_receipt(test_client, conversation, event_name):
     socket = test_client.connect_socket(create_candidate())
 
     assert emit_receipt(socket, event_name, conversation)["error"]["code"] == "not_found"
 
 
-def test_sequence_number_beyond_integer_range_is_refused(conversation, recipient_socket):
+def test_sequence_number_beyond_integer_range_is_rejected(conversation, recipient_socket):
     acknowledgement = emit_receipt(recipient_socket, "message:read", conversation, 2**31)
 
     assert acknowledgement["error"]["code"] == "number_too_large"

@@ -137,13 +137,13 @@ def test_send_requires_accepted_interest(conversation, sender, sender_socket, st
     assert acknowledgement["error"]["code"] == "chat_awaiting_acceptance"
 
 
-def test_closed_conversation_refuses_message(conversation, sender_socket):
+def test_closed_conversation_rejects_message(conversation, sender_socket):
     conversation.closed = True
 
     assert send_message(sender_socket, conversation)["error"]["code"] == "chat_closed"
 
 
-def test_refused_message_has_no_effect(conversation, sender_socket, recipient_socket):
+def test_rejected_message_has_no_effect(conversation, sender_socket, recipient_socket):
     conversation.closed = True
 
     send_message(sender_socket, conversation)
@@ -239,12 +239,12 @@ def test_body_is_normalized(conversation, sender_socket, body, expected_body):
         ({"sentAt": "2001-01-01T00:00:00Z"}, "invalid_value"),
     ],
 )
-def test_invalid_field_is_refused(conversation, sender_socket, overrides, expected_code):
+def test_invalid_field_is_rejected(conversation, sender_socket, overrides, expected_code):
     assert send_message(sender_socket, conversation, **overrides)["error"]["code"] == expected_code
 
 
 @pytest.mark.parametrize("payload", [None, "text", 5, [[]]])
-def test_payload_that_is_not_an_object_is_refused(sender_socket, payload):
+def test_payload_that_is_not_an_object_is_rejected(sender_socket, payload):
     assert sender_socket.emit_event("message:send", payload)["error"]["code"] == "invalid_input"
 
 

@@ -55,7 +55,7 @@ def test_answers_set_status(test_client, owner, photo_request, actions, expected
     assert photo_request.status == expected_status
 
 
-def test_denial_prevails_over_parallel_grant(test_client, owner, photo_request):
+def test_denial_overrides_parallel_grant(test_client, owner, photo_request):
     run_concurrently(
         [
             test_client.prepare_request(

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from baytain.database import db
 from baytain.models.blocks import Block
@@ -20,6 +20,7 @@ from dev.factories.pairs import (
     create_photo_request,
 )
 from tests.support.clients import call_server, run_concurrently
+from tests.support.queries import count_rows
 
 
 def prepare_block(test_client, blocker, blocked):
@@ -32,10 +33,6 @@ def block_profile(test_client, blocker, blocked):
 
 def unblock_profile(test_client, blocker, blocked):
     return test_client.delete(f"/blocks/{blocked.id}", blocker)
-
-
-def count_rows(model, **filters):
-    return db.session.scalar(select(func.count(model.id)).filter_by(**filters))
 
 
 def test_block_closes_conversation_and_keeps_interest_accepted(

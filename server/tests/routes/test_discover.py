@@ -10,7 +10,6 @@ from baytain.models.verification import VerificationStatus
 from dev.factories.members import create_candidate, create_guardian
 from dev.factories.pairs import create_block, create_conversation, create_interest
 from dev.factories.photos import create_photo
-from tests.support.clients import call_server
 from tests.support.queries import count_queries
 
 TAGS = list(ValueTag)
@@ -165,7 +164,7 @@ def test_invalid_parameter_is_rejected(test_client, female_candidate, params):
     "verification",
     [VerificationStatus.NONE, VerificationStatus.PENDING, VerificationStatus.REJECTED],
 )
-def test_unverified_viewer_is_refused(test_client, verification):
+def test_unverified_viewer_is_rejected(test_client, verification):
     response = test_client.get("/discover", create_candidate(verification=verification))
 
     assert response.json["code"] == "verification_required"
@@ -211,9 +210,8 @@ def test_query_count_is_independent_of_page_size(test_client, female_candidate):
 def test_profile_views_count_toward_browsing_rate_limit(
     test_client, settings, female_candidate, male_candidate
 ):
-    request = test_client.prepare_request("GET", f"/profiles/{male_candidate.id}", female_candidate)
-    for _ in range(settings.browsing_requests_per_minute):
-        call_server(request)
+    settings.browsing_requests_per_minute = 1
+    test_client.get(f"/profiles/{male_candidate.id}", female_candidate)
 
     response = test_client.get("/discover", female_candidate)
 

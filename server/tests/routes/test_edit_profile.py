@@ -85,11 +85,11 @@ def test_reverification_updates_open_chat_and_profile(
     test_client, female_candidate, male_candidate
 ):
     create_conversation(female_candidate, male_candidate)
-    partner_socket = test_client.connect_socket(male_candidate)
+    other_socket = test_client.connect_socket(male_candidate)
 
     test_client.patch("/profile", female_candidate, json={"displayName": "Zainab"})
 
-    assert set(partner_socket.list_event_names()) == {"conversation:update", "profile:access"}
+    assert set(other_socket.list_event_names()) == {"conversation:update", "profile:access"}
 
 
 def test_underage_edit_stores_no_field(test_client, female_candidate):
@@ -122,7 +122,7 @@ def test_gender_change_before_approval_replaces_hijab_answer(test_client):
 @pytest.mark.parametrize(
     "changes", [{"verification": "verified"}, {"photoVisibility": "all"}, {"completedSteps": 4}]
 )
-def test_field_outside_steps_is_refused(test_client, female_candidate, changes):
+def test_field_outside_steps_is_rejected(test_client, female_candidate, changes):
     response = test_client.patch("/profile", female_candidate, json=changes)
 
     assert response.status_code == 422

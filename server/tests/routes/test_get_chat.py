@@ -9,7 +9,7 @@ from baytain.operations.conversation_state import update_conversation_closure
 from dev.factories.members import create_candidate, create_guardian, create_guardian_link
 from dev.factories.pairs import create_block, create_conversation, create_interest, create_message
 
-for_each_thread_route = pytest.mark.parametrize("suffix", ["", "/messages"])
+each_thread_route = pytest.mark.parametrize("suffix", ["", "/messages"])
 
 
 @pytest.fixture
@@ -157,7 +157,7 @@ def test_both_members_see_banner_exactly_while_guardian_can_read(
     assert own_state["canOwnGuardianRead"] is other_state["canOtherGuardianRead"] is expected
 
 
-@for_each_thread_route
+@each_thread_route
 def test_third_member_cannot_read(test_client, chat_path, suffix):
     assert test_client.get(chat_path + suffix, create_candidate()).status_code == 404
 
@@ -181,7 +181,7 @@ def test_access_from_other_candidate_does_not_carry_over(
     assert response.json["code"] == "guardian_chat_access_disabled"
 
 
-@for_each_thread_route
+@each_thread_route
 def test_guardian_view_is_logged(
     test_client, female_candidate, male_candidate, allowed_guardian, chat_path, suffix
 ):

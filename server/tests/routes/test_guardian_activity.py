@@ -141,7 +141,7 @@ def test_blocker_is_named_only_if_thread_exists(
     assert entry["otherMemberName"] == expected_name
 
 
-def test_log_outlasts_link(test_client, female_candidate, male_candidate, guardian):
+def test_log_is_kept_after_link_ends(test_client, female_candidate, male_candidate, guardian):
     create_activity(female_candidate, guardian, male_candidate)
 
     test_client.delete(get_link_path(female_candidate, guardian), guardian)

@@ -55,7 +55,7 @@ def test_deleted_guardian_is_not_named(test_client, guardian, female_candidate):
 
 
 @pytest.mark.usefixtures("guardian_interest")
-def test_replay_for_another_candidate_is_refused(
+def test_replay_for_another_candidate_is_rejected(
     test_client, guardian, second_candidate, male_candidate
 ):
     response = send_interest(
@@ -65,7 +65,7 @@ def test_replay_for_another_candidate_is_refused(
     assert response.status_code == 404
 
 
-def test_withdrawal_for_another_candidate_is_refused(
+def test_withdrawal_for_another_candidate_is_rejected(
     test_client, guardian, guardian_interest, second_candidate
 ):
     response = test_client.post(

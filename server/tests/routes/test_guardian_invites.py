@@ -2,9 +2,7 @@ import re
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select
 
-from baytain.database import db
 from baytain.models.guardians import GuardianLink, GuardianLinkStatus
 from baytain.models.profiles import AccountStatus
 from baytain.operations import guardian_invites
@@ -12,6 +10,7 @@ from dev.factories.guardians import create_invite
 from dev.factories.members import create_candidate, create_guardian, create_staff
 from tests.support.clients import call_server, run_concurrently
 from tests.support.notifications import list_notification_kinds
+from tests.support.queries import count_rows
 
 UNKNOWN_CODE = "ZZZZ9999"
 
@@ -23,10 +22,6 @@ def prepare_redemption(test_client, guardian, code):
 
 def redeem_code(test_client, guardian, code):
     return call_server(prepare_redemption(test_client, guardian, code))
-
-
-def count_links(status):
-    return db.session.scalar(select(func.count(GuardianLink.id)).filter_by(status=status))
 
 
 def create_guardian_with_candidates(count):
@@ -84,7 +79,7 @@ def test_parallel_requests_leave_one_open_code(test_client, female_candidate):
     responses = run_concurrently([request] * 4)
 
     assert {response.status_code for response in responses} == {200}
-    assert count_links(GuardianLinkStatus.OPEN) == 1
+    assert count_rows(GuardianLink, status=GuardianLinkStatus.OPEN) == 1
 
 
 def test_incomplete_profile_cannot_invite(test_client):
@@ -122,7 +117,7 @@ def test_candidate_can_have_several_guardians(test_client, female_candidate, gua
 
     redeem_code(test_client, guardian, invite.code)
 
-    assert count_links(GuardianLinkStatus.ACTIVE) == 2
+    assert count_rows(GuardianLink, status=GuardianLinkStatus.ACTIVE) == 2
 
 
 @pytest.mark.parametrize(
@@ -170,7 +165,7 @@ def test_expired_code_creates_no_link(test_client, clock, guardian, invite, elap
     response = redeem_code(test_client, guardian, invite.code)
 
     assert response.json["code"] == "invite_code_expired"
-    assert count_links(GuardianLinkStatus.ACTIVE) == 0
+    assert count_rows(GuardianLink, status=GuardianLinkStatus.ACTIVE) == 0
 
 
 def test_code_is_single_use(test_client, guardian, invite):
@@ -266,7 +261,7 @@ def test_parallel_redemptions_do_not_exceed_candidate_limit(test_client):
 
     run_concurrently([prepare_redemption(test_client, guardian, code) for code in codes])
 
-    assert count_links(GuardianLinkStatus.ACTIVE) == 5
+    assert count_rows(GuardianLink, status=GuardianLinkStatus.ACTIVE) == 5
 
 
 def test_replacement_does_not_revoke_concurrently_activated_link(

@@ -12,14 +12,10 @@ from baytain.schemas.profile_steps import ProfileChanges
 from dev.factories.guardians import create_invite
 from dev.factories.members import create_candidate, create_guardian, create_staff
 from dev.factories.pairs import create_conversation
-from tests.support.chat import list_stored_messages
+from tests.support.chat import list_message_kinds
 from tests.support.clients import run_concurrently
 from tests.support.guardians import get_link_path
 from tests.support.notifications import list_notification_kinds
-
-
-def list_message_kinds():
-    return [message.kind for message in list_stored_messages()]
 
 
 @pytest.fixture
@@ -99,7 +95,7 @@ def test_chat_access_stays_while_other_link_is_active(test_client, candidate, li
     assert list_message_kinds() == []
 
 
-def test_link_beside_suspended_guardian_adds_notice(test_client, candidate, guardian):
+def test_new_link_adds_notice_if_other_guardian_is_suspended(test_client, candidate, guardian):
     guardian.set_status(AccountStatus.BLOCKED)
     body = {"code": create_invite(candidate).code, "relationship": "aunt"}
 

@@ -32,7 +32,9 @@ def test_cursor_continues_with_older_interest(test_client, clock, female_candida
     assert [item["id"] for item in response.json["items"]] == [str(older_interest.id)]
 
 
-def test_expired_interest_leaves_received(test_client, clock, female_candidate, male_candidate):
+def test_expired_interest_is_omitted_from_received(
+    test_client, clock, female_candidate, male_candidate
+):
     create_interest(male_candidate, female_candidate)
 
     clock.shift(timedelta(days=30))
@@ -59,7 +61,7 @@ def test_locked_sender_has_only_minimal_fields(test_client, female_candidate):
     assert set(item["otherProfile"]) == {"access", "id", "initial", "age", "country", "interest"}
 
 
-def test_blocked_member_leaves_sent(test_client, female_candidate, male_candidate):
+def test_blocked_member_is_omitted_from_sent(test_client, female_candidate, male_candidate):
     create_interest(female_candidate, male_candidate, InterestStatus.DECLINED)
 
     create_block(male_candidate, female_candidate)

@@ -1,18 +1,13 @@
 import pytest
-from sqlalchemy import func, select
 
-from baytain.database import db
 from baytain.models.chat import Conversation
-from baytain.models.interests import InterestStatus
+from baytain.models.interests import Interest, InterestStatus
 from baytain.models.profile_options import Gender
 from dev.factories.members import create_candidate, create_guardian
 from dev.factories.pairs import create_interest
 from tests.support.clients import run_concurrently
-from tests.support.interests import count_stored_interests, create_sent_interests, prepare_send
-
-
-def count_conversations():
-    return db.session.scalar(select(func.count(Conversation.id)))
+from tests.support.interests import create_sent_interests, prepare_send
+from tests.support.queries import count_rows
 
 
 def test_parallel_sends_of_candidate_and_guardian_share_daily_limit(test_client, female_candidate):
@@ -28,7 +23,7 @@ def test_parallel_sends_of_candidate_and_guardian_share_daily_limit(test_client,
     )
 
     assert sorted(response.status_code for response in responses) == [200, 422, 422, 422]
-    assert count_stored_interests() == 5
+    assert count_rows(Interest) == 5
 
 
 def test_crossed_interests_direct_second_sender_to_received(
@@ -74,7 +69,7 @@ def test_only_one_of_accept_and_competing_action_succeeds(
     )
 
     assert sorted(response.status_code for response in responses) == [200, 422]
-    assert count_conversations() == int(interest.status is InterestStatus.ACCEPTED)
+    assert count_rows(Conversation) == int(interest.status is InterestStatus.ACCEPTED)
 
 
 def test_parallel_accepts_create_one_conversation(test_client, female_candidate, male_candidate):
@@ -85,4 +80,4 @@ def test_parallel_accepts_create_one_conversation(test_client, female_candidate,
     )
 
     assert {response.status_code for response in responses} == {200}
-    assert count_conversations() == 1
+    assert count_rows(Conversation) == 1

@@ -17,7 +17,7 @@ from tests.support.notifications import (
 from tests.support.queries import count_queries
 
 
-def notify_of_interest(recipient, sender):
+def send_interest_notification(recipient, sender):
     send_notification(recipient, NotificationKind.INTEREST_RECEIVED, other_profile_id=sender.id)
 
 
@@ -75,7 +75,7 @@ def test_guardian_receives_only_shared_kinds(test_client, female_candidate):
 def test_name_follows_current_access(
     test_client, female_candidate, sender_attributes, expected_name
 ):
-    notify_of_interest(female_candidate, create_candidate(Gender.MALE, **sender_attributes))
+    send_interest_notification(female_candidate, create_candidate(Gender.MALE, **sender_attributes))
 
     [item] = list_notifications(test_client, female_candidate)
 
@@ -96,7 +96,7 @@ def test_hidden_member_is_absent_from_list_and_badge(
     test_client, female_candidate, male_candidate, hide_sender
 ):
     guardian = create_guardian(female_candidate)
-    notify_of_interest(female_candidate, male_candidate)
+    send_interest_notification(female_candidate, male_candidate)
 
     hide_sender(male_candidate, female_candidate)
 
@@ -111,8 +111,8 @@ def test_revoked_guardian_keeps_only_other_candidates(
     second_candidate = create_candidate(Gender.FEMALE, display_name="Hana")
     guardian = create_guardian(second_candidate)
     link = create_guardian_link(female_candidate, guardian)
-    notify_of_interest(female_candidate, male_candidate)
-    notify_of_interest(second_candidate, male_candidate)
+    send_interest_notification(female_candidate, male_candidate)
+    send_interest_notification(second_candidate, male_candidate)
 
     link.status = GuardianLinkStatus.REVOKED
 
@@ -132,7 +132,7 @@ def test_mark_read_changes_one_notification(test_client, female_candidate):
 
 
 def test_notification_of_another_user_stays_unread(test_client, female_candidate, male_candidate):
-    notify_of_interest(female_candidate, male_candidate)
+    send_interest_notification(female_candidate, male_candidate)
     [item] = list_notifications(test_client, female_candidate)
 
     test_client.post(f"/notifications/{item['id']}/read", male_candidate)
@@ -145,7 +145,7 @@ def test_mark_all_read_changes_only_own_notifications(
 ):
     guardian = create_guardian(female_candidate)
     send_notification(female_candidate, NotificationKind.VERIFICATION_APPROVED)
-    notify_of_interest(female_candidate, male_candidate)
+    send_interest_notification(female_candidate, male_candidate)
 
     test_client.post("/notifications/read", guardian)
 
@@ -155,7 +155,7 @@ def test_mark_all_read_changes_only_own_notifications(
 
 def test_query_count_is_independent_of_page_size(test_client, female_candidate):
     for _ in range(10):
-        notify_of_interest(female_candidate, create_candidate(Gender.MALE))
+        send_interest_notification(female_candidate, create_candidate(Gender.MALE))
 
     query_counts = {
         count_queries(

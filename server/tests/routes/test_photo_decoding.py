@@ -19,7 +19,7 @@ ACCEPTED_FILES = {
     ),
 }
 
-REFUSED_FILES = {
+REJECTED_FILES = {
     "empty": (lambda: b"", "file_empty"),
     "truncated-jpeg": (lambda: read_portrait("female-01")[:5000], "image_corrupt"),
     "truncated-heic": (lambda: encode_image(image_format="HEIF")[:-20], "image_corrupt"),
@@ -68,9 +68,9 @@ def test_image_is_decoded_by_content(test_client, female_candidate, file_type):
     assert (image.format, image.mode, image.size) == ("JPEG", "RGB", (60, 40))
 
 
-@pytest.mark.parametrize("file_type", REFUSED_FILES)
-def test_refusal_names_its_cause(test_client, female_candidate, file_type):
-    create_content, expected_code = REFUSED_FILES[file_type]
+@pytest.mark.parametrize("file_type", REJECTED_FILES)
+def test_rejected_file_has_specific_error_code(test_client, female_candidate, file_type):
+    create_content, expected_code = REJECTED_FILES[file_type]
 
     response = upload_content(test_client, female_candidate, create_content())
 

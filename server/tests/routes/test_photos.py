@@ -32,7 +32,7 @@ def list_orders_and_ids(profile):
     return [(photo.order, photo.id) for photo in list_photos(profile.id)]
 
 
-def test_seventh_photo_is_refused_and_stores_no_file(test_client, settings, female_candidate):
+def test_seventh_photo_is_rejected_and_stores_no_file(test_client, settings, female_candidate):
     create_photo_ids(female_candidate, count=6)
 
     response = upload_photo(test_client, female_candidate)
@@ -71,22 +71,19 @@ def test_full_storage_leaves_no_partial_record(
     assert (list_photos(female_candidate.id), list_stored_files(settings)) == ([], set())
 
 
-def exhaust_upload_limit(test_client, member):
-    for _ in range(30):
-        upload_photo(test_client, member)
-
-
-def test_upload_rate_is_limited_per_user(test_client, female_candidate, male_candidate):
-    exhaust_upload_limit(test_client, female_candidate)
+def test_upload_rate_is_limited_per_user(test_client, settings, female_candidate, male_candidate):
+    settings.uploads_per_hour = 1
+    upload_photo(test_client, female_candidate)
 
     responses = [upload_photo(test_client, member) for member in (female_candidate, male_candidate)]
 
     assert [response.status_code for response in responses] == [429, 200]
 
 
-def test_upload_rate_limit_does_not_block_removal(test_client, female_candidate):
+def test_upload_rate_limit_does_not_block_removal(test_client, settings, female_candidate):
     [photo_id] = create_photo_ids(female_candidate, count=1)
-    exhaust_upload_limit(test_client, female_candidate)
+    settings.uploads_per_hour = 1
+    upload_photo(test_client, female_candidate)
 
     response = test_client.delete(f"/photos/{photo_id}", female_candidate)
 

@@ -1,8 +1,6 @@
 import pytest
-from sqlalchemy import select
 
-from baytain.database import db
-from baytain.models.chat import Message, MessageKind
+from baytain.models.chat import MessageKind
 from baytain.models.profiles import AccountStatus
 from baytain.models.shortlist import ShortlistEntry
 from dev.factories.members import create_candidate, create_guardian
@@ -13,11 +11,8 @@ from dev.factories.pairs import (
     create_photo_request,
 )
 from dev.factories.rows import insert_row
+from tests.support.chat import list_message_kinds
 from tests.support.clients import run_concurrently
-
-
-def list_message_kinds():
-    return db.session.scalars(select(Message.kind).order_by(Message.sequence_number)).all()
 
 
 @pytest.mark.parametrize(

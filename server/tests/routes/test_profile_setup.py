@@ -1,14 +1,13 @@
 from datetime import UTC, datetime
 
 import pytest
-from sqlalchemy import func, select
 
-from baytain.database import db
 from baytain.models.accounts import Role
 from baytain.models.profiles import Profile
 from baytain.models.value_tags import ValueTag
 from dev.factories.members import create_user
 from tests.support.clients import run_concurrently
+from tests.support.queries import count_rows
 
 STEP_BODIES = {
     "basics": {
@@ -44,10 +43,6 @@ def save_steps_through(test_client, member, last_step, **overrides):
     for step in steps[: steps.index(last_step)]:
         save_step(test_client, member, step)
     return save_step(test_client, member, last_step, **overrides)
-
-
-def count_profiles():
-    return db.session.scalar(select(func.count(Profile.id)))
 
 
 @pytest.mark.parametrize(("expected_count", "step"), list(enumerate(STEP_BODIES, start=1)))
@@ -111,7 +106,7 @@ def test_parallel_first_steps_both_succeed_with_one_profile(test_client, new_can
     responses = run_concurrently(requests)
 
     assert {response.status_code for response in responses} == {200}
-    assert count_profiles() == 1
+    assert count_rows(Profile) == 1
 
 
 @pytest.mark.parametrize("role", [None, Role.GUARDIAN, Role.STAFF])
@@ -146,7 +141,7 @@ def test_birth_date_is_checked_against_server_date(
 def test_underage_birth_date_is_not_stored(test_client, new_candidate):
     save_step(test_client, new_candidate, "basics", dob=f"{datetime.now(UTC).year - 17}-01-01")
 
-    assert count_profiles() == 0
+    assert count_rows(Profile) == 0
 
 
 @pytest.mark.parametrize(

@@ -28,11 +28,11 @@ def submit_receipt(test_client, member, **overrides):
 def submit_concurrently(test_client, verifier, members):
     barrier = Barrier(len(members))
 
-    def answer_after_barrier(receipt):
+    def respond_after_barrier(receipt):
         barrier.wait()
         return build_subscription()
 
-    verifier.answer = answer_after_barrier
+    verifier.result = respond_after_barrier
     return run_concurrently(
         [
             test_client.prepare_request("POST", "/purchases", member, json=RECEIPT_BODY)
@@ -45,7 +45,7 @@ def list_purchase_statuses():
     return sorted(db.session.scalars(select(Purchase.status)))
 
 
-def test_purchase_stores_the_answer_of_the_store(test_client, verifier, female_candidate):
+def test_purchase_is_saved_from_store_response(test_client, verifier, female_candidate):
     response = submit_receipt(test_client, female_candidate)
 
     purchase = db.session.scalars(select(Purchase)).one()
@@ -55,7 +55,7 @@ def test_purchase_stores_the_answer_of_the_store(test_client, verifier, female_c
         2990,
         "KWD",
     )
-    assert female_candidate.user.premium_until == purchase.period_end == verifier.answer.period_end
+    assert female_candidate.user.premium_until == purchase.period_end == verifier.result.period_end
 
 
 @pytest.mark.parametrize(("elapsed_days", "expected_limit"), [(29, 20), (30, 5)])
@@ -93,7 +93,7 @@ def test_restore_of_ended_subscription_ends_premium(
     test_client, verifier, female_candidate, remaining_days
 ):
     submit_receipt(test_client, female_candidate)
-    verifier.answer = build_subscription(SubscriptionState.ENDED, timedelta(days=remaining_days))
+    verifier.result = build_subscription(SubscriptionState.ENDED, timedelta(days=remaining_days))
 
     response = submit_receipt(test_client, female_candidate)
 
@@ -103,7 +103,7 @@ def test_restore_of_ended_subscription_ends_premium(
 
 def test_ended_subscription_leaves_another_active(test_client, verifier, female_candidate):
     active_purchase = create_purchase(female_candidate.user)
-    verifier.answer = build_subscription(SubscriptionState.ENDED, timedelta(days=-1))
+    verifier.result = build_subscription(SubscriptionState.ENDED, timedelta(days=-1))
 
     submit_receipt(test_client, female_candidate)
 
@@ -111,7 +111,7 @@ def test_ended_subscription_leaves_another_active(test_client, verifier, female_
 
 
 def test_pending_payment_grants_nothing(test_client, verifier, female_candidate):
-    verifier.answer = build_subscription(SubscriptionState.PENDING)
+    verifier.result = build_subscription(SubscriptionState.PENDING)
 
     response = submit_receipt(test_client, female_candidate)
 
@@ -121,7 +121,7 @@ def test_pending_payment_grants_nothing(test_client, verifier, female_candidate)
 def test_summary_has_limits_and_own_pending_state(
     test_client, verifier, female_candidate, male_candidate
 ):
-    verifier.answer = build_subscription(SubscriptionState.PENDING, remaining_time=None)
+    verifier.result = build_subscription(SubscriptionState.PENDING, remaining_time=None)
 
     submit_receipt(test_client, female_candidate)
 
@@ -135,7 +135,7 @@ def test_summary_has_limits_and_own_pending_state(
 
 def test_rejected_receipt_records_failure_only(test_client, verifier, female_candidate):
     active_purchase = create_purchase(female_candidate.user)
-    verifier.answer = InvalidReceiptError()
+    verifier.result = InvalidReceiptError()
 
     response = submit_receipt(test_client, female_candidate)
 
@@ -152,7 +152,7 @@ def test_failed_payment_records_failure_only(test_client, female_candidate):
 
 
 def test_store_outage_records_nothing(test_client, verifier, female_candidate):
-    verifier.answer = StoreRequestError()
+    verifier.result = StoreRequestError()
 
     response = submit_receipt(test_client, female_candidate)
 
@@ -176,7 +176,7 @@ def test_relative_can_subscribe_after_expiry_on_same_store_account(
 ):
     submit_receipt(test_client, female_candidate)
     clock.shift(timedelta(days=31))
-    verifier.answer = build_subscription()
+    verifier.result = build_subscription()
 
     submit_receipt(test_client, male_candidate)
 
@@ -190,7 +190,7 @@ def test_no_connection_is_held_during_store_request(test_client, verifier, femal
         connection_counts.append(db.engine.pool.checkedout())
         return build_subscription()
 
-    verifier.answer = record_connection_count
+    verifier.result = record_connection_count
 
     submit_receipt(test_client, female_candidate)
 

@@ -43,7 +43,7 @@ def test_parallel_registrations_leave_one_holder(test_client, female_candidate, 
 
 
 @pytest.mark.parametrize("push_token", ["", "a\x00b", "a" * 2049], ids=["empty", "nul", "long"])
-def test_malformed_token_is_refused(test_client, female_candidate, push_token):
+def test_malformed_token_is_rejected(test_client, female_candidate, push_token):
     response = test_client.put("/push-token", female_candidate, json={"pushToken": push_token})
 
     assert response.status_code == 422

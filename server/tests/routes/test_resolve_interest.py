@@ -58,7 +58,7 @@ def test_event_reaches_only_the_pair(test_client, members, interest, action, par
 
 
 @pytest.mark.parametrize(("action", "party"), ACTIONS)
-def test_expired_interest_is_refused(test_client, clock, members, interest, action, party):
+def test_expired_interest_is_rejected(test_client, clock, members, interest, action, party):
     clock.shift(timedelta(days=30))
 
     response = test_client.post(f"/interests/{interest.id}/{action}", members[party])
@@ -77,7 +77,7 @@ def test_expired_interest_is_refused(test_client, clock, members, interest, acti
         (InterestStatus.WITHDRAWN, "decline", "recipient"),
     ],
 )
-def test_resolved_interest_is_refused(test_client, members, interest, status, action, party):
+def test_resolved_interest_is_rejected(test_client, members, interest, status, action, party):
     interest.status = status
 
     response = test_client.post(f"/interests/{interest.id}/{action}", members[party])
@@ -94,7 +94,7 @@ def test_resolved_interest_is_refused(test_client, members, interest, status, ac
         *[(action, "unrelated") for action in STATUS_BY_ACTION],
     ],
 )
-def test_wrong_party_is_refused(test_client, members, interest, action, party):
+def test_wrong_party_is_rejected(test_client, members, interest, action, party):
     response = test_client.post(f"/interests/{interest.id}/{action}", members[party])
 
     assert response.status_code == 404
@@ -117,7 +117,7 @@ def test_acceptance_reveals_locked_sender(test_client, members, interest):
 @pytest.mark.parametrize(
     ("party", "expected_code"), [("recipient", "verification_required"), ("sender", "not_found")]
 )
-def test_acceptance_is_refused_during_reverification(
+def test_acceptance_is_rejected_during_reverification(
     test_client, members, interest, party, expected_code
 ):
     members[party].verification = VerificationStatus.PENDING

@@ -48,7 +48,7 @@ def test_owner_socket_receives_request(test_client, owner, male_candidate):
     assert socket.list_payloads("photo-request:update") == [{}]
 
 
-def test_guardians_learn_nothing_of_request(test_client, owner, male_candidate):
+def test_request_emits_nothing_to_guardians(test_client, owner, male_candidate):
     sockets = [
         test_client.connect_socket(create_guardian(member)) for member in (owner, male_candidate)
     ]
@@ -124,7 +124,7 @@ def test_ineligible_owner_is_rejected(
     assert list_statuses() == []
 
 
-def test_accepted_pair_can_ask_locked_owner(test_client, owner, male_candidate):
+def test_accepted_pair_can_send_request_to_locked_owner(test_client, owner, male_candidate):
     owner.locked = True
     create_conversation(male_candidate, owner)
 

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from baytain.database import db
 from baytain.models.guardians import GuardianAction, GuardianActivity
@@ -14,11 +14,7 @@ from dev.factories.members import create_candidate, create_guardian
 from dev.factories.pairs import create_block
 from dev.factories.shortlist import create_shortlist_entry
 from tests.support.clients import run_concurrently
-from tests.support.queries import count_queries
-
-
-def count_rows(model):
-    return db.session.scalar(select(func.count(model.id)))
+from tests.support.queries import count_queries, count_rows
 
 
 def test_entries_are_listed_newest_first(test_client, female_candidate):

@@ -103,7 +103,7 @@ def test_removing_last_photo_rejects_pending_submission(
     assert (submission.status, submission.id_image_key) == ("rejected", None)
 
 
-def test_photo_of_other_profile_is_refused(resolve_report, report, female_candidate):
+def test_photo_of_other_profile_is_rejected(resolve_report, report, female_candidate):
     response = resolve_report(report, "remove-photos", create_photo(female_candidate))
 
     assert (response.json["code"], report.status) == ("photo_already_removed", "open")

@@ -28,7 +28,7 @@ def request_every_staff_route(app, test_client, member):
         (lambda: create_user(role=Role.STAFF, status=AccountStatus.BLOCKED), "account_blocked"),
     ],
 )
-def test_every_staff_route_refuses_non_staff(app, test_client, create_member, expected_code):
+def test_every_staff_route_rejects_non_staff(app, test_client, create_member, expected_code):
     responses = request_every_staff_route(app, test_client, create_member())
 
     assert {response.json["code"] for response in responses} == {expected_code}

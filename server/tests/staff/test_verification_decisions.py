@@ -37,7 +37,7 @@ def test_member_reads_reject_reason_and_note(test_client, pending_candidate, sen
 
 
 @pytest.mark.parametrize("body", [{"reason": None}, {"reason": "other"}, {"note": "a" * 301}])
-def test_invalid_rejection_is_refused(submission, send_decision, body):
+def test_invalid_rejection_is_rejected(submission, send_decision, body):
     response = send_decision("reject", **body)
 
     assert (response.status_code, submission.status) == (422, "pending")
@@ -113,7 +113,7 @@ def test_decision_and_next_review_are_audited(send_decision, decision, expected_
     ("field_name", "value"),
     [("display_name", "Hana"), ("dob", date(1990, 5, 5)), ("gender", Gender.MALE)],
 )
-def test_decision_on_outdated_identity_is_refused(
+def test_decision_on_outdated_identity_is_rejected(
     test_client, staff, pending_candidate, submission, decision, field_name, value
 ):
     request = prepare_decision(test_client, staff, submission, decision)

@@ -42,31 +42,31 @@ def test_each_view_is_audited(test_client, document_url, expected_action):
     assert list_audit_actions() == [expected_action, expected_action]
 
 
-def test_url_of_member_is_refused(test_client, pending_candidate, submission, resource_type):
+def test_url_of_member_is_rejected(test_client, pending_candidate, submission, resource_type):
     url = create_signed_url(resource_type, UrlClaims(submission.id, pending_candidate.user_id))
 
     assert test_client.get(url).status_code == 404
 
 
-def test_url_is_refused_after_decision(test_client, document_url, send_decision):
+def test_url_is_rejected_after_decision(test_client, document_url, send_decision):
     send_decision("approve")
 
     assert test_client.get(document_url).status_code == 404
 
 
-def test_url_of_inactive_reviewer_is_refused(test_client, staff, document_url):
+def test_url_of_inactive_reviewer_is_rejected(test_client, staff, document_url):
     staff.set_status(AccountStatus.DELETING)
 
     assert test_client.get(document_url).status_code == 404
 
 
-def test_url_is_refused_after_member_deletion(test_client, pending_candidate, document_url):
+def test_url_is_rejected_after_member_deletion(test_client, pending_candidate, document_url):
     pending_candidate.user.set_status(AccountStatus.DELETING)
 
     assert test_client.get(document_url).status_code == 404
 
 
-def test_expired_url_is_refused(test_client, clock, document_url):
+def test_expired_url_is_rejected(test_client, clock, document_url):
     clock.shift(SIGNED_URL_LIFETIME + timedelta(seconds=1))
 
     assert test_client.get(document_url).status_code == 404

@@ -21,3 +21,7 @@ def send_message(socket, conversation, **overrides):
 
 def list_stored_messages():
     return list(db.session.scalars(select(Message).order_by(Message.sequence_number)))
+
+
+def list_message_kinds():
+    return [message.kind for message in list_stored_messages()]

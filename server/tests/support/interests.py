@@ -1,9 +1,6 @@
 from uuid import uuid4
 
-from sqlalchemy import func, select
-
-from baytain.database import db
-from baytain.models.interests import Interest, InterestStatus
+from baytain.models.interests import InterestStatus
 from dev.factories.members import create_candidate
 from dev.factories.pairs import create_interest
 from tests.support.clients import call_server
@@ -28,7 +25,3 @@ def list_interests(test_client, member, category, **options):
 def create_sent_interests(sender, count, status=InterestStatus.PENDING):
     for _ in range(count):
         create_interest(sender, create_candidate(sender.gender.opposite), status)
-
-
-def count_stored_interests():
-    return db.session.scalar(select(func.count(Interest.id)))

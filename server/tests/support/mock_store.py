@@ -13,6 +13,7 @@ from baytain.adapters.receipts import Price, StoreSubscription, SubscriptionStat
 from baytain.clock import get_current_time
 from baytain.models.purchases import Store
 from tests.support.local_servers import LOOPBACK_HOST
+from tests.support.waiting import TIMEOUT_SECONDS
 
 
 class MockStore:
@@ -42,6 +43,7 @@ def get_route(request):
 @contextmanager
 def run_mock_store(monkeypatch):
     monkeypatch.setenv("no_proxy", LOOPBACK_HOST)
+    monkeypatch.setattr("baytain.adapters.store_requests.STORE_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
     store = MockStore()
     Thread(target=store.server.serve_forever, kwargs={"poll_interval": 0.01}).start()
     yield store
@@ -54,18 +56,18 @@ def build_subscription(state=SubscriptionState.ACTIVE, remaining_time=timedelta(
 
 
 class StubVerifier:
-    """Answers each receipt with answer: a subscription, an error, or a function of the receipt."""
+    """Returns or raises result: a subscription, an error, or a function of the receipt."""
 
     def __init__(self):
-        self.answer = build_subscription()
+        self.result = build_subscription()
         self.receipts = []
 
     def verify_receipt(self, receipt, user_id):
         self.receipts.append(receipt)
-        answer = self.answer(receipt) if callable(self.answer) else self.answer
-        if isinstance(answer, Exception):
-            raise answer
-        return answer
+        result = self.result(receipt) if callable(self.result) else self.result
+        if isinstance(result, Exception):
+            raise result
+        return result
 
 
 def install_stub_verifier(adapters):

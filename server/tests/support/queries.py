@@ -1,4 +1,4 @@
-from sqlalchemy import event
+from sqlalchemy import event, func, select
 
 from baytain.database import db
 from tests.support.clients import call_server
@@ -18,3 +18,7 @@ def count_queries(prepared_request):
     finally:
         event.remove(db.engine, "before_cursor_execute", record_statement)
     return len(statements)
+
+
+def count_rows(model, **filters):
+    return db.session.scalar(select(func.count(model.id)).filter_by(**filters))
