@@ -1,4 +1,4 @@
-import { pressButton } from '../support/buttons';
+import { pressButton, pressDialogButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { abortRequests } from '../support/network';
 import {
@@ -73,7 +73,7 @@ test('edit profile', async ({ api, captureScreen, openApp, t }) => {
   await captureScreen(page, 'edit-profile-identity-dialog');
 
   await page.context().setOffline(true);
-  await pressButton(page, t('profileSetup.edit.identityWarning.confirm'));
+  await pressDialogButton(page, t('profileSetup.edit.identityWarning.confirm'));
   await expect(page.getByText(t('profileSetup.edit.waiting'))).toBeVisible();
   await captureScreen(page, 'edit-profile-waiting');
 });
