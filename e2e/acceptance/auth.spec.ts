@@ -1,9 +1,11 @@
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { abortRequests } from '../support/network';
 import {
   chooseCandidateRole,
   chooseGuardianRole,
   createEmailAddress,
+  createNewAccount,
   createPhoneNumber,
   enterSentCode,
   getCodeField,
@@ -167,4 +169,27 @@ test('the next account on the phone starts at its first screen', async ({
   await signInByEmail(page, t, api, createEmailAddress());
 
   await expect(getRoleCard(page, t, 'guardian')).toBeVisible();
+});
+
+test.describe('with large text', () => {
+  test.use({ fontScale: 2, isMobile: true });
+
+  test('consent scrolls to the first unchecked declaration', async ({
+    api,
+    openApp,
+    t,
+  }) => {
+    const page = await openApp(await createNewAccount(api));
+    await getRoleCard(page, t, 'candidate').click();
+    await page.getByRole('link').last().scrollIntoViewIfNeeded();
+    await expect(page.getByRole('checkbox').first()).not.toBeInViewport({
+      ratio: 1,
+    });
+
+    await pressButton(page, t('auth.consent.submit'));
+
+    await expect(page.getByRole('checkbox').first()).toBeInViewport({
+      ratio: 1,
+    });
+  });
 });

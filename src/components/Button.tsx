@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import {
   colors,
+  COMPACT_MAX_FONT_SCALE,
   MIN_TOUCH_TARGET_SIZE,
   radii,
   spacing,
@@ -42,6 +43,8 @@ type Props = {
   icon?: LucideIcon;
   isBusy?: boolean;
   isDisabled?: boolean;
+  /** Limits the font scale of a button that does not scroll, so that the content stays visible. */
+  isPinned?: boolean;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -55,6 +58,7 @@ export default function Button({
   icon,
   isBusy = false,
   isDisabled = false,
+  isPinned = false,
   accessibilityLabel = label,
   style,
 }: Props) {
@@ -86,6 +90,7 @@ export default function Button({
           variant={isText ? 'label' : 'section'}
           color={palette.label}
           isCentered
+          maxFontSizeMultiplier={isPinned ? COMPACT_MAX_FONT_SCALE : undefined}
           style={styles.label}
         >
           {label}

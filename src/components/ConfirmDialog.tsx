@@ -4,7 +4,7 @@ import Button from './Button';
 import ButtonRow from './ButtonRow';
 import Dialog, { type DialogProps } from './Dialog';
 
-type Props = DialogProps & {
+type Props = Omit<DialogProps, 'footer'> & {
   confirmLabel: string;
   cancelLabel?: string;
   error?: string;
@@ -33,24 +33,32 @@ export default function ConfirmDialog({
   }
 
   return (
-    <Dialog {...dialogProps}>
+    <Dialog
+      {...dialogProps}
+      footer={
+        <>
+          {error ? <Banner tone="error" message={error} isPinned /> : null}
+          <ButtonRow>
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant="neutral"
+              size="compact"
+              isPinned
+              onPress={dialogProps.onClose}
+            />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              size="compact"
+              isPinned
+              isBusy={isBusy}
+              onPress={confirmWhileOpen}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
       {children}
-      {error ? <Banner tone="error" message={error} /> : null}
-      <ButtonRow>
-        <Button
-          label={cancelLabel ?? t('common.cancel')}
-          variant="neutral"
-          size="compact"
-          onPress={dialogProps.onClose}
-        />
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'destructive' : 'primary'}
-          size="compact"
-          isBusy={isBusy}
-          onPress={confirmWhileOpen}
-        />
-      </ButtonRow>
     </Dialog>
   );
 }

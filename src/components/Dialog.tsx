@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -19,6 +19,8 @@ export type DialogProps = PropsWithChildren<{
   title: string;
   message?: string;
   icon?: LucideIcon;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
   onClose: () => void;
 }>;
 
@@ -27,6 +29,7 @@ export default function Dialog({
   title,
   message,
   icon,
+  footer,
   onClose,
   children,
 }: DialogProps) {
@@ -96,6 +99,11 @@ export default function Dialog({
             </View>
             {children}
           </ScrollView>
+          {footer && (
+            <View style={[styles.footer, isLargeText && styles.borderedFooter]}>
+              {footer}
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -124,6 +132,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { gap: 20, padding: 22 },
+  footer: { gap: spacing.md, paddingHorizontal: 22, paddingBottom: 22 },
+  borderedFooter: {
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.borderCard,
+  },
   narrowGutter: { paddingHorizontal: spacing.md },
   heading: { alignItems: 'center', gap: spacing.sm },
   text: { alignSelf: 'stretch' },

@@ -3,7 +3,6 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
-import { useIsLargeText } from '../hooks/useIsLargeText';
 import Button from './Button';
 import IconCircle from './IconCircle';
 import RowText from './RowText';
@@ -25,7 +24,6 @@ type Props = Pick<SheetProps, 'isOpen' | 'title' | 'message' | 'onClose'> & {
 /** Runs the chosen item after the sheet has closed, because iOS cannot present two modals at once. */
 export default function MenuSheet({ items, ...sheetProps }: Props) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const chosenItemRef = useRef<MenuItem>(null);
 
   function chooseItem(item: MenuItem) {
@@ -50,13 +48,11 @@ export default function MenuSheet({ items, ...sheetProps }: Props) {
             onPress={() => chooseItem(item)}
             style={styles.item}
           >
-            {!isLargeText && (
-              <IconCircle
-                icon={item.icon}
-                tone={item.isDestructive ? 'primary' : 'neutral'}
-                size={42}
-              />
-            )}
+            <IconCircle
+              icon={item.icon}
+              tone={item.isDestructive ? 'primary' : 'neutral'}
+              size={42}
+            />
             <RowText
               title={item.label}
               description={item.description}

@@ -57,10 +57,15 @@ export default function MultiSelect<Value extends string>({
             <Button
               label={t('common.clear')}
               variant="neutral"
+              isPinned
               isDisabled={values.length === 0}
               onPress={() => onChange([])}
             />
-            <Button label={t('common.done')} onPress={() => setIsOpen(false)} />
+            <Button
+              label={t('common.done')}
+              isPinned
+              onPress={() => setIsOpen(false)}
+            />
           </ButtonRow>
         }
       />

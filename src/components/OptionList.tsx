@@ -67,7 +67,9 @@ export default function OptionList<Value extends string>({
           </UserText>
         </View>
         {option.detail ? (
-          <AppText color="textMuted">{option.detail}</AppText>
+          <AppText language="en" color="textMuted">
+            {option.detail}
+          </AppText>
         ) : null}
       </Touchable>
     );

@@ -7,7 +7,6 @@ type Props = {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
-  isOnPhoto?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 

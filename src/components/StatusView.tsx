@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   text: { gap: spacing.sm, width: '100%', maxWidth: 300 },
-  action: { minWidth: 160, maxWidth: '100%', paddingHorizontal: spacing.xxl },
+  action: { minWidth: 160, maxWidth: '100%', paddingHorizontal: spacing.xl },
 });

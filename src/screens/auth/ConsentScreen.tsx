@@ -13,6 +13,7 @@ import SettingsGroup from '../../components/SettingsGroup';
 import TextField from '../../components/TextField';
 import TwoColorHeading from '../../components/TwoColorHeading';
 import { spacing } from '../../constants/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useScrollToField } from '../../hooks/useScrollToField';
 import type { ScreenProps } from '../../navigation/types';
 import {
@@ -24,7 +25,6 @@ import {
 import DeclarationField from './DeclarationField';
 import DocumentLinks from './DocumentLinks';
 import { roleImages } from './roleImages';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 export default function ConsentScreen({
   navigation,

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { pressAndroidBackAfter } from '../../../test-support/androidBack';
 import { renderScreen } from '../../../test-support/renderScreen';
 import WelcomeScreen from './WelcomeScreen';
 
@@ -33,4 +34,13 @@ test('opens sign-in on Skip', async () => {
   await pressButton('Skip');
 
   expect(onNavigate).toHaveBeenCalledWith('SignIn', undefined);
+});
+
+test('Android back returns to the previous page', async () => {
+  await pressAndroidBackAfter(async () => {
+    await renderScreen(WelcomeScreen);
+    await pressButton('Next');
+  });
+
+  expect(screen.getByRole('heading', { name: /verified/ })).toBeOnTheScreen();
 });

@@ -17,7 +17,9 @@ import {
   spacing,
 } from '../../constants/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsRtl } from '../../hooks/useIsRtl';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { ScreenProps } from '../../navigation/types';
 import LanguagePill from '../shared/LanguagePill';
 import BrandHeader from './BrandHeader';
@@ -35,8 +37,11 @@ const SWIPE_DISTANCE = 30;
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const isRtl = useIsRtl();
+  const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
   const scrollRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
+  const hasIllustration = !(isLargeText && isShortScreen);
   const isLastPage = pageIndex === PAGES.length - 1;
 
   function openSignIn() {
@@ -112,14 +117,16 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     >
       <GestureDetector gesture={swipeGesture}>
         <View style={styles.page}>
-          <View aria-hidden style={styles.illustration}>
-            <Image
-              source={PAGES[pageIndex]?.image}
-              contentFit="contain"
-              transition={ANIMATION_DURATION_MS}
-              style={StyleSheet.absoluteFill}
-            />
-          </View>
+          {hasIllustration && (
+            <View aria-hidden style={styles.illustration}>
+              <Image
+                source={PAGES[pageIndex]?.image}
+                contentFit="contain"
+                transition={ANIMATION_DURATION_MS}
+                style={StyleSheet.absoluteFill}
+              />
+            </View>
+          )}
           <View style={styles.captions}>
             {PAGES.map(({ name }, index) => (
               <WelcomeCaption

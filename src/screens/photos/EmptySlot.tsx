@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import IconCircle from '../../components/IconCircle';
 import Touchable from '../../components/Touchable';
-import { colors, COMPACT_MAX_FONT_SCALE } from '../../constants/theme';
+import { colors } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { slotStyles } from './slotStyles';
 
 type Props = {
@@ -16,6 +17,7 @@ type Props = {
 
 export default function EmptySlot({ index, isNext, onPress }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
@@ -24,13 +26,12 @@ export default function EmptySlot({ index, isNext, onPress }: Props) {
       style={[slotStyles.slot, styles.empty, isNext && styles.next]}
     >
       <IconCircle icon={Plus} tone={isNext ? 'solid' : 'neutral'} size={34} />
-      {isNext && (
+      {isNext && !isLargeText && (
         <AppText
           variant="secondary"
           weight="semiBold"
           color="primary"
           isCentered
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {t(index === 0 ? 'photos.mainPhoto' : 'photos.addPhoto')}
         </AppText>

@@ -38,13 +38,17 @@ export default function PhotoSlot({ photo, index, isBusy, onPress }: Props) {
       <View style={styles.editIcon}>
         <IconCircle icon={Pencil} tone="surface" size={26} />
       </View>
-      {isMain && (
+      {isMain && isLargeText && (
+        <View style={styles.mainBadge}>
+          <IconCircle icon={Star} tone="solid" size={26} />
+        </View>
+      )}
+      {isMain && !isLargeText && (
         <StatusPill
           tone="solid"
-          isOnPhoto
-          icon={isLargeText ? undefined : Star}
+          icon={Star}
           label={t('photos.main')}
-          style={styles.mainPill}
+          style={styles.mainBadge}
         />
       )}
       {isBusy && (
@@ -60,5 +64,5 @@ export default function PhotoSlot({ photo, index, isBusy, onPress }: Props) {
 
 const styles = StyleSheet.create({
   editIcon: { position: 'absolute', top: 6, end: 6 },
-  mainPill: { position: 'absolute', bottom: 6, start: 6 },
+  mainBadge: { position: 'absolute', bottom: 6, start: 6 },
 });

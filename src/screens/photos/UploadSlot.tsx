@@ -7,7 +7,7 @@ import IconButton from '../../components/IconButton';
 import IconCircle from '../../components/IconCircle';
 import ProgressBar from '../../components/ProgressBar';
 import Touchable from '../../components/Touchable';
-import { colors, MIN_TOUCH_TARGET_SIZE, spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { slotStyles } from './slotStyles';
 import type { PhotoUpload } from './usePhotoUploads';
 
@@ -35,11 +35,7 @@ export default function UploadSlot({ upload, onRetry, onDiscard }: Props) {
             onPress={onRetry}
             style={styles.retryButton}
           >
-            <IconCircle
-              icon={RotateCw}
-              tone="solid"
-              size={MIN_TOUCH_TARGET_SIZE}
-            />
+            <IconCircle icon={RotateCw} tone="solid" />
           </Touchable>
           <IconButton
             icon={X}

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { pressAndroidBackAfter } from '../../../test-support/androidBack';
 import {
   buildMe,
   buildOwnProfile,
@@ -156,15 +156,7 @@ test('offers Settings', async () => {
 });
 
 test('Android back returns to the previous step', async () => {
-  const platform = jest.replaceProperty(Platform, 'OS', 'android');
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  await renderSetup(2);
-  const newestListenersFirst = addListener.mock.calls
-    .map(([, listener]) => listener)
-    .reverse();
-
-  await act(async () => newestListenersFirst.some(listener => listener()));
-  platform.restore();
+  await pressAndroidBackAfter(() => renderSetup(2));
 
   expect(screen.getByText('Step 2 of 4')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { DocumentType } from '../../api/verificationApi';
 import Banner from '../../components/Banner';
+import Button from '../../components/Button';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
@@ -61,11 +62,13 @@ export default function CameraCapture({ type, onCapture, onClose }: Props) {
         <View style={styles.failure}>
           <Banner
             tone="error"
+            isPinned
             message={t('verification.camera.failed')}
-            action={{
-              label: t('common.retry'),
-              onPress: () => setStatus('ready'),
-            }}
+          />
+          <Button
+            label={t('common.retry')}
+            isPinned
+            onPress={() => setStatus('ready')}
           />
         </View>
       ) : (
@@ -85,7 +88,12 @@ export default function CameraCapture({ type, onCapture, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  failure: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
+  failure: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
   shutterRing: {
     alignSelf: 'center',
     padding: spacing.xs,

@@ -34,9 +34,14 @@ export default function CaptureReview({
           <Button
             label={t('verification.camera.retake')}
             variant="neutral"
+            isPinned
             onPress={onRetake}
           />
-          <Button label={t('verification.camera.accept')} onPress={onAccept} />
+          <Button
+            label={t('verification.camera.accept')}
+            isPinned
+            onPress={onAccept}
+          />
         </ButtonRow>
       }
     >

@@ -9,6 +9,10 @@ import {
 } from '../../../api/schema.generated';
 import RadioGroup from '../../../components/RadioGroup';
 import Select from '../../../components/Select';
+import {
+  getMaritalHistoryLabel,
+  getSectLabel,
+} from '../../../utils/optionLabels';
 import type { ProfileFormValues } from '../profileForm';
 import FieldRow from './FieldRow';
 import ProfileField from './ProfileField';
@@ -20,11 +24,11 @@ export default function FaithFields() {
     useFormContext<ProfileFormValues>().getValues('gender') ?? undefined;
   const sectOptions = sectValues.map(value => ({
     value,
-    label: t(`options.sect.${value}`, { context: gender }),
+    label: getSectLabel(value, gender),
   }));
   const maritalHistoryOptions = maritalHistoryValues.map(value => ({
     value,
-    label: t(`options.maritalHistory.${value}`, { context: gender }),
+    label: getMaritalHistoryLabel(value, gender),
   }));
   const prayerOptions = prayerValues.map(value => ({
     value,
