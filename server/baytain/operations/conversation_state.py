@@ -3,6 +3,7 @@
 Each locks the conversations, so a concurrent message either commits first or sees the change.
 """
 
+from itertools import permutations
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, false, or_, select
@@ -45,14 +46,16 @@ def update_conversation_closure(profile: Profile, other_profile_id: UUID | None 
             conversation.closed = is_closed
             event_type = ConversationClosedEvent if is_closed else ConversationUpdateEvent
             _emit_state(event_type, conversation, own_side, other_side)
-            _emit_state(event_type, conversation, other_side, own_side)
 
 
 def emit_conversation_updates(profile: Profile) -> None:
-    """Emit the current state of each conversation of profile to its readers."""
-    for conversation, own_side, other_side in _load_sides(profile, lock_conversations([profile])):
+    """Emit the current state of each open conversation of profile to its readers.
+
+    In a closed one, the event would disclose the activity of profile to a blocked member.
+    """
+    conversations = lock_conversations([profile], ~Conversation.closed)
+    for conversation, own_side, other_side in _load_sides(profile, conversations):
         _emit_state(ConversationUpdateEvent, conversation, own_side, other_side)
-        _emit_state(ConversationUpdateEvent, conversation, other_side, own_side)
 
 
 def add_guardian_access_notices(profile: Profile, is_started: bool) -> None:
@@ -76,7 +79,7 @@ def add_guardian_access_notices(profile: Profile, is_started: bool) -> None:
             interest_id=conversation.interest_id, message=MessageResponse.model_validate(notice)
         )
         emit_event(own_side.reader_ids + other_side.reader_ids, event)
-    emit_conversation_updates(profile)
+        _emit_state(ConversationUpdateEvent, conversation, own_side, other_side)
 
 
 def lock_conversations(
@@ -102,20 +105,17 @@ def _load_sides(profile: Profile, conversations: list[Conversation]) -> list[Con
 
 
 def _emit_state(
-    event_type: type[ConversationUpdateEvent],
-    conversation: Conversation,
-    own_side: Participant,
-    other_side: Participant,
+    event_type: type[ConversationUpdateEvent], conversation: Conversation, *sides: Participant
 ) -> None:
-    for reader_id in own_side.reader_ids:
-        restriction = get_send_restriction(
-            [own_side, other_side],
-            is_closed=conversation.closed,
-            is_guardian=reader_id != own_side.user.id,
-        )
-        event = event_type(
-            interest_id=conversation.interest_id,
-            profile_id=own_side.profile_id,
-            state=serialize_chat_state(own_side, other_side, restriction),
-        )
-        emit_event([reader_id], event)
+    """Emit to each reader the state of conversation from that reader's side."""
+    for own_side, other_side in permutations(sides):
+        for reader_id in own_side.reader_ids:
+            restriction = get_send_restriction(
+                sides, is_closed=conversation.closed, is_guardian=reader_id != own_side.user.id
+            )
+            event = event_type(
+                interest_id=conversation.interest_id,
+                profile_id=own_side.profile_id,
+                state=serialize_chat_state(own_side, other_side, restriction),
+            )
+            emit_event([reader_id], event)

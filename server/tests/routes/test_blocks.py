@@ -122,6 +122,18 @@ def test_block_emits_nothing_to_unrelated_target(test_client, female_candidate, 
     assert socket.list_event_names() == []
 
 
+def test_reverification_emits_nothing_to_blocked_member(
+    test_client, female_candidate, male_candidate
+):
+    create_conversation(male_candidate, female_candidate)
+    block_profile(test_client, female_candidate, male_candidate)
+    socket = test_client.connect_socket(male_candidate)
+
+    test_client.patch("/profile", female_candidate, json={"displayName": "Zainab"})
+
+    assert socket.list_event_names() == []
+
+
 def test_second_block_of_pair_emits_nothing_to_first_blocker(
     test_client, female_candidate, male_candidate
 ):
