@@ -9,6 +9,7 @@ from baytain.errors.common import ApiError
 from baytain.operations import account_deletion
 from baytain.operations.account_setup import create_staff_account
 from baytain.operations.audit_log import stream_audit_log
+from baytain.operations.users import find_user
 from baytain.production import create_production_app
 from baytain.schemas.identifiers import normalize_identifier
 
@@ -19,18 +20,14 @@ def run_cli() -> None:
 
 
 @run_cli.command("delete-account")
-@click.argument("phone_or_email")
+@click.argument("identifier", metavar="PHONE_OR_EMAIL", type=normalize_identifier)
 @click.confirmation_option(
     prompt="Deletion cannot be undone. Has the account's owner confirmed it?"
 )
-def delete_account(phone_or_email: str) -> None:
+def delete_account(identifier: str) -> None:
     """Delete the account of an e-mail address or an international phone number."""
-    try:
-        identifier = normalize_identifier(phone_or_email)
-    except ApiError as error:
-        raise click.BadParameter(str(error), param_hint="PHONE_OR_EMAIL") from error
     with create_production_app().app_context():
-        user = account_deletion.find_user(identifier)
+        user = find_user(identifier)
         if user is None:
             raise click.ClickException(f"No account has the identifier {identifier}.")
         account_deletion.delete_account(user)
@@ -39,28 +36,30 @@ def delete_account(phone_or_email: str) -> None:
 
 
 @run_cli.command("create-staff")
-@click.argument("phone_or_email")
+@click.argument("identifier", metavar="PHONE_OR_EMAIL", type=normalize_identifier)
 @click.option("--name", help="The display name of the staff member.")
-def create_staff(phone_or_email: str, name: str | None) -> None:
+def create_staff(identifier: str, name: str | None) -> None:
     """Create a staff account for an e-mail address or an international phone number."""
     with create_production_app().app_context():
         try:
-            user = create_staff_account(normalize_identifier(phone_or_email), name)
+            user = create_staff_account(identifier, name)
         except ApiError as error:
-            raise click.ClickException(f"{phone_or_email}: {error}") from error
+            raise click.ClickException(f"{identifier}: {error}") from error
         commit_transaction()
         click.echo(f"{user.phone_or_email} can sign in as staff.")
 
 
 @run_cli.command("print-audit-log")
 @click.option("--since", type=click.DateTime(), help="The earliest time to print, in UTC.")
-@click.option("--account", help="The phone number or e-mail address of a staff member or member.")
-def print_audit_log(since: datetime | None, account: str | None) -> None:
+@click.option(
+    "--account",
+    "identifier",
+    metavar="PHONE_OR_EMAIL",
+    type=normalize_identifier,
+    help="The phone number or e-mail address of a staff member or member.",
+)
+def print_audit_log(since: datetime | None, identifier: str | None) -> None:
     """Print what staff viewed and decided, oldest first, as one JSON object per line."""
-    try:
-        identifier = None if account is None else normalize_identifier(account)
-    except ApiError as error:
-        raise click.BadParameter(str(error), param_hint="--account") from error
     with create_production_app().app_context():
         for entry in stream_audit_log(since.replace(tzinfo=UTC) if since else None, identifier):
             click.echo(entry.model_dump_json(exclude_none=True))

@@ -23,7 +23,7 @@ class ReportStatus(StrEnum):
 
 
 class Report(Model):
-    """After either party is purged, an open report keeps only id, status and target_profile_id."""
+    """The purge of either party leaves id, status, target_profile_id and created_at."""
 
     __tablename__ = "reports"
     __table_args__ = (

@@ -2,10 +2,8 @@
 
 import logging
 
-from sqlalchemy import select
-
 from baytain.clock import get_current_time
-from baytain.database import db, run_after_commit
+from baytain.database import run_after_commit
 from baytain.models.accounts import User
 from baytain.models.profiles import AccountStatus
 from baytain.operations.conversation_state import update_conversation_closure
@@ -24,7 +22,9 @@ def delete_account(user: User) -> None:
         return
 
     # A blocked member could otherwise evade the block by deleting and signing up again.
-    is_identifier_reserved = user.status is AccountStatus.BLOCKED
+    if user.status is not AccountStatus.BLOCKED:
+        user.phone_or_email = None
+    user.push_token = None
     user.deletion_requested_at = get_current_time()
     # This call also locks user.profile.
     revoke_all_links(user)
@@ -35,15 +35,5 @@ def delete_account(user: User) -> None:
         user.set_status(AccountStatus.DELETING)
         update_conversation_closure(user.profile)
     revoke_all_sessions(user)
-
-    # Unique columns change last: their update blocks every insert that references user, which
-    # would deadlock with a request that holds one of the locks above.
-    user.push_token = None
-    if not is_identifier_reserved:
-        user.phone_or_email = None
     # After a restore from backup, the operator repeats each deletion that is logged here.
     run_after_commit(lambda: logger.info("Account deleted: %s", user.id))
-
-
-def find_user(identifier: str) -> User | None:
-    return db.session.scalar(select(User).filter_by(phone_or_email=identifier))

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, delete, exists, func, select, update
+from sqlalchemy import Select, delete, exists, select, update
 
 from baytain.clock import get_current_time
 from baytain.database import db
@@ -13,6 +13,7 @@ from baytain.models.profiles import AccountStatus, Profile
 from baytain.models.reports import Report, ReportedMessage, ReportStatus
 from baytain.models.verification import VerificationSubmission
 from baytain.operations.due_rows import process_due_rows
+from baytain.operations.locks import acquire_advisory_lock
 from baytain.operations.stored_files import delete_files_after_commit
 
 PURGE_DELAY = timedelta(days=7)
@@ -53,7 +54,7 @@ def _lock_profiles(user_ids: list[UUID]) -> list[UUID]:
 
 def _purge_users(user_ids: list[UUID]) -> None:
     # A cascade has no lock order, so two schedulers that purge related accounts would deadlock.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("account-purge"))))
+    acquire_advisory_lock("account-purge")
     profile_ids = _lock_profiles(user_ids)
     _erase_images(profile_ids)
     _redact_reports(user_ids, profile_ids)

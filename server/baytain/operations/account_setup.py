@@ -3,9 +3,9 @@
 from baytain.clock import get_current_time
 from baytain.errors.auth import RoleAlreadyChosenError
 from baytain.models.accounts import Role, User
-from baytain.operations.auth import lock_or_create_user
 from baytain.operations.locks import lock_row
 from baytain.operations.sessions import require_active_account
+from baytain.operations.users import lock_or_create_user
 from baytain.realtime.publishing import emit_event
 from baytain.schemas.me import AccountUpdateEvent
 

@@ -3,7 +3,7 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from baytain.database import db
 from baytain.errors.common import AccountBlockedError, GuardianLinkInactiveError, NotFoundError
@@ -33,6 +33,11 @@ def lock_row(model: type[ModelType], row_id: UUID) -> ModelType:
     if not rows:
         raise NotFoundError
     return rows[0]
+
+
+def acquire_advisory_lock(name: str) -> None:
+    """Lock name until the transaction ends, for a resource that has no row."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(name))))
 
 
 def lock_own_profile(actor: Actor) -> Profile:

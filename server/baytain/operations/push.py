@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 
 from baytain.adapters.push import PushMessage
 from baytain.context import get_adapters
@@ -10,7 +10,7 @@ from baytain.database import db, run_after_commit
 from baytain.models.accounts import AuthSession, User
 from baytain.models.notifications import NotificationCategory
 from baytain.models.profiles import AccountStatus
-from baytain.operations.locks import lock_row, lock_rows
+from baytain.operations.locks import acquire_advisory_lock, lock_row, lock_rows
 from baytain.translations import TranslatedText
 
 PUSH_TITLE = TranslatedText(en="Baytain", ar="بيتين", ur="بیتین")
@@ -64,7 +64,7 @@ def register_push_token(auth_session: AuthSession, push_token: str) -> None:
     if user.push_token == push_token:
         return
     # A token that no account holds yet has no row to lock.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(push_token))))
+    acquire_advisory_lock(f"push-token:{push_token}")
     previous_user_ids = db.session.scalars(select(User.id).filter_by(push_token=push_token))
     lock_rows(User, [user.id, *previous_user_ids])
     # Raises if a concurrent sign-out or deletion has revoked auth_session.

@@ -6,7 +6,7 @@ import secrets
 from datetime import timedelta
 from math import ceil
 
-from sqlalchemy import BigInteger, cast, delete, func, select
+from sqlalchemy import delete, select
 
 from baytain.adapters.delivery import DeliveryError
 from baytain.clock import get_current_time
@@ -16,6 +16,7 @@ from baytain.errors import auth as errors
 from baytain.models.accounts import Language
 from baytain.models.sign_in_codes import CODE_LENGTH, SignInCode
 from baytain.operations.due_rows import process_due_rows
+from baytain.operations.locks import acquire_advisory_lock
 from baytain.operations.sign_in_messages import send_sign_in_message
 
 logger = logging.getLogger(__name__)
@@ -82,8 +83,7 @@ def delete_expired_sign_in_codes() -> None:
 def _reserve_request(identifier: str) -> SignInCode:
     identifier_hash = _hash_identifier(identifier)
     # An advisory lock, because a first request has no row to lock.
-    lock_key = int.from_bytes(identifier_hash[:8], signed=True)
-    db.session.execute(select(func.pg_advisory_xact_lock(cast(lock_key, BigInteger))))
+    acquire_advisory_lock(f"sign-in:{identifier_hash.hex()}")
 
     now = get_current_time()
     request_times = db.session.scalars(

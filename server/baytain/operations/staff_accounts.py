@@ -3,8 +3,6 @@
 from contextlib import ExitStack
 from uuid import UUID
 
-from sqlalchemy import select
-
 from baytain.database import db
 from baytain.errors.common import NotFoundError
 from baytain.errors.staff import StaffAccountProtectedError
@@ -13,10 +11,11 @@ from baytain.models.audit import AuditAction
 from baytain.models.profiles import AccountStatus, Profile
 from baytain.operations.audit_log import record_staff_action
 from baytain.operations.conversation_state import emit_conversation_updates
-from baytain.operations.guardian_links import publish_link_change
+from baytain.operations.guardian_links import lock_candidates, publish_link_change
 from baytain.operations.linked_candidates import list_candidate_links
-from baytain.operations.locks import lock_row, lock_rows
+from baytain.operations.locks import lock_row
 from baytain.operations.profile_access_events import emit_profile_access_event
+from baytain.operations.users import find_user
 from baytain.policies.actors import select_guardian_ids
 from baytain.policies.staff_access import can_change_account_status
 from baytain.realtime.publishing import emit_event
@@ -25,7 +24,7 @@ from baytain.schemas.me import AccountUpdateEvent
 
 
 def find_account(staff: User, identifier: str) -> User | None:
-    user = db.session.scalar(select(User).filter_by(phone_or_email=identifier))
+    user = find_user(identifier)
     if user is None:
         record_staff_action(staff, AuditAction.ACCOUNT_NOT_FOUND, member_user_id=None)
     else:
@@ -77,6 +76,6 @@ def _change_candidate_status(profile: Profile, status: AccountStatus) -> None:
 def _change_guardian_status(guardian: User, status: AccountStatus) -> None:
     candidate_ids = [profile.id for _, profile in list_candidate_links(guardian)]
     with ExitStack() as link_changes:
-        for profile in lock_rows(Profile, candidate_ids):
+        for profile in lock_candidates(candidate_ids):
             link_changes.enter_context(publish_link_change(profile))
         guardian.set_status(status)

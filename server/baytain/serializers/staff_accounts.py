@@ -4,11 +4,10 @@ from baytain.database import db
 from baytain.models.accounts import User
 from baytain.models.profiles import AccountStatus, Profile
 from baytain.models.reports import Report
-from baytain.operations.photos import list_photos
 from baytain.policies.staff_access import can_change_account_status
 from baytain.schemas.profile_cards import SignedPhoto
 from baytain.schemas.staff_accounts import StaffAccount, StaffProfile, StaffProfileAttributes
-from baytain.serializers.profile_cards import serialize_photo
+from baytain.serializers.profile_cards import serialize_photos
 
 
 def serialize_staff_account(user: User, staff: User) -> StaffAccount:
@@ -36,8 +35,8 @@ def get_account_name(user: User) -> str | None:
 def serialize_staff_photos(profile: Profile, staff: User) -> list[SignedPhoto]:
     """Mark every photo as restricted, so that none reaches the disk of a reviewer's phone."""
     return [
-        serialize_photo(photo.id, profile, staff).model_copy(update={"is_restricted": True})
-        for photo in list_photos(profile.id)
+        photo.model_copy(update={"is_restricted": True})
+        for photo in serialize_photos(profile, staff)
     ]
 
 

@@ -20,11 +20,11 @@ from tests.support.accounts import (
     CANDIDATE_MARKER,
     GUARDIAN_MARKER,
     create_account_records,
-    list_stored_keys,
 )
 from tests.support.clients import run_concurrently
 from tests.support.jobs import execute_job, hold_row_lock, prepare_job
 from tests.support.sign_in import sign_in
+from tests.support.storage import list_stored_keys
 
 
 @pytest.fixture
@@ -112,7 +112,7 @@ def test_report_of_purged_guardian_loses_messages(records, purge_account):
     assert db.session.scalar(select(ReportedMessage).filter_by(report_id=report_id)) is None
 
 
-def test_interest_outlives_guardian_who_sent_it(records, purge_account):
+def test_interest_is_kept_after_purge_of_guardian_who_sent_it(records, purge_account):
     interest = db.session.scalar(select(Interest).filter_by(sent_by_user_id=records.guardian.id))
 
     purge_account(records.guardian)

@@ -17,10 +17,10 @@ from baytain.operations.sessions import authenticate_token
 from baytain.operations.staff_accounts import block_account
 from dev.factories.members import create_candidate, create_guardian, create_staff
 from dev.factories.pairs import create_conversation
-from tests.support.accounts import list_stored_keys
 from tests.support.clients import call_during_transaction, create_token
 from tests.support.images import build_file_part
 from tests.support.interests import prepare_send
+from tests.support.storage import list_stored_keys
 
 each_end_of_guardian_access = pytest.mark.parametrize(
     "end_access",

@@ -13,8 +13,8 @@ from baytain.operations.orphaned_files import (
     delete_orphaned_files,
 )
 from dev.factories.photos import create_photo, create_submission
-from tests.support.accounts import list_stored_keys
 from tests.support.jobs import execute_job
+from tests.support.storage import list_stored_keys
 
 
 @pytest.fixture

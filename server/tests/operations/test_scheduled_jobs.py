@@ -19,6 +19,7 @@ from dev.factories.members import create_guardian, create_user
 from dev.factories.pairs import create_interest
 from dev.factories.rows import insert_row
 from tests.support.jobs import execute_job, hold_row_lock
+from tests.support.waiting import TIMEOUT_SECONDS
 
 ONE_SECOND = timedelta(seconds=1)
 ALL_USERS = select(User.created_at, User.id)
@@ -31,7 +32,7 @@ def test_every_job_runs_at_startup(app, monkeypatch):
     add_jobs(scheduler, app)
 
     scheduler.start()
-    jobs = {started_jobs.get(timeout=30) for _ in INTERVAL_BY_JOB}
+    jobs = {started_jobs.get(timeout=TIMEOUT_SECONDS) for _ in INTERVAL_BY_JOB}
     scheduler.shutdown()
 
     assert jobs == set(INTERVAL_BY_JOB)

@@ -14,8 +14,8 @@ from dev.factories.members import create_candidate, create_guardian
 from dev.factories.photos import create_photo
 from dev.factories.rows import insert_row
 from tests.support.clients import call_server, run_concurrently
-from tests.support.images import build_file_part, list_stored_files
-from tests.support.storage_faults import fill_storage_after
+from tests.support.images import build_file_part
+from tests.support.storage import fill_storage_after, list_stored_keys
 
 DECISION_TIME = datetime(2026, 5, 4, 9, 30, tzinfo=UTC)
 
@@ -109,24 +109,24 @@ def test_submission_and_last_photo_removal_cannot_both_succeed(test_client):
     assert sorted(response.status_code for response in responses) == [200, 422]
 
 
-def test_invalid_selfie_stores_no_id_image(test_client, settings):
+def test_invalid_selfie_stores_no_id_image(test_client):
     applicant = create_applicant()
-    expected_files = list_stored_files(settings)
+    expected_files = list_stored_keys()
 
     submit_verification(test_client, applicant, selfie=b"%PDF-1.7")
 
-    assert list_stored_files(settings) == expected_files
+    assert list_stored_keys() == expected_files
 
 
-def test_full_storage_leaves_no_partial_submission(test_client, monkeypatch, settings):
+def test_full_storage_leaves_no_partial_submission(test_client, monkeypatch):
     applicant = create_applicant()
-    expected_files = list_stored_files(settings)
+    expected_files = list_stored_keys()
     fill_storage_after(monkeypatch, file_count=1)
 
     response = submit_verification(test_client, applicant)
 
     assert (response.json["code"], applicant.verification) == ("storage_unavailable", "none")
-    assert (list_pending_submissions(), list_stored_files(settings)) == ([], expected_files)
+    assert (list_pending_submissions(), list_stored_keys()) == ([], expected_files)
 
 
 def test_rejection_has_reason_note_and_erasure_time(test_client):

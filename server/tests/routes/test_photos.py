@@ -10,8 +10,8 @@ from baytain.operations.photos import list_photos
 from dev.factories.members import create_candidate, create_guardian
 from dev.factories.photos import create_photo
 from tests.support.clients import call_server, run_concurrently
-from tests.support.images import build_file_part, list_stored_files
-from tests.support.storage_faults import fill_storage_after
+from tests.support.images import build_file_part
+from tests.support.storage import fill_storage_after, list_stored_keys
 
 
 def prepare_upload(test_client, member, **options):
@@ -32,13 +32,13 @@ def list_orders_and_ids(profile):
     return [(photo.order, photo.id) for photo in list_photos(profile.id)]
 
 
-def test_seventh_photo_is_rejected_and_stores_no_file(test_client, settings, female_candidate):
+def test_seventh_photo_is_rejected_and_stores_no_file(test_client, female_candidate):
     create_photo_ids(female_candidate, count=6)
 
     response = upload_photo(test_client, female_candidate)
 
     assert response.json["code"] == "photo_limit_reached"
-    assert len(list_stored_files(settings)) == 12
+    assert len(list_stored_keys()) == 12
 
 
 def test_parallel_uploads_do_not_exceed_limit(test_client, female_candidate):
@@ -61,14 +61,14 @@ def test_parallel_retries_add_one_photo(test_client, female_candidate):
 
 @pytest.mark.parametrize("stored_file_count", [0, 1])
 def test_full_storage_leaves_no_partial_record(
-    test_client, monkeypatch, settings, female_candidate, stored_file_count
+    test_client, monkeypatch, female_candidate, stored_file_count
 ):
     fill_storage_after(monkeypatch, stored_file_count)
 
     response = upload_photo(test_client, female_candidate)
 
     assert (response.status_code, response.json["code"]) == (503, "storage_unavailable")
-    assert (list_photos(female_candidate.id), list_stored_files(settings)) == ([], set())
+    assert (list_photos(female_candidate.id), list_stored_keys()) == ([], set())
 
 
 def test_upload_rate_is_limited_per_user(test_client, settings, female_candidate, male_candidate):
@@ -98,12 +98,12 @@ def test_removal_keeps_orders_contiguous(test_client, female_candidate):
     assert list_orders_and_ids(female_candidate) == [(0, second_id), (1, third_id)]
 
 
-def test_removal_deletes_both_files(test_client, settings, female_candidate):
+def test_removal_deletes_both_files(test_client, female_candidate):
     _, second_id = create_photo_ids(female_candidate, count=2)
 
     test_client.delete(f"/photos/{second_id}", female_candidate)
 
-    assert len(list_stored_files(settings)) == 2
+    assert len(list_stored_keys()) == 2
 
 
 @pytest.mark.parametrize(

@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 from uuid import uuid4
 
-from baytain.context import get_settings
 from baytain.models.accounts import AuthSession, Language, SocketConnection, User
 from baytain.models.audit import AuditAction, AuditRecord
 from baytain.models.guardians import GuardianAction, GuardianActivity, InviteCodeAttempt
@@ -41,10 +40,6 @@ class AccountRecords:
     guardian: User
     other_candidate: Profile
     open_report: Report
-
-
-def list_stored_keys():
-    return {path.name for path in get_settings().storage_directory.rglob("*") if path.is_file()}
 
 
 def create_account_records():

@@ -6,6 +6,7 @@ from functools import partial, partialmethod
 from threading import Barrier
 
 from sqlalchemy import text
+from werkzeug import Response
 
 from baytain.database import commit_transaction, db
 from baytain.models.profiles import Profile
@@ -40,7 +41,10 @@ def run_concurrently(functions):
         return Context().run(function)
 
     with ThreadPoolExecutor(len(functions)) as executor:
-        return call_server(lambda: list(executor.map(call_after_barrier, functions)))
+        results = call_server(lambda: list(executor.map(call_after_barrier, functions)))
+    # A deadlock rolls one request back, which would satisfy most assertions about the final state.
+    assert all(result.status_code < 500 for result in results if isinstance(result, Response))
+    return results
 
 
 def call_during_transaction(function, finish_transaction=lambda: None):

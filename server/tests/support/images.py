@@ -12,7 +12,3 @@ def encode_image(image=None, image_format="JPEG", **save_options):
 def build_file_part(content=None):
     """Return a multipart file whose name and media type claim JPEG, whatever its content."""
     return BytesIO(encode_image() if content is None else content), "photo.jpg", "image/jpeg"
-
-
-def list_stored_files(settings):
-    return {path for path in settings.storage_directory.rglob("*") if path.is_file()}

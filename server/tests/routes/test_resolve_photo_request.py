@@ -24,7 +24,7 @@ def photo_request(owner, male_candidate):
     return create_photo_request(male_candidate, owner)
 
 
-def answer_request(test_client, member, photo_request, action, **options):
+def resolve_request(test_client, member, photo_request, action, **options):
     return test_client.post(f"/photo-requests/{photo_request.id}/{action}", member, **options)
 
 
@@ -48,9 +48,9 @@ def list_notifications():
         (["deny", "grant"], "denied"),
     ],
 )
-def test_answers_set_status(test_client, owner, photo_request, actions, expected_status):
+def test_actions_set_status(test_client, owner, photo_request, actions, expected_status):
     for action in actions:
-        answer_request(test_client, owner, photo_request, action)
+        resolve_request(test_client, owner, photo_request, action)
 
     assert photo_request.status == expected_status
 
@@ -69,9 +69,9 @@ def test_denial_overrides_parallel_grant(test_client, owner, photo_request):
 
 
 def test_replayed_grant_notifies_requester_once(test_client, owner, male_candidate, photo_request):
-    answer_request(test_client, owner, photo_request, "grant")
+    resolve_request(test_client, owner, photo_request, "grant")
 
-    response = answer_request(test_client, owner, photo_request, "grant")
+    response = resolve_request(test_client, owner, photo_request, "grant")
 
     assert response.status_code == 200
     assert list_notifications() == [
@@ -80,40 +80,40 @@ def test_replayed_grant_notifies_requester_once(test_client, owner, male_candida
 
 
 def test_denial_sends_no_notification(test_client, owner, photo_request):
-    answer_request(test_client, owner, photo_request, "deny")
+    resolve_request(test_client, owner, photo_request, "deny")
 
     assert list_notifications() == []
 
 
 def test_replayed_denial_does_not_extend_cooldown(test_client, clock, owner, photo_request):
-    answer_request(test_client, owner, photo_request, "deny")
+    resolve_request(test_client, owner, photo_request, "deny")
     denied_at = photo_request.responded_at
     clock.shift(timedelta(days=1))
 
-    answer_request(test_client, owner, photo_request, "deny")
+    resolve_request(test_client, owner, photo_request, "deny")
 
     assert photo_request.responded_at == denied_at
 
 
 @pytest.mark.parametrize("action", ["grant", "deny"])
-def test_requester_socket_receives_answer(
+def test_requester_socket_receives_decision(
     test_client, owner, male_candidate, photo_request, action
 ):
     socket = test_client.connect_socket(male_candidate)
 
-    answer_request(test_client, owner, photo_request, action)
+    resolve_request(test_client, owner, photo_request, action)
 
     assert socket.list_payloads("profile:access") == [{"otherProfileId": str(owner.id)}]
 
 
 @pytest.mark.parametrize("action", ["grant", "deny"])
-def test_requester_cannot_answer(test_client, male_candidate, photo_request, action):
-    assert answer_request(test_client, male_candidate, photo_request, action).status_code == 404
+def test_requester_cannot_resolve_request(test_client, male_candidate, photo_request, action):
+    assert resolve_request(test_client, male_candidate, photo_request, action).status_code == 404
 
 
 @pytest.mark.parametrize("action", ["grant", "deny"])
-def test_guardian_cannot_answer(test_client, owner, photo_request, action):
-    response = answer_request(
+def test_guardian_cannot_resolve_request(test_client, owner, photo_request, action):
+    response = resolve_request(
         test_client, create_guardian(owner), photo_request, action, acting_for=owner
     )
 
@@ -126,7 +126,7 @@ def test_hidden_requester_can_only_be_denied(
 ):
     male_candidate.user.set_status(AccountStatus.BLOCKED)
 
-    response = answer_request(test_client, owner, photo_request, action)
+    response = resolve_request(test_client, owner, photo_request, action)
 
     assert response.status_code == expected_status_code
 
@@ -134,7 +134,7 @@ def test_hidden_requester_can_only_be_denied(
 def test_grant_requires_request_mode(test_client, owner, photo_request):
     owner.photo_visibility = PhotoVisibility.ACCEPTED
 
-    response = answer_request(test_client, owner, photo_request, "grant")
+    response = resolve_request(test_client, owner, photo_request, "grant")
 
     assert response.json["code"] == "photo_request_not_pending"
 
@@ -174,7 +174,7 @@ def test_list_query_count_is_independent_of_page_size(test_client, owner):
 @pytest.mark.parametrize(
     ("photo_visibility", "expected_count"), [(PhotoVisibility.REQUEST, 2), (PhotoVisibility.ALL, 0)]
 )
-def test_badge_counts_answerable_requests(test_client, owner, photo_visibility, expected_count):
+def test_badge_counts_resolvable_requests(test_client, owner, photo_visibility, expected_count):
     create_requests(owner, ["pending", "pending", "granted", "denied"])
     owner.photo_visibility = photo_visibility
 
