@@ -1,24 +1,22 @@
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ChatResponse, SendRestriction } from '../../api/schema.generated';
-import Banner from '../../components/Banner';
 import { spacing } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Composer from './Composer';
+import RestrictionBanner, {
+  type RestrictionBannerProps,
+} from './RestrictionBanner';
 import { useChatMembers } from './useChatMembers';
 
 type Props = { chat: ChatResponse };
-
-type Explanation = { title: string; message?: string };
 
 export default function ChatFooter({ chat }: Props) {
   const { t } = useTranslation();
   const { profile } = useActor();
   const { candidate, isGuardian, otherMember } = useChatMembers(chat);
   const { canSend, sendRestriction } = chat.state;
-  const explanations: Record<SendRestriction, Explanation> = {
+  const explanations: Record<SendRestriction, RestrictionBannerProps> = {
     awaiting_acceptance: { title: t('chat.restriction.awaitingAcceptance') },
     closed: {
       title: t('chat.restriction.closed'),
@@ -36,13 +34,11 @@ export default function ChatFooter({ chat }: Props) {
       message: t('chat.restriction.readOnlyMessage', candidate),
     },
   };
-  const explanation = sendRestriction && explanations[sendRestriction];
-  useAnnouncement(explanation?.title);
 
   return (
     <View style={styles.footer}>
-      {explanation && (
-        <Banner isPinned tone="neutral" icon={LockKeyhole} {...explanation} />
+      {sendRestriction && (
+        <RestrictionBanner {...explanations[sendRestriction]} />
       )}
       {!isGuardian && (
         <Composer

@@ -13,6 +13,7 @@ import {
   radii,
   spacing,
 } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Language } from '../../i18n/languages';
 import { getCountryName } from '../../utils/countries';
@@ -30,6 +31,7 @@ type Props = { card: ProfileCard };
 
 export default function ChatHeaderProfile({ card }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const language = useLanguage();
   const name = getCardName(card);
@@ -63,14 +65,11 @@ export default function ChatHeaderProfile({ card }: Props) {
             <Icon icon={BadgeCheck} size={17} color="onPrimary" />
           )}
         </View>
-        <AppText
-          variant="secondary"
-          color="onPrimary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        >
-          {describeCard(card, language, t)}
-        </AppText>
+        {!isLargeText && (
+          <AppText variant="secondary" color="onPrimary" numberOfLines={1}>
+            {describeCard(card, language, t)}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );

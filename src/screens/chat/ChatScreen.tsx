@@ -36,7 +36,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
           {chat => (
             <>
               <GuardianBanner chat={chat} />
-              <BlockStatusNote profileId={chat.otherProfile.id} />
+              <BlockStatusNote profileId={chat.otherProfile.id} isPinned />
               <StaleDataNote query={query} isFullBleed />
               {chat.state.sendRestriction === 'awaiting_acceptance' ? (
                 <ChatGateView chat={chat} />

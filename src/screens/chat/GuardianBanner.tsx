@@ -23,6 +23,7 @@ export default function GuardianBanner({ chat }: Props) {
   return (
     <Banner
       isFullBleed
+      isPinned
       icon={UsersRound}
       message={t(
         `chat.banner.${getMessageKey(state, isGuardian)}`,

@@ -13,6 +13,7 @@ import {
   tones,
 } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import MessageStatusLabel from './MessageStatusLabel';
 import type { ThreadRow } from './threadRows';
@@ -29,6 +30,7 @@ export default function MessageBubble({
   onShowFailure,
 }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatTime } = useDateFormat();
   const { retryWrite } = useOutboxActions();
   const { body, isOutgoing, outboxItemId, status } = row;
@@ -41,7 +43,11 @@ export default function MessageBubble({
   ];
   const bubbleProps = {
     'aria-label': labelParts.filter(Boolean).join(t('common.listSeparator')),
-    style: [styles.bubble, isOutgoing ? styles.outgoing : styles.incoming],
+    style: [
+      styles.bubble,
+      isOutgoing ? styles.outgoing : styles.incoming,
+      isLargeText && styles.wideBubble,
+    ],
   };
   const content = (
     <>
@@ -65,7 +71,7 @@ export default function MessageBubble({
     );
   }
   return (
-    <View style={styles.failedRow}>
+    <View style={isLargeText ? styles.failedColumn : styles.failedRow}>
       <Touchable
         onPress={() => retryWrite(outboxItemId)}
         style={styles.retryButton}
@@ -100,6 +106,7 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     borderRadius: radii.card,
   },
+  wideBubble: { maxWidth: '92%' },
   incoming: {
     alignSelf: 'flex-start',
     borderBottomStartRadius: spacing.xs,
@@ -123,9 +130,13 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
+  failedColumn: {
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-end',
+    gap: spacing.xs,
+  },
   retryButton: {
     justifyContent: 'center',
-    maxWidth: '40%',
     minHeight: MIN_TOUCH_TARGET_SIZE,
   },
   retryPill: { minHeight: 32, borderWidth: 1, borderColor: colors.primary },

@@ -22,6 +22,7 @@ import { rowStyles } from '../../components/rowStyles';
 import StatusPill from '../../components/StatusPill';
 import { spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const ICON_BY_ACTION: Record<GuardianAction, LucideIcon> = {
   profile_edited: Pencil,
@@ -45,15 +46,18 @@ type Props = {
 
 export default function ActivityRow({ activity, style }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatDayAndTime } = useDateFormat();
 
   return (
     <View accessible style={[rowStyles.row, style]}>
-      <IconCircle
-        icon={ICON_BY_ACTION[activity.action]}
-        tone="neutral"
-        size={36}
-      />
+      {!isLargeText && (
+        <IconCircle
+          icon={ICON_BY_ACTION[activity.action]}
+          tone="neutral"
+          size={36}
+        />
+      )}
       <View style={styles.text}>
         <AppText weight="medium">
           {t(`guardian.activity.actions.${activity.action}`, {

@@ -12,8 +12,9 @@ import StatusPill from '../../components/StatusPill';
 import Touchable from '../../components/Touchable';
 import VerifiedPill from '../../components/VerifiedPill';
 import { iconSizes, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SearchScreenParams } from '../../navigation/types';
-import WriteStatusNote from '../safety/WriteStatusNote';
+import WriteStatusNote from '../shared/WriteStatusNote';
 import CandidateShortcuts from './CandidateShortcuts';
 import { useLinkRevocation } from './useLinkRevocation';
 
@@ -34,12 +35,22 @@ type Props = { candidate: LinkedCandidate };
 
 export default function CandidateCard({ candidate }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { write } = useLinkRevocation(candidate);
   const { gender, pendingInterestCount, profileId, verification } = candidate;
   const relation = t(
     `guardian.relations.${INVERSE_RELATIONSHIPS[candidate.relationship]}`,
     { context: gender },
+  );
+  const avatar = (
+    <Avatar
+      photo={candidate.mainPhoto}
+      gender={gender}
+      profileId={profileId}
+      size={isLargeText ? 56 : 84}
+      shape="square"
+    />
   );
 
   function openCandidateArea(destination: SearchScreenParams) {
@@ -54,15 +65,10 @@ export default function CandidateCard({ candidate }: Props) {
         }
         style={styles.summary}
       >
-        <Avatar
-          photo={candidate.mainPhoto}
-          gender={gender}
-          profileId={profileId}
-          size={84}
-          shape="square"
-        />
+        {!isLargeText && avatar}
         <View style={styles.text}>
           <View style={styles.titleRow}>
+            {isLargeText && avatar}
             <AppText variant="header" style={styles.title}>
               {t('common.nameAndAge', {
                 name: candidate.displayName,
@@ -109,7 +115,7 @@ export default function CandidateCard({ candidate }: Props) {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.md, padding: 14 },
   text: { flex: 1, gap: 2, paddingTop: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
 });

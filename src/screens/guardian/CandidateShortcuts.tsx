@@ -1,27 +1,14 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Compass from 'lucide-react-native/icons/compass';
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LinkedCandidate } from '../../api/schema.generated';
-import AppText from '../../components/AppText';
-import CountBadge from '../../components/CountBadge';
-import IconCircle from '../../components/IconCircle';
-import Touchable from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
 import type { SearchScreenParams } from '../../navigation/types';
-
-type Shortcut = {
-  label: string;
-  icon: LucideIcon;
-  destination: SearchScreenParams;
-  badgeCount?: number;
-  isLocked?: boolean;
-};
+import ShortcutButton, { type Shortcut } from './ShortcutButton';
 
 type Props = {
   candidate: LinkedCandidate;
@@ -30,8 +17,7 @@ type Props = {
 
 export default function CandidateShortcuts({ candidate, onOpen }: Props) {
   const { t } = useTranslation();
-  const name = candidate.displayName;
-  const shortcuts: Shortcut[] = [
+  const shortcuts: (Shortcut & { destination: SearchScreenParams })[] = [
     {
       label: t('common.tabs.discover'),
       icon: Compass,
@@ -63,31 +49,14 @@ export default function CandidateShortcuts({ candidate, onOpen }: Props) {
 
   return (
     <View style={styles.row}>
-      {shortcuts.map(
-        ({ label, icon, destination, badgeCount = 0, isLocked }) => (
-          <Touchable
-            key={label}
-            aria-label={
-              isLocked
-                ? t('guardian.home.lockedChatsLabel', { name })
-                : t('guardian.home.shortcutLabel', { label, name })
-            }
-            onPress={() => onOpen(destination)}
-            style={styles.shortcut}
-          >
-            <View>
-              <IconCircle
-                icon={isLocked ? LockKeyhole : icon}
-                tone={isLocked ? 'neutral' : 'primary'}
-              />
-              <CountBadge count={badgeCount} hasOutline style={styles.badge} />
-            </View>
-            <AppText variant="tab" weight="medium" color="textBody" isCentered>
-              {label}
-            </AppText>
-          </Touchable>
-        ),
-      )}
+      {shortcuts.map(({ destination, ...shortcut }) => (
+        <ShortcutButton
+          key={shortcut.label}
+          {...shortcut}
+          candidateName={candidate.displayName}
+          onPress={() => onOpen(destination)}
+        />
+      ))}
     </View>
   );
 }
@@ -98,13 +67,4 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
   },
-  shortcut: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: 6,
-    minWidth: '18%',
-    paddingHorizontal: 2,
-    paddingVertical: 13,
-  },
-  badge: { position: 'absolute', top: -5, end: -7 },
 });

@@ -6,12 +6,11 @@ import {
   useListGuardianActivityInfiniteQuery,
 } from '../../api/guardianLinksApi';
 import Header from '../../components/Header';
-import IconCircle from '../../components/IconCircle';
-import MemberRow from '../../components/MemberRow';
 import Screen from '../../components/Screen';
 import SettingsGroup from '../../components/SettingsGroup';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { ScreenProps } from '../../navigation/types';
+import EmptyRow from '../shared/EmptyRow';
 import QueryView from '../shared/QueryView';
 import StaleDataNote from '../shared/StaleDataNote';
 import CardsSkeleton from './CardsSkeleton';
@@ -55,12 +54,10 @@ export default function GuardianLinkScreen({
                 <LinkedGuardianRow key={guardian.linkId} guardian={guardian} />
               ))}
               {guardians.length === 0 && (
-                <MemberRow
-                  avatar={
-                    <IconCircle icon={UsersRound} tone="neutral" size={44} />
-                  }
+                <EmptyRow
+                  icon={UsersRound}
                   title={t('guardian.link.noGuardians')}
-                  subtitle={t('guardian.link.noGuardiansMessage')}
+                  message={t('guardian.link.noGuardiansMessage')}
                 />
               )}
             </SettingsGroup>

@@ -14,6 +14,7 @@ import Card from '../../components/Card';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Illustration from '../../components/Illustration';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import InviteDetails from './InviteDetails';
 
 type Props = {
@@ -24,6 +25,7 @@ type Props = {
 
 export default function InviteCard({ invite, receivedAt }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [createInvite, { error, isLoading }] =
     useCreateGuardianInviteMutation();
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
@@ -47,7 +49,9 @@ export default function InviteCard({ invite, receivedAt }: Props) {
       ) : (
         <>
           <View style={styles.introduction}>
-            <Illustration source={inviteIllustration} maxHeight={104} />
+            {!isLargeText && (
+              <Illustration source={inviteIllustration} maxHeight={104} />
+            )}
             <View style={styles.text}>
               <AppText role="heading" variant="header">
                 {t('guardian.invite.emptyTitle')}

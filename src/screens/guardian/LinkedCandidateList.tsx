@@ -3,15 +3,16 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LinkedCandidatesResponse } from '../../api/schema.generated';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconCircle from '../../components/IconCircle';
 import RowText from '../../components/RowText';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import CandidateCard from './CandidateCard';
 import FirstRunCard from './FirstRunCard';
 import LeaveCandidateButton from './LeaveCandidateButton';
+import SuspendedLinkCard from './SuspendedLinkCard';
 
 type Props = { links: LinkedCandidatesResponse };
 
@@ -19,6 +20,7 @@ export default function LinkedCandidateList({
   links: { candidates, suspendedLinks },
 }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const allLinks = [...candidates, ...suspendedLinks];
 
@@ -35,15 +37,13 @@ export default function LinkedCandidateList({
         <CandidateCard key={candidate.linkId} candidate={candidate} />
       ))}
       {suspendedLinks.map(link => (
-        <Banner
-          key={link.linkId}
-          tone="warning"
-          message={t('guardian.home.suspended', { name: link.displayName })}
-        />
+        <SuspendedLinkCard key={link.linkId} link={link} />
       ))}
       <Card isTinted>
         <View style={styles.prompt}>
-          <IconCircle icon={UserRoundPlus} tone="surface" size={42} />
+          {!isLargeText && (
+            <IconCircle icon={UserRoundPlus} tone="surface" size={42} />
+          )}
           <RowText
             title={t('guardian.home.addTitle')}
             description={t('guardian.home.addMessage')}

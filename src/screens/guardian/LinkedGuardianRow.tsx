@@ -9,7 +9,7 @@ import IconCircle from '../../components/IconCircle';
 import MemberRow from '../../components/MemberRow';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import WriteStatusNote from '../safety/WriteStatusNote';
+import WriteStatusNote from '../shared/WriteStatusNote';
 import { useLinkRevocation } from './useLinkRevocation';
 
 type Props = { guardian: LinkedGuardian };

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
 import type { GuardianActivityPage } from '../../api/schema.generated';
 import Banner from '../../components/Banner';
-import IconCircle from '../../components/IconCircle';
-import MemberRow from '../../components/MemberRow';
 import SettingsGroup from '../../components/SettingsGroup';
 import SettingsRow from '../../components/SettingsRow';
 import SkeletonRows from '../../components/SkeletonRows';
 import { useRefetchOnReconnect } from '../../hooks/useRefetchOnReconnect';
+import EmptyRow from '../shared/EmptyRow';
 import type { QueryResult } from '../shared/QueryView';
 import ActivityRow from './ActivityRow';
 
@@ -39,10 +38,10 @@ export default function RecentActivity({ query, onOpenLog }: Props) {
       );
     }
     return activities.length === 0 ? (
-      <MemberRow
-        avatar={<IconCircle icon={ScrollText} tone="neutral" size={44} />}
+      <EmptyRow
+        icon={ScrollText}
         title={t('guardian.activity.emptyTitle')}
-        subtitle={t('guardian.activity.emptyMessage')}
+        message={t('guardian.activity.emptyMessage')}
       />
     ) : (
       <SettingsRow label={t('guardian.activity.seeAll')} onPress={onOpenLog} />

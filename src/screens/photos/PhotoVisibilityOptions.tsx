@@ -8,7 +8,7 @@ import RadioRow from '../../components/RadioRow';
 import SettingsGroup from '../../components/SettingsGroup';
 import { spacing } from '../../constants/theme';
 import { usePrivacySetting } from '../privacy/usePrivacySetting';
-import WriteStatusNote from '../safety/WriteStatusNote';
+import WriteStatusNote from '../shared/WriteStatusNote';
 
 const icons = { all: BadgeCheck, accepted: Handshake, request: KeyRound };
 

@@ -8,7 +8,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import SwitchRow from '../../components/SwitchRow';
 import { spacing } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
-import WriteStatusNote from '../safety/WriteStatusNote';
+import WriteStatusNote from '../shared/WriteStatusNote';
 import { usePrivacySetting } from './usePrivacySetting';
 
 export default function GuardianChatAccessSwitch() {

@@ -15,6 +15,7 @@ import IconCircle from '../../components/IconCircle';
 import RowText from '../../components/RowText';
 import { spacing } from '../../constants/theme';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ProfileCard } from '../../utils/profileCards';
 
 const iconPropsByAccess = {
@@ -28,6 +29,7 @@ type Props = { card: ProfileCard };
 /** Renders nothing unless the photos of `card` are hidden behind a request. */
 export default function PhotoRequestCard({ card }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
   const [sendPhotoRequest, { error, isLoading }] =
     useSendPhotoRequestMutation();
@@ -47,7 +49,9 @@ export default function PhotoRequestCard({ card }: Props) {
   return (
     <Card>
       <View accessible aria-live="polite" style={styles.summary}>
-        <IconCircle {...iconPropsByAccess[card.photoAccess]} />
+        {!isLargeText && (
+          <IconCircle {...iconPropsByAccess[card.photoAccess]} />
+        )}
         <RowText
           title={t(
             `privacy.photoRequestCard.${card.photoAccess}.title`,

@@ -7,12 +7,10 @@ import { useListPhotoRequestsInfiniteQuery } from '../../api/photoRequestsApi';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Divider from '../../components/Divider';
-import IconCircle from '../../components/IconCircle';
-import { rowStyles } from '../../components/rowStyles';
-import RowText from '../../components/RowText';
 import SkeletonRows from '../../components/SkeletonRows';
 import { spacing } from '../../constants/theme';
 import { useRefetchOnReconnect } from '../../hooks/useRefetchOnReconnect';
+import EmptyRow from '../shared/EmptyRow';
 import StaleDataNote from '../shared/StaleDataNote';
 import PhotoRequestRow from './PhotoRequestRow';
 import { usePrivacySetting } from './usePrivacySetting';
@@ -21,7 +19,7 @@ import { usePrivacySetting } from './usePrivacySetting';
 export default function PhotoRequestList() {
   const isEnabled = usePrivacySetting('photoVisibility').value === 'request';
 
-  return isEnabled ? <ReceivedRequests /> : <EmptyRow reason="disabled" />;
+  return isEnabled ? <ReceivedRequests /> : <NoRequestsRow reason="disabled" />;
 }
 
 function ReceivedRequests() {
@@ -45,7 +43,7 @@ function ReceivedRequests() {
   return (
     <>
       <StaleDataNote query={query} isFullBleed />
-      {photoRequests.length === 0 && <EmptyRow reason="empty" />}
+      {photoRequests.length === 0 && <NoRequestsRow reason="empty" />}
       {photoRequests.map((photoRequest, index) => (
         <Fragment key={photoRequest.id}>
           {index > 0 && (
@@ -71,17 +69,15 @@ function ReceivedRequests() {
   );
 }
 
-function EmptyRow({ reason }: { reason: 'disabled' | 'empty' }) {
+function NoRequestsRow({ reason }: { reason: 'disabled' | 'empty' }) {
   const { t } = useTranslation();
 
   return (
-    <View style={rowStyles.row}>
-      <IconCircle icon={Images} tone="neutral" />
-      <RowText
-        title={t(`privacy.photoRequests.${reason}Title`)}
-        description={t(`privacy.photoRequests.${reason}Message`)}
-      />
-    </View>
+    <EmptyRow
+      icon={Images}
+      title={t(`privacy.photoRequests.${reason}Title`)}
+      message={t(`privacy.photoRequests.${reason}Message`)}
+    />
   );
 }
 

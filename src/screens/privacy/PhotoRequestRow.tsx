@@ -13,8 +13,8 @@ import { spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useOutboxActions, useOutboxItems } from '../../hooks/useOutbox';
 import { getCardName } from '../../utils/profileCards';
-import WriteStatusNote from '../safety/WriteStatusNote';
 import ProfileRow from '../shared/ProfileRow';
+import WriteStatusNote from '../shared/WriteStatusNote';
 
 const STATUS_BY_ACTION = { grant: 'granted', deny: 'denied' } as const;
 

@@ -1,7 +1,7 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 import SwitchRow from '../../components/SwitchRow';
-import WriteStatusNote from '../safety/WriteStatusNote';
+import WriteStatusNote from '../shared/WriteStatusNote';
 import { usePrivacySetting } from './usePrivacySetting';
 
 export default function ProfileLockSwitch() {

@@ -1,11 +1,11 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import WriteStatusNote from '../shared/WriteStatusNote';
 import { useBlockWrite } from './useBlockWrite';
-import WriteStatusNote from './WriteStatusNote';
 
 type Props = Pick<
   ComponentProps<typeof WriteStatusNote>,
-  'isFullBleed' | 'style'
+  'isFullBleed' | 'isPinned' | 'style'
 > & {
   profileId: string;
 };

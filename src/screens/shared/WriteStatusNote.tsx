@@ -12,6 +12,7 @@ type Props = {
   write?: OutboxItem;
   waitingMessage?: string;
   isFullBleed?: boolean;
+  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -20,7 +21,7 @@ export default function WriteStatusNote({
   write,
   waitingMessage,
   isFullBleed = true,
-  style,
+  ...bannerProps
 }: Props) {
   const { t } = useTranslation();
   const { discardWrite } = useOutboxActions();
@@ -38,7 +39,7 @@ export default function WriteStatusNote({
           onPress: () => discardWrite(write.id),
         }}
         isFullBleed={isFullBleed}
-        style={style}
+        {...bannerProps}
       />
     );
   }
@@ -49,7 +50,7 @@ export default function WriteStatusNote({
       title={t('safety.write.waitingTitle')}
       message={waitingMessage ?? t('safety.write.waitingMessage')}
       isFullBleed={isFullBleed}
-      style={style}
+      {...bannerProps}
     />
   ) : null;
 }
