@@ -9,7 +9,7 @@ import AppText from '../../components/AppText';
 import BackButton from '../../components/BackButton';
 import IconButton from '../../components/IconButton';
 import Skeleton from '../../components/Skeleton';
-import { colors, spacing } from '../../constants/theme';
+import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import SafetyMenu from '../safety/SafetyMenu';
 import ChatHeaderProfile, { AVATAR_FRAME_SIZE } from './ChatHeaderProfile';
 
@@ -31,7 +31,12 @@ export default function ChatHeader({ chat, isLoading }: Props) {
       <Skeleton width={120} height={16} color="trackOnPrimary" />
     </>
   ) : (
-    <AppText role="heading" variant="header" color="onPrimary">
+    <AppText
+      role="heading"
+      variant="header"
+      color="onPrimary"
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+    >
       {t('chat.header.title')}
     </AppText>
   );

@@ -28,15 +28,25 @@ type Props = {
   isGuardian: boolean;
 };
 
-export default memo(function ChatRow(props: Props) {
+export default memo(function ChatRow({
+  chat,
+  candidateUserId,
+  candidateName,
+  isGuardian,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayLabel, formatTime } = useDateFormat();
   const { closed, interestId, lastActivityAt, otherProfile, unreadCount } =
-    props.chat;
+    chat;
   const isUnread = unreadCount > 0;
   const name = getCardName(otherProfile);
-  const preview = getPreview(props, t);
+  const preview = getPreview(chat, isGuardian, t);
+  const senderPrefix =
+    chat.lastMessage?.senderUserId === candidateUserId &&
+    t('chat.list.senderPrefix', {
+      name: isGuardian ? candidateName : t('chat.message.you'),
+    });
   const time = isToday(parseISO(lastActivityAt))
     ? formatTime(lastActivityAt)
     : formatDayLabel(lastActivityAt);
@@ -44,6 +54,7 @@ export default memo(function ChatRow(props: Props) {
     name,
     isUnread && t('chat.list.unread', { count: unreadCount }),
     closed && t('chat.list.closed'),
+    senderPrefix,
     preview,
     time,
   ];
@@ -75,14 +86,26 @@ export default memo(function ChatRow(props: Props) {
           </AppText>
         </View>
         <View style={styles.line}>
-          <UserText
-            weight={isUnread ? 'medium' : 'regular'}
-            color={isUnread ? 'textPrimary' : 'textMuted'}
-            numberOfLines={1}
-            style={styles.text}
-          >
-            {preview}
-          </UserText>
+          <View style={styles.preview}>
+            {/* Inside one Text, a preview of the opposite direction would lose its first words. */}
+            {senderPrefix && (
+              <AppText
+                color="textMuted"
+                numberOfLines={1}
+                style={styles.senderPrefix}
+              >
+                {senderPrefix}
+              </AppText>
+            )}
+            <UserText
+              weight={isUnread ? 'medium' : 'regular'}
+              color={isUnread ? 'textPrimary' : 'textMuted'}
+              numberOfLines={1}
+              style={styles.text}
+            >
+              {preview}
+            </UserText>
+          </View>
           <CountBadge count={unreadCount} />
           {closed && !isUnread && (
             <Icon icon={LockKeyhole} size={iconSizes.sm} color="textMuted" />
@@ -94,20 +117,15 @@ export default memo(function ChatRow(props: Props) {
 });
 
 function getPreview(
-  { chat, candidateUserId, candidateName, isGuardian }: Props,
+  chat: ChatSummary,
+  isGuardian: boolean,
   t: TFunction,
 ): string {
-  if (!chat.lastMessage?.body) {
-    const canStartChat = !isGuardian && chat.otherProfile.access === 'full';
-    return t(canStartChat ? 'chat.list.newChat' : 'chat.list.noMessages');
+  if (chat.lastMessage?.body) {
+    return chat.lastMessage.body.replace(/\s+/g, ' ');
   }
-  const body = chat.lastMessage.body.replace(/\s+/g, ' ');
-  if (chat.lastMessage.senderUserId !== candidateUserId) {
-    return body;
-  }
-  return isGuardian
-    ? t('chat.message.withSender', { name: candidateName, body })
-    : t('chat.list.ownPreview', { body });
+  const canStartChat = !isGuardian && chat.otherProfile.access === 'full';
+  return t(canStartChat ? 'chat.list.newChat' : 'chat.list.noMessages');
 }
 
 const styles = StyleSheet.create({
@@ -124,5 +142,12 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.md,
   },
+  preview: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  senderPrefix: { maxWidth: '50%' },
   text: { flexShrink: 1 },
 });

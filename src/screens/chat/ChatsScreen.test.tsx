@@ -49,12 +49,26 @@ test('a row opens its thread', async () => {
 
 test('a preview shows markup and placeholders literally', async () => {
   const body = '<b>100%</b> "{{count}}" $t(common.retry)';
-  const lastMessage = buildMessage(1, { body, senderUserId: 'user-maryam' });
+  const lastMessage = buildMessage(1, { body });
 
   await renderChats([buildChatSummary({ lastMessage })]);
 
-  expect(await screen.findByText(`You: ${body}`)).toBeOnTheScreen();
+  expect(await screen.findByText(body)).toBeOnTheScreen();
 });
+
+test.each([
+  ['the candidate', {}, 'You:'],
+  ['a guardian', buildGuardianOptions(), 'Maryam:'],
+])(
+  'an outgoing preview names its sender for %s',
+  async (_, options, expectedPrefix) => {
+    const lastMessage = buildMessage(1, { senderUserId: 'user-maryam' });
+
+    await renderChats([buildChatSummary({ lastMessage })], options);
+
+    expect(await screen.findByText(expectedPrefix)).toBeOnTheScreen();
+  },
+);
 
 test('an incoming message renders only the row of its chat', async () => {
   const { server } = await renderChats([HAMZA_CHAT, buildChatSummary()]);

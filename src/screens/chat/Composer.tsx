@@ -48,7 +48,7 @@ export default function Composer({
   return (
     <View style={styles.composer}>
       {bodyLength >= COUNTER_THRESHOLD && (
-        <View style={styles.row}>
+        <View style={styles.lengthNote}>
           <View style={styles.error}>
             <FieldError
               message={isTooLong ? t('chat.composer.tooLong') : undefined}
@@ -89,7 +89,14 @@ export default function Composer({
 const styles = StyleSheet.create({
   composer: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  error: { flex: 1 },
+  lengthNote: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  error: { flexGrow: 1, maxWidth: '100%' },
   input: {
     flex: 1,
     minHeight: CONTROL_HEIGHT,
