@@ -137,7 +137,7 @@ test('message states', async ({ api, captureScreen, openApp, t }) => {
   await captureScreen(page, 'chat');
   await page.getByRole('button', { name: REJECTED_BODY }).click();
   await expect(
-    page.getByRole('button', { name: t('common.cancel') }),
+    page.getByRole('button', { name: t('chat.failed.retry') }),
   ).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'chat-failed-message');
 });

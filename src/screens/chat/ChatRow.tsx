@@ -107,7 +107,7 @@ export default memo(function ChatRow({
             </UserText>
           </View>
           <CountBadge count={unreadCount} />
-          {closed && !isUnread && (
+          {closed && (
             <Icon icon={LockKeyhole} size={iconSizes.sm} color="textMuted" />
           )}
         </View>

@@ -37,7 +37,7 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
             <>
               <GuardianBanner chat={chat} />
               <BlockStatusNote profileId={chat.otherProfile.id} isPinned />
-              <StaleDataNote query={query} isFullBleed />
+              <StaleDataNote query={query} isFullBleed isPinned />
               {chat.state.sendRestriction === 'awaiting_acceptance' ? (
                 <ChatGateView chat={chat} />
               ) : (

@@ -15,15 +15,14 @@ export type ChatMembers = {
 };
 
 export function useChatMembers(chat: ChatResponse): ChatMembers {
-  const { isGuardian, profile } = useActor();
+  const { isGuardian, otherMemberGender, profile } = useActor();
 
   return {
     isGuardian,
     candidate: { name: profile.displayName, context: profile.gender },
     otherMember: {
       name: getCardName(chat.otherProfile),
-      // A hidden profile's card has no gender.
-      context: profile.gender === 'male' ? 'female' : 'male',
+      context: otherMemberGender,
     },
   };
 }

@@ -15,6 +15,7 @@ import {
   MIN_TOUCH_TARGET_SIZE,
   spacing,
 } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 type Props = {
   name: string;
@@ -31,6 +32,7 @@ export default function ActingForBar({
   onHeightChange,
 }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
 
   return (
@@ -63,7 +65,7 @@ export default function ActingForBar({
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.title}
         />
-        {candidate && (
+        {candidate && !isLargeText && (
           <Avatar
             photo={candidate.mainPhoto}
             gender={candidate.gender}

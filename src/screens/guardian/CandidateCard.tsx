@@ -75,7 +75,9 @@ export default function CandidateCard({ candidate }: Props) {
                 age: candidate.age,
               })}
             </AppText>
-            <Icon icon={ChevronRight} size={iconSizes.lg} color="textMuted" />
+            {!isLargeText && (
+              <Icon icon={ChevronRight} size={iconSizes.lg} color="textMuted" />
+            )}
           </View>
           <AppText variant="secondary" color="textMuted">
             {t('guardian.home.relationAndCity', {

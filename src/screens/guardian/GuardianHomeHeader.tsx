@@ -8,6 +8,7 @@ import LogoMark from '../../components/LogoMark';
 import QuotaBar from '../../components/QuotaBar';
 import UserText from '../../components/UserText';
 import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMe } from '../../hooks/useMe';
 
 /** The height of the gradient that the first card covers. */
@@ -17,6 +18,7 @@ type Props = { links?: LinkedCandidatesResponse; isAboveCard: boolean };
 
 export default function GuardianHomeHeader({ links, isAboveCard }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const { user } = useMe();
   const linkCount = links
@@ -27,6 +29,7 @@ export default function GuardianHomeHeader({ links, isAboveCard }: Props) {
     <View
       style={[
         styles.header,
+        isLargeText && styles.condensed,
         isAboveCard && styles.overlapped,
         { paddingTop: insets.top + 20 },
       ]}
@@ -55,7 +58,12 @@ export default function GuardianHomeHeader({ links, isAboveCard }: Props) {
         <View style={styles.row}>
           {links && (
             <>
-              <AppText variant="label" color="onPrimary" style={styles.count}>
+              <AppText
+                variant="label"
+                color="onPrimary"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                style={styles.count}
+              >
                 {t('guardian.home.candidateCount', {
                   current: linkCount,
                   maximum: links.maxCandidateCount,
@@ -82,6 +90,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
     backgroundColor: colors.primary,
   },
+  condensed: { gap: spacing.xs },
   overlapped: { paddingBottom: CARD_OVERLAP + spacing.lg },
   row: {
     flexDirection: 'row',

@@ -126,7 +126,7 @@ describe('report', () => {
 
     await submitReport('Not his photos');
 
-    await screen.findAllByText('Please wait.');
+    await screen.findByText('Please wait.');
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue(
       'Not his photos',
     );
@@ -191,7 +191,7 @@ describe('block', () => {
 
     await confirmBlock();
 
-    await screen.findAllByText('No longer available.');
+    await screen.findByText('No longer available.');
     expect(screen.getByRole('button', { name: 'Block' })).toBeEnabled();
   });
 

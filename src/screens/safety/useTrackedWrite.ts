@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useIsWriteDelayed } from '../../hooks/useIsWriteDelayed';
-import { useOutboxActions } from '../../hooks/useOutbox';
+import {
+  useOutboxActions,
+  useSuppressFailureToast,
+} from '../../hooks/useOutbox';
 import type { OutboxItem, Write } from '../../store/outbox/outboxSlice';
 
 type WriteStatus = 'idle' | 'sending' | 'delayed' | 'applied' | 'failed';
@@ -23,6 +26,7 @@ export function useTrackedWrite(): TrackedWrite {
     state.outbox.items.find(({ id }) => id === itemId),
   );
   const isDelayed = useIsWriteDelayed(item);
+  useSuppressFailureToast(itemId);
 
   function stopTracking() {
     if (item?.status === 'failed') {

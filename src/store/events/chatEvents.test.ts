@@ -1,4 +1,5 @@
 import {
+  buildChatState,
   buildChatSummary,
   buildMessage,
   buildMessageEvent,
@@ -132,4 +133,17 @@ test('a receipt for an earlier message leaves the chat unread', async () => {
   await session.emitEvent('message:read', buildReceiptEvent('user-yusuf', 1));
 
   expect(session.listSummaries()[1].unreadCount).toBe(1);
+});
+
+test('closing an unread chat clears the tab badge', async () => {
+  const session = await startChatSession();
+  await session.emitEvent('message:new', buildMessageEvent(2));
+
+  await session.emitEvent('conversation:closed', {
+    interestId: 'interest-1',
+    profileId: 'profile-maryam',
+    state: buildChatState({ sendRestriction: 'closed' }),
+  });
+
+  expect(session.listUnreadIds()).toEqual([]);
 });

@@ -52,10 +52,11 @@ function handleNewMessage(event: NewMessageEvent): AppThunk {
 function handleStateChange(event: ConversationUpdateEvent): AppThunk {
   return dispatch => {
     dispatch(cacheChatState(event));
-    // The same change can hide or restore the other member's card.
+    // The same change can hide or restore the other member's card and the unread count.
     dispatch(
       baseApi.util.invalidateTags([
         'Chats',
+        'Me',
         { type: 'Chat', id: event.interestId },
       ]),
     );
