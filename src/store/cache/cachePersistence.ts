@@ -26,11 +26,9 @@ export const cachePersistConfig: PersistConfig<CacheState> = {
   key: 'api',
   version: CACHE_VERSION,
   storage: AsyncStorage,
-  whitelist: ['provided', 'queries'],
-  // RTK Query merges the stored state itself, through extractRehydrationInfo.
-  stateReconciler: false,
+  // Tags are not stored: a restored entry is refetched whenever a screen shows it.
+  whitelist: ['queries'],
   transforms: [
-    createTransform(selectTagsToPersist, null, { whitelist: ['provided'] }),
     createTransform(selectEntriesToPersist, null, { whitelist: ['queries'] }),
   ],
   migrate: async state =>
@@ -57,18 +55,6 @@ export function selectEntriesToPersist(entries: CacheEntries): CacheEntries {
     }
   }
   return selectedEntries;
-}
-
-/** With its tags, a restored entry is dropped by an event even if no screen has shown it yet. */
-function selectTagsToPersist(
-  { keys }: CacheState['provided'],
-  _stateKey: PropertyKey,
-  { queries }: CacheState,
-) {
-  const tagEntries = Object.entries(keys).filter(([cacheKey]) =>
-    isPersisted(queries[cacheKey] ?? {}),
-  );
-  return { keys: Object.fromEntries(tagEntries) };
 }
 
 function isPersisted({
