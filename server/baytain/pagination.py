@@ -8,7 +8,7 @@ from uuid import UUID
 
 from cryptography.fernet import Fernet, InvalidToken
 from pydantic import BaseModel, ValidationError
-from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy import ScalarSelect, Select, SQLColumnExpression, func, select, tuple_
 
 from baytain.context import derive_key
 from baytain.database import db
@@ -38,7 +38,10 @@ def fetch_page(
     *,
     is_ascending: bool = False,
 ) -> Page[RowType]:
-    """Return one page of statement, ordered by (timestamp_column, id_column)."""
+    """Return one page of statement, ordered by (timestamp_column, id_column).
+
+    A long list needs an index that ends with both columns, or PostgreSQL sorts all of its rows.
+    """
     sort_columns = (timestamp_column, id_column)
     if page_query.cursor is not None:
         sort_key = decode_cursor(page_query.cursor, TimestampSortKey)
@@ -56,6 +59,11 @@ def fetch_page(
         return Page(rows, next_cursor=None)
     _, last_timestamp, last_id = results[len(rows) - 1]
     return Page(rows, encode_cursor(TimestampSortKey(timestamp=last_timestamp, id=last_id)))
+
+
+def build_capped_count(row_ids: Select[UUID], max_count: int) -> ScalarSelect[int]:
+    """Count row_ids up to max_count, so that the cost does not grow with their number."""
+    return select(func.count()).select_from(row_ids.limit(max_count).subquery()).scalar_subquery()
 
 
 def encode_cursor(sort_key: BaseModel) -> str:

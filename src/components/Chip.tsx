@@ -10,6 +10,7 @@ import {
   radii,
   spacing,
 } from '../constants/theme';
+import { formatBadgeCount } from '../utils/counts';
 import AppText from './AppText';
 import CountBadge from './CountBadge';
 import Icon from './Icon';
@@ -100,7 +101,12 @@ function TabChip({
     <Touchable
       role="tab"
       aria-label={
-        count > 0 ? t('common.labelWithCount', { label, total: count }) : label
+        count > 0
+          ? t('common.labelWithCount', {
+              label,
+              total: formatBadgeCount(count),
+            })
+          : label
       }
       aria-selected={isSelected}
       onPress={() => onPress()}

@@ -7,9 +7,8 @@ import {
   tones,
   type Tone,
 } from '../constants/theme';
+import { formatBadgeCount } from '../utils/counts';
 import AppText from './AppText';
-
-const MAX_DISPLAYED_COUNT = 99;
 
 type Props = {
   count: number;
@@ -47,7 +46,7 @@ export default function CountBadge({
         color={foreground}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </AppText>
     </View>
   );

@@ -7,6 +7,7 @@ import {
   radii,
   type ColorName,
 } from '../constants/theme';
+import { formatBadgeCount } from '../utils/counts';
 import CountBadge from './CountBadge';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -52,7 +53,10 @@ export default function IconButton({
     <Touchable
       aria-label={
         badgeCount > 0
-          ? t('common.labelWithCount', { label, total: badgeCount })
+          ? t('common.labelWithCount', {
+              label,
+              total: formatBadgeCount(badgeCount),
+            })
           : label
       }
       disabled={isDisabled}

@@ -7,6 +7,7 @@ import {
   iconSizes,
   spacing,
 } from '../constants/theme';
+import { formatBadgeCount } from '../utils/counts';
 import AppText from './AppText';
 import CountBadge from './CountBadge';
 import Touchable from './Touchable';
@@ -28,7 +29,10 @@ export default function TabBarItem({ options, isSelected, onPress }: Props) {
       role="tab"
       aria-label={
         badgeCount > 0
-          ? t('common.labelWithCount', { label, total: badgeCount })
+          ? t('common.labelWithCount', {
+              label,
+              total: formatBadgeCount(badgeCount),
+            })
           : label
       }
       aria-selected={isSelected}

@@ -75,7 +75,7 @@ class GuardianActivity(Model):
     """One entry of the activity log of the candidate profile_id."""
 
     __tablename__ = "guardian_activities"
-    __table_args__ = (Index(None, "profile_id", "created_at"),)
+    __table_args__ = (Index(None, "profile_id", "created_at", "id"),)
 
     profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
     guardian_id: Mapped[UUID | None] = mapped_column(

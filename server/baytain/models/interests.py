@@ -30,8 +30,8 @@ class Interest(Model):
             postgresql_where=text("status IN ('pending', 'accepted')"),
         ),
         Index(None, "from_profile_id", "to_profile_id"),
-        Index(None, "from_profile_id", "created_at"),
-        Index(None, "to_profile_id", "status", "created_at"),
+        Index(None, "from_profile_id", "created_at", "id"),
+        Index(None, "to_profile_id", "status", "created_at", "id"),
         Index(None, "expires_at", postgresql_where=text("status = 'pending'")),
     )
 

@@ -39,7 +39,7 @@ class Notification(Model):
 
     __tablename__ = "notifications"
     __table_args__ = (
-        Index(None, "user_id", "created_at"),
+        Index(None, "user_id", "created_at", "id"),
         Index(None, "user_id", postgresql_where=text("read_at IS NULL")),
     )
 

@@ -13,7 +13,7 @@ class ShortlistEntry(Model):
     __tablename__ = "shortlist_entries"
     __table_args__ = (
         UniqueConstraint("profile_id", "listed_profile_id"),
-        Index(None, "profile_id", "created_at"),
+        Index(None, "profile_id", "created_at", "id"),
     )
 
     profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))

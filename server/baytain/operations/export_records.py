@@ -19,8 +19,8 @@ from baytain.models.reports import Report
 from baytain.models.shortlist import ShortlistEntry
 from baytain.models.verification import VerificationSubmission
 from baytain.operations.interest_lists import select_interests
-from baytain.policies.notification_delivery import build_notification_condition
-from baytain.policies.profile_access import build_visibility_condition
+from baytain.operations.notifications import select_notifications
+from baytain.policies.profile_access import build_visibility_condition, get_visible_gender
 from baytain.schemas.interests import InterestCategory
 
 
@@ -35,8 +35,8 @@ def build_export_statements(user: User) -> dict[str, Executable]:
 def _build_account_statements(user: User) -> dict[str, Executable]:
     return {
         "sessions": select(AuthSession.last_used_at).filter_by(user_id=user.id),
-        "notifications": select(Notification.kind, Notification.created_at, Notification.read_at)
-        .where(build_notification_condition(user))
+        "notifications": select_notifications(user)
+        .with_only_columns(Notification.kind, Notification.created_at, Notification.read_at)
         .order_by(Notification.created_at),
         "notification-preferences": select(
             NotificationPreference.category, NotificationPreference.is_enabled
@@ -69,7 +69,7 @@ def _build_guardian_statements(user: User) -> dict[str, Executable]:
 
 
 def _build_candidate_statements(profile: Profile) -> dict[str, Executable]:
-    is_visible = build_visibility_condition(profile)
+    is_visible = build_visibility_condition(profile.id, get_visible_gender(profile))
     return {
         "verifications": select(
             VerificationSubmission.status,

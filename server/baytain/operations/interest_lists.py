@@ -1,14 +1,69 @@
 """The Received, Sent and Accepted lists of a profile."""
 
-from sqlalchemy import Select, func, select
+from uuid import UUID
+
+from sqlalchemy import BindParameter, ScalarSelect, Select, bindparam, select
 
 from baytain.clock import get_current_time
 from baytain.database import db
 from baytain.models.interests import Interest, InterestStatus
+from baytain.models.profile_options import Gender
 from baytain.models.profiles import Profile
-from baytain.pagination import Page, fetch_page
-from baytain.policies.profile_access import build_visibility_condition
+from baytain.pagination import Page, build_capped_count, fetch_page
+from baytain.policies.profile_access import (
+    VIEWER_ID,
+    VISIBILITY_CONDITION,
+    VISIBLE_GENDER,
+    build_visibility_condition,
+    get_viewer_parameters,
+    get_visible_gender,
+)
+from baytain.schemas.common import MAX_BADGE_COUNT
 from baytain.schemas.interests import InterestCategory, InterestCounts, InterestListQuery
+
+NOW = bindparam("now", type_=Interest.expires_at.type, callable_=get_current_time)
+IS_SENT = Interest.from_profile_id == VIEWER_ID
+IS_RECEIVED = Interest.to_profile_id == VIEWER_ID
+
+
+def _select_received_interests(
+    viewer_id: UUID | BindParameter[UUID], visible_gender: Gender | BindParameter[Gender] | None
+) -> Select[Interest]:
+    return (
+        select(Interest)
+        .join(Profile, Profile.id == Interest.from_profile_id)
+        .where(
+            Interest.to_profile_id == viewer_id,
+            Interest.status == InterestStatus.PENDING,
+            Interest.expires_at > NOW,
+            build_visibility_condition(viewer_id, visible_gender),
+        )
+    )
+
+
+def _build_count(statement: Select[Interest]) -> ScalarSelect[int]:
+    return build_capped_count(statement.with_only_columns(Interest.id), MAX_BADGE_COUNT)
+
+
+STATEMENT_BY_CATEGORY = {
+    InterestCategory.RECEIVED: _select_received_interests(VIEWER_ID, VISIBLE_GENDER),
+    InterestCategory.SENT: (
+        select(Interest)
+        .join(Profile, Profile.id == Interest.to_profile_id)
+        .where(IS_SENT, Interest.status != InterestStatus.ACCEPTED, VISIBILITY_CONDITION)
+    ),
+    # Hidden profiles stay listed, because their threads stay readable.
+    InterestCategory.ACCEPTED: select(Interest).where(
+        IS_SENT | IS_RECEIVED, Interest.status == InterestStatus.ACCEPTED
+    ),
+}
+RECEIVED_COUNT_STATEMENT = select(_build_count(STATEMENT_BY_CATEGORY[InterestCategory.RECEIVED]))
+COUNTS_STATEMENT = select(
+    *(
+        _build_count(statement).label(category)
+        for category, statement in STATEMENT_BY_CATEGORY.items()
+    )
+)
 
 
 def list_interests(profile: Profile, query: InterestListQuery) -> Page[Interest]:
@@ -18,46 +73,23 @@ def list_interests(profile: Profile, query: InterestListQuery) -> Page[Interest]
     return fetch_page(statement, timestamp_column, Interest.id, query)
 
 
-def count_interests(profile: Profile, category: InterestCategory) -> int:
-    statement = select_interests(profile, category).with_only_columns(func.count(Interest.id))
-    return db.session.execute(statement).scalar_one()
+def select_interests(profile: Profile, category: InterestCategory) -> Select[Interest]:
+    return STATEMENT_BY_CATEGORY[category].params(get_viewer_parameters(profile))
 
 
 def count_interests_by_category(profile: Profile) -> InterestCounts:
-    return InterestCounts(
-        received=count_interests(profile, InterestCategory.RECEIVED),
-        sent=count_interests(profile, InterestCategory.SENT),
-        accepted=count_interests(profile, InterestCategory.ACCEPTED),
-    )
+    row = db.session.execute(COUNTS_STATEMENT, get_viewer_parameters(profile)).one()
+    return InterestCounts.model_validate(row)
 
 
-def select_interests(profile: Profile, category: InterestCategory) -> Select[Interest]:
-    is_sent = Interest.from_profile_id == profile.id
-    is_received = Interest.to_profile_id == profile.id
-    match category:
-        case InterestCategory.RECEIVED:
-            return (
-                select(Interest)
-                .join(Profile, Profile.id == Interest.from_profile_id)
-                .where(
-                    is_received,
-                    Interest.status == InterestStatus.PENDING,
-                    Interest.expires_at > get_current_time(),
-                    build_visibility_condition(profile),
-                )
-            )
-        case InterestCategory.SENT:
-            return (
-                select(Interest)
-                .join(Profile, Profile.id == Interest.to_profile_id)
-                .where(
-                    is_sent,
-                    Interest.status != InterestStatus.ACCEPTED,
-                    build_visibility_condition(profile),
-                )
-            )
-        case InterestCategory.ACCEPTED:
-            # Hidden profiles stay listed, because their threads stay readable.
-            return select(Interest).where(
-                is_sent | is_received, Interest.status == InterestStatus.ACCEPTED
-            )
+def count_received_interests(profile: Profile) -> int:
+    return db.session.execute(RECEIVED_COUNT_STATEMENT, get_viewer_parameters(profile)).scalar_one()
+
+
+def list_received_interest_counts(profiles: list[Profile]) -> list[int]:
+    """Return count_received_interests for each of profiles, with one query."""
+    counts = [
+        _build_count(_select_received_interests(profile.id, get_visible_gender(profile)))
+        for profile in profiles
+    ]
+    return list(db.session.execute(select(*counts)).one())

@@ -3,16 +3,14 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from baytain.database import db
 from baytain.models.accounts import User
 from baytain.models.guardians import GuardianLink, GuardianLinkStatus
-from baytain.models.interests import Interest
 from baytain.models.photos import Photo
 from baytain.models.profiles import Profile
-from baytain.operations.interest_lists import select_interests
-from baytain.schemas.interests import InterestCategory
+from baytain.operations.interest_lists import list_received_interest_counts
 
 
 @dataclass(frozen=True)
@@ -43,9 +41,10 @@ def list_candidate_summaries(guardian: User) -> list[CandidateSummary]:
         return []
     profiles = [profile for _, profile in links]
     main_photo_ids = _load_main_photo_ids(profiles)
+    interest_counts = list_received_interest_counts(profiles)
     return [
         CandidateSummary(link, profile, main_photo_ids.get(profile.id), count)
-        for (link, profile), count in zip(links, _count_pending_interests(profiles), strict=True)
+        for (link, profile), count in zip(links, interest_counts, strict=True)
     ]
 
 
@@ -53,13 +52,3 @@ def _load_main_photo_ids(profiles: list[Profile]) -> dict[UUID, UUID]:
     profile_ids = [profile.id for profile in profiles]
     statement = select(Photo).where(Photo.profile_id.in_(profile_ids), Photo.order == 0)
     return {photo.profile_id: photo.id for photo in db.session.scalars(statement)}
-
-
-def _count_pending_interests(profiles: list[Profile]) -> list[int]:
-    subqueries = [
-        select_interests(profile, InterestCategory.RECEIVED)
-        .with_only_columns(func.count(Interest.id))
-        .scalar_subquery()
-        for profile in profiles
-    ]
-    return list(db.session.execute(select(*subqueries)).one())

@@ -5,13 +5,12 @@ from uuid import UUID
 from baytain.context import get_adapters, get_settings
 from baytain.models.accounts import User
 from baytain.models.profiles import AccountStatus
-from baytain.operations.interest_lists import count_interests
+from baytain.operations.interest_lists import count_received_interests
 from baytain.operations.notifications import count_unread_notifications
 from baytain.operations.photo_requests import count_pending_photo_requests
 from baytain.operations.unread_messages import list_unread_conversation_ids
 from baytain.policies.actors import Actor, resolve_actor
 from baytain.policies.interest_limits import get_interest_quota
-from baytain.schemas.interests import InterestCategory
 from baytain.schemas.me import Account, BadgeCounts, Capabilities, MeResponse
 from baytain.serializers.own_profile import serialize_own_profile
 
@@ -42,9 +41,7 @@ def _find_actor(user: User, acting_profile_id: UUID | None) -> Actor | None:
 def _get_badge_counts(user: User, actor: Actor | None) -> BadgeCounts:
     badge_counts = BadgeCounts(unread_notification_count=count_unread_notifications(user))
     if actor is not None:
-        badge_counts.pending_interest_count = count_interests(
-            actor.profile, InterestCategory.RECEIVED
-        )
+        badge_counts.pending_interest_count = count_received_interests(actor.profile)
         badge_counts.unread_conversation_ids = list_unread_conversation_ids(actor)
     if actor is not None and not actor.is_guardian:
         badge_counts.pending_photo_request_count = count_pending_photo_requests(actor.profile)

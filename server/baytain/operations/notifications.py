@@ -1,16 +1,17 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, Select, delete, select, update
 from sqlalchemy.orm import joinedload
 
 from baytain.clock import get_current_time
 from baytain.database import db
-from baytain.models.accounts import User
+from baytain.models.accounts import Role, User
 from baytain.models.notifications import Notification, NotificationCategory, NotificationKind
 from baytain.models.profiles import Profile
 from baytain.operations.notification_preferences import get_disabled_categories
 from baytain.operations.push import send_push
-from baytain.pagination import Page, fetch_page
+from baytain.pagination import Page, build_capped_count, fetch_page
 from baytain.policies.actors import list_acting_user_ids
 from baytain.policies.notification_delivery import (
     CATEGORY_BY_KIND,
@@ -19,7 +20,7 @@ from baytain.policies.notification_delivery import (
     build_notification_condition,
 )
 from baytain.realtime.publishing import emit_user_event
-from baytain.schemas.common import PageQuery
+from baytain.schemas.common import MAX_BADGE_COUNT, PageQuery
 from baytain.schemas.notifications import NewNotificationEvent
 
 
@@ -70,31 +71,45 @@ def delete_notifications(
     )
 
 
+def select_notifications(user: User) -> Select[Notification]:
+    condition = build_notification_condition(user.role)
+    return select(Notification).where(condition).params(recipient_id=user.id)
+
+
 def list_notifications(user: User, query: PageQuery) -> Page[Notification]:
-    statement = (
-        select(Notification)
-        .where(build_notification_condition(user))
-        .options(joinedload(Notification.profile), joinedload(Notification.guardian))
+    statement = select_notifications(user).options(
+        joinedload(Notification.profile), joinedload(Notification.guardian)
     )
     return fetch_page(statement, Notification.created_at, Notification.id, query)
 
 
 def count_unread_notifications(user: User) -> int:
-    statement = select(func.count(Notification.id)).where(_build_unread_condition(user))
-    return db.session.execute(statement).scalar_one()
+    statement = _select_unread_count(user.role)
+    return db.session.execute(statement, {"recipient_id": user.id}).scalar_one()
 
 
 def mark_notification_read(user: User, notification_id: UUID) -> None:
-    _set_read_time(_build_unread_condition(user) & (Notification.id == notification_id))
+    _set_read_time(user, Notification.id == notification_id)
 
 
 def mark_all_notifications_read(user: User) -> None:
-    _set_read_time(_build_unread_condition(user))
+    _set_read_time(user)
 
 
-def _build_unread_condition(user: User) -> ColumnElement[bool]:
-    return build_notification_condition(user) & Notification.read_at.is_(None)
+@cache
+def _select_unread_count(role: Role | None) -> Select[int]:
+    unread_ids = select(Notification.id).where(_build_unread_condition(role))
+    return select(build_capped_count(unread_ids, MAX_BADGE_COUNT))
 
 
-def _set_read_time(condition: ColumnElement[bool]) -> None:
-    db.session.execute(update(Notification).where(condition).values(read_at=get_current_time()))
+def _build_unread_condition(role: Role | None) -> ColumnElement[bool]:
+    return build_notification_condition(role) & Notification.read_at.is_(None)
+
+
+def _set_read_time(user: User, *conditions: ColumnElement[bool]) -> None:
+    statement = (
+        update(Notification)
+        .where(_build_unread_condition(user.role), *conditions)
+        .values(read_at=get_current_time())
+    )
+    db.session.execute(statement, {"recipient_id": user.id})

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, case, func, select
+from sqlalchemy import case, select
 
 from baytain.clock import get_current_time
 from baytain.database import db
@@ -19,23 +19,35 @@ from baytain.models.profile_options import PhotoVisibility
 from baytain.models.profiles import Profile
 from baytain.operations.locks import lock_pair, lock_row
 from baytain.operations.notifications import send_notification
-from baytain.pagination import Page, fetch_page
+from baytain.pagination import Page, build_capped_count, fetch_page
 from baytain.policies.actors import Actor
 from baytain.policies.pairs import Pair
 from baytain.policies.photo_access import PHOTO_REQUEST_COOLDOWN, PhotoAccess, get_photo_access
 from baytain.policies.profile_access import (
-    build_visibility_condition,
+    VIEWER_ID,
+    VISIBILITY_CONDITION,
+    get_viewer_parameters,
     require_unlocked_target,
     require_verified_profile,
     require_visible_target,
 )
 from baytain.realtime.publishing import emit_user_event
-from baytain.schemas.common import PageQuery
+from baytain.schemas.common import MAX_BADGE_COUNT, PageQuery
 from baytain.schemas.photo_requests import PhotoRequestUpdateEvent
 from baytain.schemas.profile_cards import ProfileAccessEvent
 
 # Added to the sort timestamp of a pending request, which orders it before every granted one.
 PENDING_SORT_OFFSET = timedelta(days=100 * 365)
+
+RECEIVED_REQUESTS_STATEMENT = (
+    select(PhotoRequest)
+    .join(Profile, Profile.id == PhotoRequest.from_profile_id)
+    .where(PhotoRequest.to_profile_id == VIEWER_ID, VISIBILITY_CONDITION)
+)
+PENDING_REQUEST_IDS = RECEIVED_REQUESTS_STATEMENT.with_only_columns(PhotoRequest.id).where(
+    PhotoRequest.status == PhotoRequestStatus.PENDING
+)
+PENDING_COUNT_STATEMENT = select(build_capped_count(PENDING_REQUEST_IDS, MAX_BADGE_COUNT))
 
 
 def send_photo_request(actor: Actor, owner_profile_id: UUID) -> PhotoAccess:
@@ -97,7 +109,7 @@ def list_photo_requests(profile: Profile, query: PageQuery) -> Page[PhotoRequest
         ),
         else_=PhotoRequest.created_at,
     )
-    statement = _select_received_requests(profile).where(
+    statement = RECEIVED_REQUESTS_STATEMENT.params(get_viewer_parameters(profile)).where(
         PhotoRequest.status != PhotoRequestStatus.DENIED
     )
     return fetch_page(statement, sort_timestamp, PhotoRequest.id, query)
@@ -107,20 +119,7 @@ def count_pending_photo_requests(profile: Profile) -> int:
     """Count the requests that profile can answer, which requires the "request" mode."""
     if profile.photo_visibility is not PhotoVisibility.REQUEST:
         return 0
-    statement = (
-        _select_received_requests(profile)
-        .where(PhotoRequest.status == PhotoRequestStatus.PENDING)
-        .with_only_columns(func.count(PhotoRequest.id))
-    )
-    return db.session.execute(statement).scalar_one()
-
-
-def _select_received_requests(profile: Profile) -> Select[PhotoRequest]:
-    return (
-        select(PhotoRequest)
-        .join(Profile, Profile.id == PhotoRequest.from_profile_id)
-        .where(PhotoRequest.to_profile_id == profile.id, build_visibility_condition(profile))
-    )
+    return db.session.execute(PENDING_COUNT_STATEMENT, get_viewer_parameters(profile)).scalar_one()
 
 
 def _lock_received_request(actor: Actor, photo_request_id: UUID) -> tuple[PhotoRequest, Pair]:

@@ -10,7 +10,7 @@ from baytain.models.photo_requests import PhotoRequest
 from baytain.models.profiles import Profile
 from baytain.models.shortlist import ShortlistEntry
 from baytain.policies.actors import select_guardian_ids
-from baytain.policies.profile_access import build_visibility_condition
+from baytain.policies.profile_access import VISIBILITY_CONDITION, get_viewer_parameters
 from baytain.realtime.publishing import emit_event
 from baytain.schemas.profile_cards import ProfileAccessEvent
 
@@ -22,7 +22,7 @@ def emit_profile_access_event(profile: Profile, viewer_profile_id: UUID | None =
     that hides profile and after a change that reveals it. An unrelated member receives nothing,
     because the event would disclose the id and the activity of profile.
     """
-    viewer_condition = build_visibility_condition(profile) & Profile.id.in_(
+    viewer_condition = VISIBILITY_CONDITION & Profile.id.in_(
         _select_related_profile_ids(profile.id)
     )
     if viewer_profile_id is not None:
@@ -31,7 +31,8 @@ def emit_profile_access_event(profile: Profile, viewer_profile_id: UUID | None =
         union(
             select(Profile.user_id).where(viewer_condition),
             select_guardian_ids(Profile.id).where(viewer_condition),
-        )
+        ),
+        get_viewer_parameters(profile),
     )
     emit_event(recipient_ids, ProfileAccessEvent(other_profile_id=profile.id))
 

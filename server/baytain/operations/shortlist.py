@@ -14,7 +14,8 @@ from baytain.operations.locks import lock_pair
 from baytain.pagination import Page, fetch_page
 from baytain.policies.actors import Actor, list_acting_user_ids
 from baytain.policies.profile_access import (
-    build_visibility_condition,
+    VISIBILITY_CONDITION,
+    get_viewer_parameters,
     require_unlocked_target,
     require_verified_profile,
     require_visible_target,
@@ -29,7 +30,8 @@ def list_shortlist_entries(profile: Profile, query: PageQuery) -> Page[Shortlist
     statement = (
         select(ShortlistEntry)
         .join(Profile, Profile.id == ShortlistEntry.listed_profile_id)
-        .where(ShortlistEntry.profile_id == profile.id, build_visibility_condition(profile))
+        .where(ShortlistEntry.profile_id == profile.id, VISIBILITY_CONDITION)
+        .params(get_viewer_parameters(profile))
         .options(joinedload(ShortlistEntry.added_by_user))
     )
     return fetch_page(statement, ShortlistEntry.created_at, ShortlistEntry.id, query)

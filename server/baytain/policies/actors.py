@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import Select, SQLColumnExpression, select
 from sqlalchemy.orm import joinedload
 
-from baytain.database import db
+from baytain.database import db, inline_constant
 from baytain.errors.common import GuardianLinkInactiveError, PermissionDeniedError
 from baytain.models.accounts import Role, User
 from baytain.models.guardians import GuardianLink, GuardianLinkStatus
@@ -48,7 +48,7 @@ def require_role(user: User, role: Role) -> None:
         raise PermissionDeniedError
 
 
-def select_managed_profiles(guardian_id: UUID) -> Select[Profile]:
+def select_managed_profiles(guardian_id: UUID | SQLColumnExpression[UUID]) -> Select[Profile]:
     """Select the profiles that guardian_id may act for. A staff block suspends a link."""
     return (
         select(Profile)
@@ -68,7 +68,7 @@ def select_guardian_ids(profile_id: UUID | SQLColumnExpression[UUID]) -> Select[
         .join(GuardianLink, GuardianLink.guardian_id == User.id)
         .where(
             GuardianLink.candidate_id == profile_id,
-            GuardianLink.status == GuardianLinkStatus.ACTIVE,
+            GuardianLink.status == inline_constant(GuardianLinkStatus.ACTIVE),
             User.status == AccountStatus.ACTIVE,
         )
     )

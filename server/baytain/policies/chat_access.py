@@ -6,18 +6,15 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     SQLColumnExpression,
-    Uuid,
     any_,
-    bindparam,
     func,
     select,
 )
 from sqlalchemy.orm import load_only
 
-from baytain.database import db
+from baytain.database import build_id_array_parameter, db
 from baytain.errors.chat import (
     ChatClosedError,
     ChatPausedError,
@@ -89,7 +86,7 @@ PARTICIPANTS_STATEMENT = (
     )
     .join(User.profile)
     .options(load_only(User.status, User.push_token, User.language))
-    .where(Profile.id == any_(bindparam("profile_ids", type_=ARRAY(Uuid()))))
+    .where(Profile.id == any_(build_id_array_parameter("profile_ids")))
 )
 
 

@@ -1,6 +1,8 @@
 """Who receives each kind of notification, and who may still see one."""
 
-from sqlalchemy import ColumnElement, and_, exists
+from functools import cache
+
+from sqlalchemy import ColumnElement, and_, bindparam, exists
 
 from baytain.models.accounts import Role, User
 from baytain.models.blocks import Block
@@ -44,10 +46,14 @@ def list_categories(user: User) -> list[NotificationCategory]:
     return list(NotificationCategory) if user.role is Role.CANDIDATE else []
 
 
-def build_notification_condition(user: User) -> ColumnElement[bool]:
-    """Match the notifications of user, except those about a blocked, closed or unlinked member."""
+RECIPIENT_ID = bindparam("recipient_id", type_=User.id.type)
+
+
+@cache
+def build_notification_condition(role: Role | None) -> ColumnElement[bool]:
+    """Match the rows of RECIPIENT_ID, except those about a blocked, closed or unlinked member."""
     conditions = [
-        Notification.user_id == user.id,
+        Notification.user_id == RECIPIENT_ID,
         ~exists().where(
             Profile.id == Notification.other_profile_id,
             Profile.account_status != AccountStatus.ACTIVE,
@@ -61,7 +67,7 @@ def build_notification_condition(user: User) -> ColumnElement[bool]:
             Block.blocked_profile_id == Notification.profile_id,
         ),
     ]
-    if user.role is Role.GUARDIAN:
-        managed_profile_ids = select_managed_profiles(user.id).with_only_columns(Profile.id)
+    if role is Role.GUARDIAN:
+        managed_profile_ids = select_managed_profiles(RECIPIENT_ID).with_only_columns(Profile.id)
         conditions.append(Notification.profile_id.in_(managed_profile_ids))
     return and_(*conditions)

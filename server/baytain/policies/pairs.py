@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists, func, select, text
+from sqlalchemy import Uuid, any_, bindparam, exists, func, select, text
 
-from baytain.database import db
+from baytain.database import build_id_array_parameter, db
 from baytain.errors.common import NotFoundError
 from baytain.models.blocks import Block
 from baytain.models.interests import Interest, InterestStatus
@@ -53,12 +53,9 @@ PAIRS_STATEMENT = (
         Profile,
         Interest,
         PhotoRequest,
-        select(func.max(Interest.responded_at))
-        .where(
-            Interest.from_profile_id == ACTOR_PROFILE_ID,
-            Interest.to_profile_id == Profile.id,
-            Interest.status == InterestStatus.DECLINED,
-        )
+        # With the status in WHERE, PostgreSQL reads every interest that the target has declined.
+        select(func.max(Interest.responded_at).filter(Interest.status == InterestStatus.DECLINED))
+        .where(Interest.from_profile_id == ACTOR_PROFILE_ID, Interest.to_profile_id == Profile.id)
         .correlate(Profile)
         .label("last_declined_at"),
         exists()
@@ -97,7 +94,7 @@ PAIRS_STATEMENT = (
         (PhotoRequest.from_profile_id == ACTOR_PROFILE_ID)
         & (PhotoRequest.to_profile_id == Profile.id),
     )
-    .where(Profile.id == any_(bindparam("target_ids", type_=ARRAY(Uuid()))))
+    .where(Profile.id == any_(build_id_array_parameter("target_ids")))
 )
 
 

@@ -1,15 +1,20 @@
 """How much of another member's profile an actor may see."""
 
 from enum import Enum, auto
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, false
+from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, exists
 
 from baytain.errors.common import NotFoundError, VerificationRequiredError
 from baytain.errors.interests import ProfileLockedError
 from baytain.models.blocks import Block
+from baytain.models.profile_options import Gender
 from baytain.models.profiles import AccountStatus, Profile
 from baytain.models.verification import VerificationStatus
 from baytain.policies.pairs import Pair
+
+VIEWER_ID = bindparam("viewer_id", type_=Profile.id.type)
+VISIBLE_GENDER = bindparam("visible_gender", type_=Profile.gender.type)
 
 
 class ProfileAccess(Enum):
@@ -42,28 +47,41 @@ def get_profile_access(pair: Pair) -> ProfileAccess:
     return ProfileAccess.LOCKED if is_target_locked(pair) else ProfileAccess.FULL
 
 
-def build_visibility_condition(viewer: Profile) -> ColumnElement[bool]:
+def get_visible_gender(viewer: Profile) -> Gender | None:
+    """Return None, which matches no row, if viewer may see no profile."""
+    return viewer.gender.opposite if is_profile_active(viewer) else None
+
+
+def get_viewer_parameters(viewer: Profile) -> dict[str, object]:
+    return {VIEWER_ID.key: viewer.id, VISIBLE_GENDER.key: get_visible_gender(viewer)}
+
+
+def build_visibility_condition(
+    viewer_id: UUID | BindParameter[UUID], visible_gender: Gender | BindParameter[Gender] | None
+) -> ColumnElement[bool]:
     """Match the Profile rows for which get_profile_access does not return NONE."""
-    if not is_profile_active(viewer):
-        return false()
     return and_(
         Profile.verification == VerificationStatus.VERIFIED,
         Profile.account_status == AccountStatus.ACTIVE,
-        Profile.gender == viewer.gender.opposite,
-        build_not_blocked_condition(viewer),
+        Profile.gender == visible_gender,
+        build_not_blocked_condition(viewer_id),
     )
 
 
-def build_not_blocked_condition(viewer: Profile) -> ColumnElement[bool]:
-    """Match the Profile rows that have no block with viewer, in either direction."""
+def build_not_blocked_condition(viewer_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+    """Match the Profile rows that have no block with viewer_id, in either direction."""
     return and_(
         ~exists().where(
-            Block.blocker_profile_id == viewer.id, Block.blocked_profile_id == Profile.id
+            Block.blocker_profile_id == viewer_id, Block.blocked_profile_id == Profile.id
         ),
         ~exists().where(
-            Block.blocker_profile_id == Profile.id, Block.blocked_profile_id == viewer.id
+            Block.blocker_profile_id == Profile.id, Block.blocked_profile_id == viewer_id
         ),
     )
+
+
+# A statement with this condition takes get_viewer_parameters.
+VISIBILITY_CONDITION = build_visibility_condition(VIEWER_ID, VISIBLE_GENDER)
 
 
 def require_verified_profile(profile: Profile) -> None:

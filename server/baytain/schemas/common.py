@@ -1,4 +1,5 @@
-from typing import Annotated, ClassVar
+from functools import cache
+from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict, Field
@@ -6,6 +7,10 @@ from pydantic.alias_generators import to_camel
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 50
+# The app shows any count above 99 as "99+".
+MAX_BADGE_COUNT = 100
+
+BadgeCount = Annotated[int, Field(description=f"At most {MAX_BADGE_COUNT}.")]
 
 # An idempotency key that the app generates for a queued write.
 ClientId = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{8,64}$")]
@@ -44,6 +49,18 @@ class TokenPath(Schema):
 
 class QuerySchema(Schema):
     """The query string of a route."""
+
+    @classmethod
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # noqa: ANN401
+        """Cache the call without arguments, which flask-openapi makes for every request."""
+        if args or kwargs:
+            return super().model_json_schema(*args, **kwargs)
+        return _generate_json_schema(cls)
+
+
+@cache
+def _generate_json_schema(model: type[QuerySchema]) -> dict[str, Any]:
+    return model.model_json_schema(by_alias=True)
 
 
 class ActorQuery(QuerySchema):

@@ -10,7 +10,7 @@ from baytain.errors.guardians import InviteCodeFormatError
 from baytain.models.guardians import INVITE_CODE_LENGTH, GuardianAction, GuardianRelationship
 from baytain.models.profile_options import Gender
 from baytain.models.verification import VerificationStatus
-from baytain.schemas.common import Schema, ServerEvent
+from baytain.schemas.common import BadgeCount, Schema, ServerEvent
 from baytain.schemas.profile_cards import SignedPhoto
 from baytain.schemas.profile_steps import ProfileChanges
 from baytain.schemas.text import normalize_digits, remove_invisible_characters
@@ -81,7 +81,7 @@ class LinkedCandidate(CandidateLink):
     verification: VerificationStatus
     main_photo: SignedPhoto | None
     guardian_chat_access: bool
-    pending_interest_count: int
+    pending_interest_count: BadgeCount
 
 
 class LinkedCandidatesResponse(Schema):

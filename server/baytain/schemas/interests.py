@@ -5,7 +5,14 @@ from uuid import UUID
 
 from pydantic import Field
 
-from baytain.schemas.common import MAX_PAGE_SIZE, ActorPageQuery, ClientId, Schema, ServerEvent
+from baytain.schemas.common import (
+    MAX_PAGE_SIZE,
+    ActorPageQuery,
+    BadgeCount,
+    ClientId,
+    Schema,
+    ServerEvent,
+)
 from baytain.schemas.profile_cards import InterestSummary, ProfileCard
 from baytain.schemas.text import MULTILINE
 
@@ -46,9 +53,9 @@ class InterestResponse(InterestSummary):
 
 
 class InterestCounts(Schema):
-    received: int
-    sent: int
-    accepted: int
+    received: BadgeCount
+    sent: BadgeCount
+    accepted: BadgeCount
 
 
 class InterestPage(Schema):

@@ -6,7 +6,7 @@ from pydantic import Field
 from baytain.models.accounts import Language, Role
 from baytain.models.profiles import AccountStatus
 from baytain.models.purchases import Store
-from baytain.schemas.common import Schema, ServerEvent
+from baytain.schemas.common import BadgeCount, Schema, ServerEvent
 from baytain.schemas.interests import InterestQuota
 from baytain.schemas.own_profile import OwnProfile
 
@@ -29,9 +29,9 @@ class Capabilities(Schema):
 
 
 class BadgeCounts(Schema):
-    unread_notification_count: int = 0
-    pending_interest_count: int = 0
-    pending_photo_request_count: int = 0
+    unread_notification_count: BadgeCount = 0
+    pending_interest_count: BadgeCount = 0
+    pending_photo_request_count: BadgeCount = 0
     unread_conversation_ids: list[UUID] = Field(
         default_factory=list,
         description="Ids, not a count, so that the app updates the badge without a request.",

@@ -500,9 +500,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_guardian_activities_profile_id_created_at"),
+        op.f("ix_guardian_activities_profile_id_created_at_id"),
         "guardian_activities",
-        ["profile_id", "created_at"],
+        ["profile_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -634,9 +634,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(
-        op.f("ix_interests_from_profile_id_created_at"),
+        op.f("ix_interests_from_profile_id_created_at_id"),
         "interests",
-        ["from_profile_id", "created_at"],
+        ["from_profile_id", "created_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -646,9 +646,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_interests_to_profile_id_status_created_at"),
+        op.f("ix_interests_to_profile_id_status_created_at_id"),
         "interests",
-        ["to_profile_id", "status", "created_at"],
+        ["to_profile_id", "status", "created_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -734,9 +734,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
-        op.f("ix_notifications_user_id_created_at"),
+        op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
-        ["user_id", "created_at"],
+        ["user_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -852,9 +852,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_shortlist_entries_profile_id_created_at"),
+        op.f("ix_shortlist_entries_profile_id_created_at_id"),
         "shortlist_entries",
-        ["profile_id", "created_at"],
+        ["profile_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -1197,7 +1197,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_socket_connections_auth_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_index(
-        op.f("ix_shortlist_entries_profile_id_created_at"), table_name="shortlist_entries"
+        op.f("ix_shortlist_entries_profile_id_created_at_id"), table_name="shortlist_entries"
     )
     op.drop_index(op.f("ix_shortlist_entries_listed_profile_id"), table_name="shortlist_entries")
     op.drop_index(op.f("ix_shortlist_entries_added_by_user_id"), table_name="shortlist_entries")
@@ -1207,7 +1207,7 @@ def downgrade() -> None:
         op.f("ix_photo_requests_to_profile_id_status_created_at"), table_name="photo_requests"
     )
     op.drop_table("photo_requests")
-    op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_user_id"),
         table_name="notifications",
@@ -1222,9 +1222,9 @@ def downgrade() -> None:
         table_name="interests",
         postgresql_where=sa.text("status IN ('pending', 'accepted')"),
     )
-    op.drop_index(op.f("ix_interests_to_profile_id_status_created_at"), table_name="interests")
+    op.drop_index(op.f("ix_interests_to_profile_id_status_created_at_id"), table_name="interests")
     op.drop_index(op.f("ix_interests_from_profile_id_to_profile_id"), table_name="interests")
-    op.drop_index(op.f("ix_interests_from_profile_id_created_at"), table_name="interests")
+    op.drop_index(op.f("ix_interests_from_profile_id_created_at_id"), table_name="interests")
     op.drop_index(
         op.f("ix_interests_expires_at"),
         table_name="interests",
@@ -1245,7 +1245,7 @@ def downgrade() -> None:
     )
     op.drop_table("guardian_links")
     op.drop_index(
-        op.f("ix_guardian_activities_profile_id_created_at"), table_name="guardian_activities"
+        op.f("ix_guardian_activities_profile_id_created_at_id"), table_name="guardian_activities"
     )
     op.drop_index(op.f("ix_guardian_activities_other_profile_id"), table_name="guardian_activities")
     op.drop_index(op.f("ix_guardian_activities_guardian_id"), table_name="guardian_activities")

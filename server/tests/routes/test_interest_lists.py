@@ -4,6 +4,7 @@ import pytest
 
 from baytain.models.interests import InterestStatus
 from baytain.models.profile_options import Gender
+from baytain.schemas.common import MAX_BADGE_COUNT
 from dev.factories.members import create_candidate
 from dev.factories.pairs import create_block, create_conversation, create_interest
 from tests.support.interests import create_sent_interests, list_interests
@@ -18,6 +19,15 @@ def test_page_counts_every_category(test_client, female_candidate, male_candidat
     response = test_client.get("/interests", female_candidate, params={"category": "received"})
 
     assert response.json["counts"] == {"received": 1, "sent": 2, "accepted": 3}
+
+
+def test_count_stops_at_max_badge_count(test_client, female_candidate, male_candidate):
+    for _ in range(MAX_BADGE_COUNT + 1):
+        create_interest(female_candidate, male_candidate, InterestStatus.WITHDRAWN)
+
+    response = test_client.get("/interests", female_candidate, params={"category": "sent"})
+
+    assert response.json["counts"]["sent"] == MAX_BADGE_COUNT
 
 
 def test_cursor_continues_with_older_interest(test_client, clock, female_candidate, male_candidate):

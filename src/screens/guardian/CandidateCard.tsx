@@ -14,6 +14,7 @@ import VerifiedPill from '../../components/VerifiedPill';
 import { iconSizes, spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SearchScreenParams } from '../../navigation/types';
+import { formatBadgeCount } from '../../utils/counts';
 import WriteStatusNote from '../shared/WriteStatusNote';
 import CandidateShortcuts from './CandidateShortcuts';
 import { useLinkRevocation } from './useLinkRevocation';
@@ -99,6 +100,7 @@ export default function CandidateCard({ candidate }: Props) {
                 tone="solid"
                 label={t('guardian.home.pendingInterests', {
                   count: pendingInterestCount,
+                  replace: { count: formatBadgeCount(pendingInterestCount) },
                 })}
               />
             ) : (

@@ -17,6 +17,7 @@ import SkeletonRows from '../../components/SkeletonRows';
 import TabHeader from '../../components/TabHeader';
 import { spacing } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
+import { formatBadgeCount } from '../../utils/counts';
 import { showErrorToast } from '../../utils/toast';
 import PagedList from '../shared/PagedList';
 import NotificationRow from './NotificationRow';
@@ -76,7 +77,10 @@ export default function NotificationsScreen() {
           unreadCount > 0 ? (
             <View style={styles.toolbar}>
               <AppText variant="label" color="textMuted">
-                {t('notifications.unreadCount', { count: unreadCount })}
+                {t('notifications.unreadCount', {
+                  count: unreadCount,
+                  replace: { count: formatBadgeCount(unreadCount) },
+                })}
               </AppText>
               <Button
                 label={t('notifications.markAllRead')}
