@@ -1,5 +1,6 @@
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { abortRequests, stallRequests } from '../support/network';
+import { abortRequests, failRequests, stallRequests } from '../support/network';
 
 test('splash', async ({ api, captureScreen, openApp }) => {
   const member = await api.createCandidate('female', 'Maryam');
@@ -12,21 +13,21 @@ test('splash', async ({ api, captureScreen, openApp }) => {
   await captureScreen(page, 'startup-splash');
 });
 
-test('first start without a network', async ({
-  api,
-  captureScreen,
-  openApp,
-  t,
-}) => {
-  const member = await api.createCandidate('female', 'Maryam');
+for (const [state, interceptRequests] of Object.entries({
+  offline: abortRequests,
+  error: failRequests,
+})) {
+  test(`first start ${state}`, async ({ api, captureScreen, openApp, t }) => {
+    const member = await api.createCandidate('female', 'Maryam');
 
-  const page = await openApp(member, '/', newPage =>
-    abortRequests(newPage, '/me'),
-  );
+    const page = await openApp(member, '/', newPage =>
+      interceptRequests(newPage, '/me'),
+    );
 
-  await expect(page.getByText(t('common.offlineView.title'))).toBeVisible();
-  await captureScreen(page, 'startup-offline');
-});
+    await expect(page.getByText(t(`common.${state}View.title`))).toBeVisible();
+    await captureScreen(page, `startup-${state}`);
+  });
+}
 
 test('recovery', async ({ api, captureScreen, openApp, t }) => {
   const member = await api.createCandidate('female', 'Maryam');
@@ -37,4 +38,8 @@ test('recovery', async ({ api, captureScreen, openApp, t }) => {
 
   await expect(page.getByText(t('errors.recovery.title'))).toBeVisible();
   await captureScreen(page, 'startup-recovery');
+
+  await pressButton(page, t('errors.recovery.signOut'));
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'startup-recovery-sign-out');
 });

@@ -1,5 +1,6 @@
 import { useGetMeQuery } from '../api/meApi';
 import type { Account } from '../api/schema.generated';
+import Screen from '../components/Screen';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import QueryView from '../screens/shared/QueryView';
@@ -12,12 +13,16 @@ import StaffNavigator from './StaffNavigator';
 
 export default function SignedInNavigator() {
   const meQuery = useGetMeQuery({});
-
-  return (
+  const hasFirstLoadFailed =
+    meQuery.isError && meQuery.currentData === undefined;
+  const view = (
     <QueryView query={meQuery} skeleton={<SplashScreen />}>
       {({ user }) => <AccountNavigator account={user} />}
     </QueryView>
   );
+
+  // The offline and error views have no safe area or status bar style of their own.
+  return hasFirstLoadFailed ? <Screen gutter="none">{view}</Screen> : view;
 }
 
 function AccountNavigator({ account }: { account: Account }) {

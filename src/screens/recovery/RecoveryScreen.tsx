@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { purgeStoredState } from 'redux-persist';
 import errorIllustration from '../../assets/images/illustrations/error.webp';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import Screen from '../../components/Screen';
 import StatusView from '../../components/StatusView';
 import { useServices } from '../../services/ServicesContext';
 import { cachePersistConfig } from '../../store/cache/cachePersistence';
@@ -27,7 +26,7 @@ export default function RecoveryScreen({ onRestart }: Props) {
   }
 
   return (
-    <SafeAreaView style={styles.screen}>
+    <Screen gutter="none">
       <StatusView
         illustration={errorIllustration}
         title={t('errors.recovery.title')}
@@ -52,10 +51,6 @@ export default function RecoveryScreen({ onRestart }: Props) {
         onConfirm={restartSignedOut}
         onClose={() => setIsSignOutDialogOpen(false)}
       />
-    </SafeAreaView>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-});
