@@ -24,6 +24,8 @@ import ReportReasonCard from './ReportReasonCard';
 import ReviewLayout from './ReviewLayout';
 import { useSheet } from './useSheet';
 
+type DialogName = 'dismiss' | 'block';
+
 type Props = { report: ReportDetails; onResolved(): void; onOutdated(): void };
 
 export default function ReportReview({
@@ -32,14 +34,25 @@ export default function ReportReview({
   onOutdated,
 }: Props) {
   const { t } = useTranslation();
-  const [resolveReport, { isLoading, error }] = useResolveReportMutation();
+  const [resolveReport, { isLoading, error, reset }] =
+    useResolveReportMutation();
   const { openSheet, closeSheet, sheetProps } = useSheet();
-  const [dialogName, setDialogName] = useState<'dismiss' | 'block'>();
+  const [dialogName, setDialogName] = useState<DialogName>();
   const { target, messages, otherReports } = report;
   const requestProps = {
     isBusy: isLoading,
     error: error && getErrorMessage(error),
   };
+
+  function openDialog(name: DialogName) {
+    reset();
+    setDialogName(name);
+  }
+
+  function openRemovePhotosSheet() {
+    reset();
+    openSheet();
+  }
 
   function closeDialog() {
     setDialogName(undefined);
@@ -64,7 +77,7 @@ export default function ReportReview({
       <Button
         label={t('staff.report.dismiss')}
         variant="neutral"
-        onPress={() => setDialogName('dismiss')}
+        onPress={() => openDialog('dismiss')}
       />
       {target?.canChangeStatus && (
         <Button
@@ -74,7 +87,7 @@ export default function ReportReview({
               : t('staff.block.open')
           }
           variant="destructive"
-          onPress={() => setDialogName('block')}
+          onPress={() => openDialog('block')}
         />
       )}
     </ButtonRow>
@@ -114,7 +127,7 @@ export default function ReportReview({
               icon={ImageMinus}
               variant="outline"
               size="compact"
-              onPress={openSheet}
+              onPress={openRemovePhotosSheet}
             />
           </ProfileEvidenceCard>
         )}

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildReportDetails } from '../../../test-support/factories/staff';
-import { buildErrorResult } from '../../../test-support/fakeTransports';
+import {
+  buildErrorResult,
+  NETWORK_ERROR_RESULT,
+} from '../../../test-support/fakeTransports';
 import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
 import ReportReviewScreen from './ReportReviewScreen';
@@ -73,6 +76,19 @@ test.each([
     );
   },
 );
+
+test('the error of one action is cleared when another opens', async () => {
+  const { server } = await renderReport();
+  server.routes[BLOCK_ROUTE] = NETWORK_ERROR_RESULT;
+  await pressButton('Block account');
+  await pressButton('Block');
+  await screen.findByText(/You are offline/);
+  await pressButton('Cancel');
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText(/You are offline/)).toBeNull();
+});
 
 test('only the selected photo is removed', async () => {
   const { server } = await renderReport();
