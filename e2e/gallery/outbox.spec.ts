@@ -26,6 +26,8 @@ test('unsent items', async ({ api, captureScreen, openApp, t }) => {
     name: t('offline.outbox.discard'),
   });
   await expect(discardButtons).toHaveCount(2);
+  // The error toast covers the header until it expires.
+  await expect(page.getByRole('status')).toBeHidden();
   await captureScreen(page, 'outbox-failed');
 
   await discardButtons.last().click();

@@ -1,3 +1,4 @@
+import { LANGUAGE_NAMES } from '../../src/i18n/languages';
 import { expect, test } from '../support/fixtures';
 import { abortRequests } from '../support/network';
 import { createNewAccount } from '../support/signIn';
@@ -12,6 +13,22 @@ test('candidate settings', async ({ api, captureScreen, openApp, t }) => {
   await page.getByRole('button', { name: t('settings.signOut') }).click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'settings-sign-out');
+});
+
+test('language', async ({ api, captureScreen, language, openApp, t }) => {
+  const member = await api.createSession('premium@example.com');
+  const page = await openApp(member, '/settings');
+
+  await page.getByRole('button', { name: t('language.title') }).click();
+  await expect(page.getByRole('radio', { checked: true })).toBeVisible();
+  await captureScreen(page, 'settings-language');
+
+  const oppositeDirectionLanguage = language === 'en' ? 'ur' : 'en';
+  await page
+    .getByRole('radio', { name: LANGUAGE_NAMES[oppositeDirectionLanguage] })
+    .click();
+  await page.getByText(t('language.restartNote')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-language-restart');
 });
 
 test('unsent items', async ({ api, captureScreen, openApp, t }) => {

@@ -1,10 +1,11 @@
 import { API_URL } from '../support/addresses';
+import { getButton, pressButton, pressDialogButton } from '../support/buttons';
 import { test as baseTest, expect } from '../support/fixtures';
-import { pressDialogButton } from '../support/interests';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
 import {
   changeAccountStatus,
   findAccount,
+  openQueueItem,
   openStaffTab,
 } from '../support/staff';
 
@@ -18,10 +19,6 @@ const test = baseTest.extend({
   },
 });
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).first().click();
-}
-
 /** Merges `changes` into the real responses of the API URLs that match `glob`. */
 function overrideResponses(page, glob, changes) {
   return page.route(`${API_URL}${glob}`, async route => {
@@ -33,7 +30,7 @@ function overrideResponses(page, glob, changes) {
   });
 }
 
-function refuseRequests(page, glob, code) {
+function respondWithConflict(page, glob, code) {
   const json = {
     code,
     message: code,
@@ -45,23 +42,28 @@ function refuseRequests(page, glob, code) {
   );
 }
 
+function waitForQueue(page) {
+  return page.getByRole('button').first().waitFor();
+}
+
 async function openReport(page, t) {
   await openStaffTab(page, t, 'reports');
-  await pressButton(page, t('options.reportReason.not_serious'));
+  await openQueueItem(page, t('options.reportReason.not_serious'));
 }
 
 test('verification', async ({ captureScreen, openConsole, t }) => {
   const page = await openConsole();
-  await page.getByText(PENDING_MEMBER_NAME).first().waitFor();
+  await waitForQueue(page);
   await captureScreen(page, 'staff-verifications');
 
-  await pressButton(page, PENDING_MEMBER_NAME);
-  await expect(
-    page.getByRole('button', { name: t('staff.review.approve') }),
-  ).toBeEnabled();
+  await openQueueItem(page, PENDING_MEMBER_NAME);
+  await expect(getButton(page, t('staff.review.approve'))).toBeEnabled();
   await captureScreen(page, 'staff-review');
 
-  await pressButton(page, t('staff.review.idImage'));
+  await pressButton(
+    page,
+    t('staff.review.enlarge', { label: t('staff.review.idImage') }),
+  );
   await captureScreen(page, 'staff-review-zoom');
   await pressButton(page, t('common.close'));
 
@@ -78,23 +80,23 @@ test('review states', async ({ captureScreen, openConsole, t }) => {
     identity: { displayName: LONG_NAME, dob: '1998-09-28', gender: 'female' },
     previousRejectReason: 'image_unreadable',
   });
-  await pressButton(page, PENDING_MEMBER_NAME);
+  await openQueueItem(page, PENDING_MEMBER_NAME);
   await expect(page.getByText(t('staff.review.imageFailed'))).toBeVisible();
   await captureScreen(page, 'staff-review-image-error');
   await pressButton(page, t('common.back'));
 
-  await refuseRequests(
+  await respondWithConflict(
     page,
     '/staff/verifications/*',
     'submission_already_decided',
   );
-  await pressButton(page, PENDING_MEMBER_NAME);
+  await openQueueItem(page, PENDING_MEMBER_NAME);
   await expect(page.getByText(t('staff.review.decided.title'))).toBeVisible();
   await captureScreen(page, 'staff-review-decided');
   await pressButton(page, t('common.back'));
 
   await stallRequests(page, '/staff/verifications/');
-  await pressButton(page, PENDING_MEMBER_NAME);
+  await openQueueItem(page, PENDING_MEMBER_NAME);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'staff-review-loading');
 });
@@ -125,7 +127,7 @@ test('queue states', async ({ captureScreen, openConsole, t }) => {
 test('report', async ({ captureScreen, openConsole, t }) => {
   const page = await openConsole();
   await openStaffTab(page, t, 'reports');
-  await page.getByText(t('options.reportReason.not_serious')).first().waitFor();
+  await waitForQueue(page);
   await captureScreen(page, 'staff-reports');
 
   await openReport(page, t);
@@ -150,7 +152,7 @@ test('report', async ({ captureScreen, openConsole, t }) => {
 test('report with other reports', async ({ captureScreen, openConsole, t }) => {
   const page = await openConsole();
   await openStaffTab(page, t, 'reports');
-  await pressButton(page, t('options.reportReason.fake'));
+  await openQueueItem(page, t('options.reportReason.fake'));
 
   await page.getByText('A friend at my masjid').scrollIntoViewIfNeeded();
 
@@ -171,7 +173,11 @@ test('report states', async ({ captureScreen, openConsole, t }) => {
   await captureScreen(page, 'staff-report-purged');
   await pressButton(page, t('common.back'));
 
-  await refuseRequests(page, '/staff/reports/*', 'report_already_resolved');
+  await respondWithConflict(
+    page,
+    '/staff/reports/*',
+    'report_already_resolved',
+  );
   await openReport(page, t);
   await expect(page.getByText(t('staff.report.closedTitle'))).toBeVisible();
   await captureScreen(page, 'staff-report-closed');

@@ -1,14 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
-import AppText from '../../components/AppText';
 import IconCircle from '../../components/IconCircle';
-import RowText from '../../components/RowText';
+import MemberRow from '../../components/MemberRow';
 import StatusPill from '../../components/StatusPill';
 import UserText from '../../components/UserText';
 import { colors, radii, spacing } from '../../constants/theme';
@@ -16,6 +16,11 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import type { OutboxItem } from '../../store/outbox/outboxSlice';
 import { describeWrite } from './describeWrite';
+
+const pillsByStatus = {
+  waiting: { tone: 'warning', icon: Clock },
+  failed: { tone: 'error', icon: CircleAlert },
+} as const;
 
 type Props = { item: OutboxItem };
 
@@ -25,33 +30,26 @@ export default function OutboxItemCard({ item }: Props) {
   const { discardWrite, retryWrite } = useOutboxActions();
   const { icon, titleKey, typedText } = describeWrite(item);
   const time = formatDayAndTime(item.createdAt);
+  const status = item.error ? 'failed' : 'waiting';
 
   return (
     <Card>
-      <View style={styles.heading}>
-        <IconCircle icon={icon} />
-        <RowText
-          title={t(`offline.writes.${titleKey}`)}
-          description={
-            item.memberName
-              ? t('offline.outbox.nameAndTime', { name: item.memberName, time })
-              : time
-          }
-        />
-        {item.error ? (
+      <MemberRow
+        avatar={<IconCircle icon={icon} />}
+        title={t(`offline.writes.${titleKey}`)}
+        subtitle={
+          item.memberName
+            ? t('offline.outbox.nameAndTime', { name: item.memberName, time })
+            : time
+        }
+        trailing={
           <StatusPill
-            tone="error"
-            icon={CircleAlert}
-            label={t('offline.outbox.failed')}
+            {...pillsByStatus[status]}
+            label={t(`offline.outbox.${status}`)}
           />
-        ) : (
-          <StatusPill
-            tone="warning"
-            icon={Clock}
-            label={t('offline.outbox.waiting')}
-          />
-        )}
-      </View>
+        }
+        style={styles.heading}
+      />
       {typedText ? (
         <UserText selectable color="textBody" style={styles.typedText}>
           {typedText}
@@ -83,7 +81,7 @@ export default function OutboxItemCard({ item }: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  heading: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
   typedText: {
     padding: spacing.md,
     borderRadius: radii.card,

@@ -1,25 +1,17 @@
-import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PremiumSummary } from '../../api/schema.generated';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
-import {
-  colors,
-  COMPACT_MAX_FONT_SCALE,
-  spacing,
-  type ColorName,
-} from '../../constants/theme';
-import type { TextVariant } from '../../constants/typography';
-
-type BenefitValue = number | boolean;
+import { colors, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import BenefitCell, { type BenefitValue } from './BenefitCell';
 
 type Props = { summary: PremiumSummary };
 
 export default function BenefitTable({ summary }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const benefits = [
     {
       name: 'dailyInterests',
@@ -44,24 +36,12 @@ export default function BenefitTable({ summary }: Props) {
         <AppText role="heading" variant="section" style={styles.benefit}>
           {t('premium.benefits.title')}
         </AppText>
-        <View aria-hidden style={styles.cell}>
-          <AppText
-            weight="semiBold"
-            color="textMuted"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {t('premium.benefits.free')}
-          </AppText>
-        </View>
-        <View aria-hidden style={[styles.cell, styles.premiumCell]}>
-          <AppText
-            weight="bold"
-            color="primary"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {t('premium.benefits.premium')}
-          </AppText>
-        </View>
+        {!isLargeText && (
+          <>
+            <BenefitCell plan="free" />
+            <BenefitCell plan="premium" />
+          </>
+        )}
       </View>
       {benefits.map(({ name, free, premium }) => (
         <View
@@ -73,34 +53,19 @@ export default function BenefitTable({ summary }: Props) {
             free: describeValue(free),
             premium: describeValue(premium),
           })}
-          style={[styles.row, styles.dividedRow]}
+          style={[!isLargeText && styles.row, styles.dividedRow]}
         >
-          <AppText style={styles.benefit}>
+          <AppText
+            weight={isLargeText ? 'semiBold' : 'regular'}
+            style={isLargeText ? styles.fullWidthBenefit : styles.benefit}
+          >
             {t(`premium.benefits.${name}`)}
           </AppText>
-          <View style={styles.cell}>
-            {renderValue(free, 'textMuted', 'body')}
-          </View>
-          <View style={[styles.cell, styles.premiumCell]}>
-            {renderValue(premium, 'primary', 'header')}
-          </View>
+          <BenefitCell plan="free" value={free} />
+          <BenefitCell plan="premium" value={premium} />
         </View>
       ))}
     </Card>
-  );
-}
-
-function renderValue(
-  value: BenefitValue,
-  color: ColorName,
-  variant: TextVariant,
-) {
-  return typeof value === 'number' ? (
-    <AppText variant={variant} color={color}>
-      {value}
-    </AppText>
-  ) : (
-    <Icon icon={value ? Check : Minus} color={color} strokeWidth={2.4} />
   );
 }
 
@@ -114,6 +79,5 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  cell: { alignItems: 'center', justifyContent: 'center', width: 62 },
-  premiumCell: { width: 92, backgroundColor: colors.primaryTint },
+  fullWidthBenefit: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

@@ -156,7 +156,7 @@ test.each([
   ['Retry', () => pressButton('Retry')],
   ['a reconnection', server => act(async () => server.emitConnect())],
 ])(
-  '%s confirms a kept receipt without a second purchase',
+  '%s confirms a stored receipt without a second purchase',
   async (_, resubmitReceipt) => {
     const { billing, server } = await renderPremium({
       routes: { 'POST /purchases': NETWORK_ERROR_RESULT },

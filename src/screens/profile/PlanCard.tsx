@@ -10,11 +10,13 @@ import StatusPill from '../../components/StatusPill';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMe } from '../../hooks/useMe';
 
 /** A guardian sees the candidate's quota, but cannot purchase for them. */
 export default function PlanCard() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { isGuardian, interestQuota, profile } = useActor();
   const plan = useMe().user.isPremium ? 'premium' : 'free';
@@ -23,7 +25,7 @@ export default function PlanCard() {
   const card = (
     <View style={styles.card}>
       <LatticeBackground />
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <View aria-hidden>
           <Image
             source={crownImage}
@@ -31,7 +33,7 @@ export default function PlanCard() {
             style={styles.crown}
           />
         </View>
-        <View style={styles.text}>
+        <View style={!isLargeText && styles.text}>
           <AppText variant="section" color="onPrimary">
             {isGuardian
               ? t('profile.plan.guardianTitle', { name: profile.displayName })
@@ -77,8 +79,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { alignItems: 'flex-start', gap: spacing.sm },
   crown: { width: 44, height: 40 },
   text: { flex: 1 },
-  action: { maxWidth: '35%', minHeight: 32, paddingHorizontal: spacing.md },
+  action: { minHeight: 32, paddingHorizontal: spacing.md },
   quotaBar: { width: '100%' },
 });

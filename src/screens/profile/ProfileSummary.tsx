@@ -13,6 +13,7 @@ import IconCircle from '../../components/IconCircle';
 import StatusPill from '../../components/StatusPill';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguage } from '../../hooks/useLanguage';
 import { getCountryName } from '../../utils/countries';
 
@@ -48,12 +49,13 @@ type Props = { profile: OwnProfile };
 
 export default function ProfileSummary({ profile }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const country = getCountryName(profile.country, useLanguage());
   const { labelKey, ...pillProps } = pillsByStage[profile.verificationStage];
 
   return (
-    <View style={styles.summary}>
+    <View style={isLargeText ? styles.column : styles.row}>
       <Touchable
         aria-label={t('profile.changePhotos')}
         onPress={() => navigation.navigate('Photos')}
@@ -69,7 +71,7 @@ export default function ProfileSummary({ profile }: Props) {
           <IconCircle icon={Camera} tone="solid" size={28} />
         </View>
       </Touchable>
-      <View style={styles.text}>
+      <View style={[styles.text, !isLargeText && styles.rowText]}>
         <AppText role="heading" variant="sheetTitle">
           {t('common.nameAndAge', {
             name: profile.displayName,
@@ -91,7 +93,8 @@ export default function ProfileSummary({ profile }: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  column: { alignItems: 'flex-start', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   ring: {
     padding: 3,
     borderWidth: 2.5,
@@ -106,6 +109,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  text: { flex: 1, gap: 2 },
+  text: { gap: 2, maxWidth: '100%' },
+  rowText: { flex: 1 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
 });

@@ -4,6 +4,7 @@ import type { Account } from '../../api/schema.generated';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconCircle from '../../components/IconCircle';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatIdentifier, getSignInMethod } from '../../utils/identifiers';
 import { isolateLeftToRight } from '../../utils/textDirection';
 import { signInMethodIcons } from '../auth/signInMethodIcons';
@@ -12,14 +13,17 @@ type Props = { account: Account };
 
 export default function AccountCard({ account }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card accessible isTinted style={styles.card}>
-      <IconCircle
-        icon={signInMethodIcons[getSignInMethod(account)]}
-        tone="solid"
-        size={46}
-      />
+      {!isLargeText && (
+        <IconCircle
+          icon={signInMethodIcons[getSignInMethod(account)]}
+          tone="solid"
+          size={46}
+        />
+      )}
       <View style={styles.text}>
         <AppText variant="secondary" color="textMuted">
           {t('settings.signedInWith')}

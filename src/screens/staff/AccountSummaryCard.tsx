@@ -15,6 +15,7 @@ import SettingsRow from '../../components/SettingsRow';
 import StatusPill from '../../components/StatusPill';
 import { spacing, type Tone } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatIdentifier, getSignInMethod } from '../../utils/identifiers';
 import { isolateLeftToRight } from '../../utils/textDirection';
 import { signInMethodIcons } from '../auth/signInMethodIcons';
@@ -33,6 +34,7 @@ type Props = { account: StaffAccount; title?: string };
 
 export default function AccountSummaryCard({ account, title }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatDate } = useDateFormat();
   const { profile, phoneOrEmail, status } = account;
   const name =
@@ -43,13 +45,15 @@ export default function AccountSummaryCard({ account, title }: Props) {
     <SettingsGroup title={title}>
       <MemberRow
         avatar={
-          <Avatar
-            photo={profile?.photos[0]}
-            gender={null}
-            profileId={account.id}
-            size={72}
-            shape="square"
-          />
+          !isLargeText && (
+            <Avatar
+              photo={profile?.photos[0]}
+              gender={null}
+              profileId={account.id}
+              size={72}
+              shape="square"
+            />
+          )
         }
         title={
           profile

@@ -46,7 +46,7 @@ test('shows a field error', async () => {
   expect(await screen.findByText('Enter an address.')).toBeOnTheScreen();
 });
 
-test('says when no account matches', async () => {
+test('shows the empty state when no account matches', async () => {
   await findAccount(EMAIL_ADDRESS, { account: null });
 
   expect(await screen.findByText('No account found')).toBeOnTheScreen();

@@ -7,6 +7,7 @@ import IconCircle from '../../components/IconCircle';
 import { rowStyles } from '../../components/rowStyles';
 import Touchable from '../../components/Touchable';
 import { spacing, type Tone } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { staffStyles } from './staffStyles';
 import WaitingTimePill from './WaitingTimePill';
 
@@ -28,11 +29,12 @@ export default function QueueRow({
   onPress,
 }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card isPadded={false} style={styles.card}>
       <Touchable onPress={onPress} style={rowStyles.row}>
-        <IconCircle icon={icon} tone={tone} size={44} />
+        {!isLargeText && <IconCircle icon={icon} tone={tone} size={44} />}
         <View style={staffStyles.rowText}>
           <View style={staffStyles.titleRow}>
             <AppText variant="label" style={staffStyles.title}>

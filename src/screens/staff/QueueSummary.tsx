@@ -6,11 +6,13 @@ import LatticeBackground from '../../components/LatticeBackground';
 import LogoMark from '../../components/LogoMark';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 type Props = { size: QueueSize; oldestArrivalTime: string };
 
 export default function QueueSummary({ size, oldestArrivalTime }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatRelativeTime } = useDateFormat();
 
   return (
@@ -29,7 +31,7 @@ export default function QueueSummary({ size, oldestArrivalTime }: Props) {
             })}
           </AppText>
         </View>
-        <LogoMark size={44} variant="onPrimary" />
+        {!isLargeText && <LogoMark size={44} variant="onPrimary" />}
       </View>
     </View>
   );

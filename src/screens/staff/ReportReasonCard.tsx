@@ -7,6 +7,7 @@ import IconCircle from '../../components/IconCircle';
 import UserText from '../../components/UserText';
 import { spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { describeReason } from './reportReasons';
 import { staffStyles } from './staffStyles';
 
@@ -16,6 +17,7 @@ export default function ReportReasonCard({
   report: { reason, reporter, text, createdAt },
 }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const time = useDateFormat().formatRelativeTime(createdAt);
   const { icon, label } = describeReason(reason, t);
   const reporterKey = reporter?.isGuardian ? 'byGuardian' : 'byCandidate';
@@ -23,7 +25,7 @@ export default function ReportReasonCard({
   return (
     <Card isTinted>
       <View style={styles.heading}>
-        <IconCircle icon={icon} tone="solid" size={46} />
+        {!isLargeText && <IconCircle icon={icon} tone="solid" size={46} />}
         <View style={staffStyles.rowText}>
           <AppText role="heading" variant="header">
             {label}

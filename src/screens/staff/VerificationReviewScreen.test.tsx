@@ -134,7 +134,7 @@ test('a rejection sends the reason and the note', async () => {
   });
 });
 
-test('a note over the limit is refused', async () => {
+test('a note over the limit shows a validation error', async () => {
   await renderReview();
 
   await rejectReview('a'.repeat(301));
