@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import {
   blockAccount,
-  clickButton,
   deleteAccount,
   getClosingHeading,
 } from '../support/account';
 import { API_URL } from '../support/addresses';
+import { pressButton } from '../support/buttons';
 import { createMessages } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { getRoleCard, signInByEmail } from '../support/signIn';
@@ -21,7 +21,7 @@ test('acceptance 12: account deletion', async ({ api, openApp, t }) => {
 
   await deleteAccount(page, t);
   await expect(getClosingHeading(page, t)).toBeVisible();
-  await clickButton(page, t('common.done'));
+  await pressButton(page, t('common.done'));
   await signInByEmail(page, t, api, member.phoneOrEmail);
 
   await expect(getRoleCard(page, t, 'candidate')).toBeVisible();
@@ -113,8 +113,8 @@ test('a member who is blocked while reading a document can delete the account', 
 }) => {
   const member = await api.createCandidate('male', 'Kamran');
   const page = await openApp(member, '/settings');
-  await clickButton(page, t('settings.help'));
-  await clickButton(page, 'Safety advice');
+  await pressButton(page, t('settings.help'));
+  await pressButton(page, 'Safety advice');
   await expect(page.getByText('Never send money')).toBeVisible();
 
   await blockAccount(api, member);
@@ -127,10 +127,10 @@ test('a member who is blocked while reading a document can delete the account', 
 test('a member downloads their data', async ({ api, openApp, t }) => {
   const member = await api.createCandidate('female', 'Maryam');
   const page = await openApp(member, '/settings');
-  await clickButton(page, t('account.export.title'));
+  await pressButton(page, t('account.export.title'));
 
   const downloadEvent = page.waitForEvent('download');
-  await clickButton(page, t('account.export.confirm'));
+  await pressButton(page, t('account.export.confirm'));
   const download = await downloadEvent;
 
   expect(download.suggestedFilename()).toBe('baytain-data.zip');

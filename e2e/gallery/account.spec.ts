@@ -1,9 +1,9 @@
 import {
   acknowledgeDeletion,
   blockAccount,
-  clickButton,
   getClosingHeading,
 } from '../support/account';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { failRequests } from '../support/network';
 
@@ -11,19 +11,19 @@ test('candidate deletion', async ({ api, captureScreen, openApp, t }) => {
   const member = await api.createCandidate('female', 'Maryam');
   const page = await openApp(member, '/settings');
 
-  await clickButton(page, t('settings.deleteAccount'));
+  await pressButton(page, t('settings.deleteAccount'));
   await captureScreen(page, 'delete-account-effects');
 
   await acknowledgeDeletion(page, t);
   await captureScreen(page, 'delete-account-confirmation');
 
   await failRequests(page, '/me');
-  await clickButton(page, t('account.deletion.confirm'));
+  await pressButton(page, t('account.deletion.confirm'));
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'delete-account-error');
 
   await page.unrouteAll();
-  await clickButton(page, t('common.retry'));
+  await pressButton(page, t('common.retry'));
   await expect(getClosingHeading(page, t)).toBeVisible();
   await captureScreen(page, 'delete-account-closed');
 });
@@ -32,7 +32,7 @@ test('deletion with Premium', async ({ api, captureScreen, openApp, t }) => {
   const member = await api.createSession('premium@example.com');
   const page = await openApp(member, '/settings');
 
-  await clickButton(page, t('settings.deleteAccount'));
+  await pressButton(page, t('settings.deleteAccount'));
 
   await captureScreen(page, 'delete-account-premium');
 });
@@ -41,7 +41,7 @@ test('guardian deletion', async ({ api, captureScreen, openApp, t }) => {
   const page = await openApp(await api.createSession('guardian@example.com'));
   await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
 
-  await clickButton(page, t('settings.deleteAccount'));
+  await pressButton(page, t('settings.deleteAccount'));
 
   await captureScreen(page, 'delete-account-guardian');
 });
@@ -54,8 +54,8 @@ test('blocked account', async ({ api, captureScreen, openApp, t }) => {
   await expect(page.getByText(t('account.blocked.title'))).toBeVisible();
   await captureScreen(page, 'account-blocked');
 
-  await clickButton(page, t('settings.deleteAccount'));
-  await clickButton(page, t('common.continue'));
+  await pressButton(page, t('settings.deleteAccount'));
+  await pressButton(page, t('common.continue'));
   await captureScreen(page, 'delete-account-blocked');
 });
 
@@ -63,11 +63,11 @@ test('data download', async ({ api, captureScreen, openApp, t }) => {
   const member = await api.createSession('maryam@example.com');
   const page = await openApp(member, '/settings');
 
-  await clickButton(page, t('account.export.title'));
+  await pressButton(page, t('account.export.title'));
   await captureScreen(page, 'download-data');
 
   await failRequests(page, '/me/exports');
-  await clickButton(page, t('account.export.confirm'));
+  await pressButton(page, t('account.export.confirm'));
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'download-data-error');
 });

@@ -1,5 +1,5 @@
-import { clickButton } from '../support/account';
 import { API_URL } from '../support/addresses';
+import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
 
@@ -17,14 +17,14 @@ test('help and a document', async ({
   const member = await api.createSession('maryam@example.com');
   const page = await openApp(member, '/settings');
 
-  await clickButton(page, t('settings.help'));
-  await clickButton(page, help.sections[1].heading);
+  await pressButton(page, t('settings.help'));
+  await pressButton(page, help.sections[1].heading);
   await captureScreen(page, 'help');
 
   await page.getByText(t('legal.contact.title')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'help-documents');
 
-  await clickButton(page, safetyAdvice.title);
+  await pressButton(page, safetyAdvice.title);
   await expect(page.getByText(safetyAdvice.summary)).toBeVisible();
   await captureScreen(page, 'help-safety-advice');
 });
@@ -39,7 +39,7 @@ for (const [state, interceptRequests] of Object.entries({
     const page = await openApp(member, '/settings');
     await interceptRequests(page, '/documents');
 
-    await clickButton(page, t('settings.help'));
+    await pressButton(page, t('settings.help'));
 
     await expect(
       state === 'loading'

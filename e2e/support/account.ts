@@ -1,18 +1,16 @@
-export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './buttons';
 
 /** Goes from step 1 to the acknowledged step 2. */
 export async function acknowledgeDeletion(page, t) {
-  await clickButton(page, t('common.continue'));
+  await pressButton(page, t('common.continue'));
   await page.getByRole('checkbox').click();
 }
 
 /** Completes both steps, from a screen that has the Delete account row. */
 export async function deleteAccount(page, t) {
-  await clickButton(page, t('settings.deleteAccount'));
+  await pressButton(page, t('settings.deleteAccount'));
   await acknowledgeDeletion(page, t);
-  await clickButton(page, t('account.deletion.confirm'));
+  await pressButton(page, t('account.deletion.confirm'));
 }
 
 export function getClosingHeading(page, t) {

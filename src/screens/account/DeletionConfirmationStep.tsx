@@ -15,6 +15,7 @@ import { spacing } from '../../constants/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useMe } from '../../hooks/useMe';
+import { formatIdentifier } from '../../utils/identifiers';
 import { isolateLeftToRight } from '../../utils/textDirection';
 import DeletionHeader from './DeletionHeader';
 import { useAccountDeletion } from './useAccountDeletion';
@@ -49,7 +50,7 @@ export default function DeletionConfirmationStep({ onBack, onCancel }: Props) {
               user.status === 'blocked'
                 ? 'account.deletion.identifierReserved'
                 : 'account.deletion.identifierReleased',
-              { identifier: isolateLeftToRight(user.phoneOrEmail) },
+              { identifier: isolateLeftToRight(formatIdentifier(user)) },
             )}
           </AppText>
         </View>

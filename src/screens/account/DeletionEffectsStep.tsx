@@ -9,9 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import IconCircle from '../../components/IconCircle';
-import { rowStyles } from '../../components/rowStyles';
-import RowText from '../../components/RowText';
 import Screen from '../../components/Screen';
 import SettingsGroup from '../../components/SettingsGroup';
 import TwoColorHeading from '../../components/TwoColorHeading';
@@ -19,6 +16,7 @@ import { spacing } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
 import { useServices } from '../../services/ServicesContext';
 import ManageSubscriptionButton from '../premium/ManageSubscriptionButton';
+import DeletionEffectRow from './DeletionEffectRow';
 import DeletionHeader from './DeletionHeader';
 import DownloadDataRow from './DownloadDataRow';
 
@@ -55,34 +53,34 @@ export default function DeletionEffectsStep({ onBack, onContinue }: Props) {
       <TwoColorHeading i18nKey="account.deletion.reviewTitle" />
       <SettingsGroup>
         {EFFECTS_BY_ACCOUNT_TYPE[accountType].map(effect => (
-          <View key={effect} accessible style={rowStyles.row}>
-            <IconCircle icon={EFFECT_ICONS[effect]} />
-            <RowText
-              title={t(`account.deletion.effects.${effect}.title`)}
-              description={t(`account.deletion.effects.${effect}.description`)}
-            />
-          </View>
+          <DeletionEffectRow
+            key={effect}
+            icon={EFFECT_ICONS[effect]}
+            title={t(`account.deletion.effects.${effect}.title`)}
+            description={t(`account.deletion.effects.${effect}.description`)}
+          />
         ))}
       </SettingsGroup>
       {/* Shown without Premium too, because a store keeps retrying a failed renewal. */}
       {profile && (
-        <Card isTinted={user.isPremium}>
-          <View accessible style={styles.subscription}>
-            <IconCircle
-              icon={Crown}
-              tone={user.isPremium ? 'solid' : 'neutral'}
-            />
-            <RowText
-              title={t(
-                `account.deletion.subscription.${
-                  user.isPremium ? 'activeTitle' : 'title'
-                }`,
-              )}
-              description={t('account.deletion.subscription.description')}
-            />
-          </View>
+        <Card isTinted={user.isPremium} isPadded={false}>
+          <DeletionEffectRow
+            icon={Crown}
+            tone={user.isPremium ? 'solid' : 'neutral'}
+            title={
+              user.isPremium
+                ? t('account.deletion.subscription.activeTitle')
+                : t('account.deletion.subscription.title')
+            }
+            description={t('account.deletion.subscription.description')}
+          />
           {user.isPremium && billing && (
-            <ManageSubscriptionButton store={billing.store} variant="outline" />
+            <View style={styles.subscriptionAction}>
+              <ManageSubscriptionButton
+                store={billing.store}
+                variant="outline"
+              />
+            </View>
           )}
         </Card>
       )}
@@ -104,5 +102,8 @@ export default function DeletionEffectsStep({ onBack, onContinue }: Props) {
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingTop: spacing.md },
   action: { marginTop: 'auto' },
-  subscription: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  subscriptionAction: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Header from '../../components/Header';
 import ProgressBar from '../../components/ProgressBar';
-import { spacing } from '../../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const STEP_COUNT = 2;
@@ -27,7 +27,12 @@ export default function DeletionHeader({ stepNumber, onBack }: Props) {
           label={label}
           style={styles.bar}
         />
-        <AppText variant="secondary" weight="semiBold" color="textMuted">
+        <AppText
+          variant="secondary"
+          weight="semiBold"
+          color="textMuted"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {label}
         </AppText>
       </View>

@@ -1,20 +1,26 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import IconCircle from '../../components/IconCircle';
 import { rowStyles } from '../../components/rowStyles';
 import RowText from '../../components/RowText';
 import Touchable from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { isolateLeftToRight } from '../../utils/textDirection';
 import { showErrorToast } from '../../utils/toast';
+
+// An address has no space to wrap at.
+const ADDRESS_MAX_FONT_SCALE = 1.5;
 
 type Props = { emailAddress: string };
 
 export default function ContactCard({ emailAddress }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const address = isolateLeftToRight(emailAddress);
 
   function openMailApp() {
@@ -26,10 +32,24 @@ export default function ContactCard({ emailAddress }: Props) {
   return (
     <Card isTinted isPadded={false}>
       <Touchable role="link" onPress={openMailApp} style={rowStyles.row}>
-        <IconCircle icon={Mail} tone="surface" />
-        <RowText title={t('legal.contact.title')} description={address} />
+        {!isLargeText && <IconCircle icon={Mail} tone="surface" />}
+        <RowText title={t('legal.contact.title')}>
+          <AppText
+            language="en"
+            variant="secondary"
+            color="textMuted"
+            maxFontSizeMultiplier={ADDRESS_MAX_FONT_SCALE}
+            style={styles.address}
+          >
+            {address}
+          </AppText>
+        </RowText>
         <Icon icon={ChevronRight} color="primary" />
       </Touchable>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  address: { alignSelf: 'flex-start', maxWidth: '100%' },
+});
