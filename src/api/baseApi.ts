@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { REHYDRATE } from 'redux-persist';
 import type {
   SocketConnection,
   SocketRequest,
@@ -34,6 +35,11 @@ const sendRequest: BaseQueryFn<
 export const baseApi = createApi({
   baseQuery: sendRequest,
   endpoints: () => ({}),
+  extractRehydrationInfo: (action, { reducerPath }) =>
+    // Naming the payload's type, which is this API's state, would make the definition circular.
+    action.type === REHYDRATE && action.key === reducerPath
+      ? (action.payload as never)
+      : undefined,
   // The default, 60 seconds, would erase the offline cache. cachePersistence.ts bounds its size.
   keepUnusedDataFor: Infinity,
   // A screen shows its cached data at once and refreshes it with one request.

@@ -27,16 +27,29 @@ function buildProfileEntries(count) {
   );
 }
 
-test('a response is restored after a restart', async () => {
+async function restartWithCachedAccount() {
   const firstSession = await startTestSession({ 'GET /me': buildMe() });
   await firstSession.store.dispatch(meApi.endpoints.getMe.initiate({}));
   await firstSession.stop();
+  return startTestSession();
+}
 
-  const { store } = await startTestSession();
+function getCachedAccount(store) {
+  return meApi.endpoints.getMe.select({})(store.getState()).data;
+}
 
-  expect(meApi.endpoints.getMe.select({})(store.getState()).data).toEqual(
-    buildMe(),
-  );
+test('a response is restored after a restart', async () => {
+  const { store } = await restartWithCachedAccount();
+
+  expect(getCachedAccount(store)).toEqual(buildMe());
+});
+
+test('an event drops a restored response that it invalidates', async () => {
+  const { server, store } = await restartWithCachedAccount();
+
+  server.emitServerEvent('account:update', {});
+
+  expect(getCachedAccount(store)).toBeUndefined();
 });
 
 test.each([

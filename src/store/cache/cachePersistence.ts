@@ -26,9 +26,13 @@ export const cachePersistConfig: PersistConfig<CacheState> = {
   key: 'api',
   version: CACHE_VERSION,
   storage: AsyncStorage,
-  // Tags are not stored: a restored entry is refetched whenever a screen shows it.
-  whitelist: ['queries'],
+  whitelist: ['mutations', 'provided', 'queries'],
+  // RTK Query merges the stored state itself, through extractRehydrationInfo.
+  stateReconciler: false,
   transforms: [
+    // Rehydration requires this key, and no mutation result is stored.
+    createTransform(() => ({}), null, { whitelist: ['mutations'] }),
+    createTransform(selectTagsToPersist, null, { whitelist: ['provided'] }),
     createTransform(selectEntriesToPersist, null, { whitelist: ['queries'] }),
   ],
   migrate: async state =>
@@ -55,6 +59,18 @@ export function selectEntriesToPersist(entries: CacheEntries): CacheEntries {
     }
   }
   return selectedEntries;
+}
+
+/** With its tags, a restored entry is dropped by an event even if no screen has shown it yet. */
+function selectTagsToPersist(
+  { keys }: CacheState['provided'],
+  _stateKey: PropertyKey,
+  { queries }: CacheState,
+) {
+  const tagEntries = Object.entries(keys).filter(([cacheKey]) =>
+    isPersisted(queries[cacheKey] ?? {}),
+  );
+  return { keys: Object.fromEntries(tagEntries) };
 }
 
 function isPersisted({
