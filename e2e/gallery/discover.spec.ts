@@ -33,6 +33,7 @@ test('suggestions and filters', async ({ api, captureScreen, openApp, t }) => {
     .getByRole('button', { name: t('discover.filters.usePreferences') })
     .click();
   await getCheckbox(page, t('options.sect.sunni', FEMALE)).click();
+  await page.getByRole('slider').first().scrollIntoViewIfNeeded();
   await captureScreen(page, 'discover-filters');
 
   await applyFilters(page, t);

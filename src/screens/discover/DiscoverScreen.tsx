@@ -2,6 +2,7 @@ import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
 import Wordmark from '../../components/Wordmark';
 import { useActor } from '../../hooks/useActor';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtection';
 import NotificationBell from '../notifications/NotificationBell';
 import UnverifiedView from '../shared/UnverifiedView';
@@ -12,6 +13,7 @@ import SuggestionList from './SuggestionList';
 export default function DiscoverScreen() {
   const { verificationStage } = useActor().profile;
   const isVerified = verificationStage === 'verified';
+  const isLargeText = useIsLargeText();
   useScreenCaptureProtection();
 
   const headerButtons = (
@@ -28,7 +30,7 @@ export default function DiscoverScreen() {
     >
       {isVerified ? (
         <>
-          <FilterChips />
+          {!isLargeText && <FilterChips />}
           <SuggestionList />
         </>
       ) : (

@@ -9,6 +9,7 @@ import IconCircle from '../../components/IconCircle';
 import Touchable from '../../components/Touchable';
 import { useActor } from '../../hooks/useActor';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import ProfileRow from '../shared/ProfileRow';
 import { interestRowStyles } from './interestRowStyles';
 
@@ -20,6 +21,7 @@ export default function AcceptedInterestRow({ interest }: Props) {
   const navigation = useNavigation();
   const { formatRelativeTime } = useDateFormat();
   const { canReadChats } = useActor();
+  const isLargeText = useIsLargeText();
   const card = interest.otherProfile;
 
   function openInterest() {
@@ -41,7 +43,9 @@ export default function AcceptedInterestRow({ interest }: Props) {
         <ProfileRow
           card={card}
           trailing={
-            <IconCircle icon={canReadChats ? MessageCircle : ChevronRight} />
+            !isLargeText && (
+              <IconCircle icon={canReadChats ? MessageCircle : ChevronRight} />
+            )
           }
           style={interestRowStyles.member}
         >

@@ -3,6 +3,7 @@ import QuotaBar from '../../components/QuotaBar';
 import RichText from '../../components/RichText';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 type Props = { hasBackground?: boolean; style?: StyleProp<ViewStyle> };
 
@@ -12,6 +13,7 @@ export default function InterestQuotaRow({
 }: Props) {
   const { dailyInterestLimit, remainingInterestCount } =
     useActor().interestQuota;
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={[styles.row, hasBackground && styles.background, style]}>
@@ -26,10 +28,12 @@ export default function InterestQuotaRow({
         boldColor="textPrimary"
         style={styles.text}
       />
-      <QuotaBar
-        filledCount={remainingInterestCount}
-        totalCount={dailyInterestLimit}
-      />
+      {!isLargeText && (
+        <QuotaBar
+          filledCount={remainingInterestCount}
+          totalCount={dailyInterestLimit}
+        />
+      )}
     </View>
   );
 }

@@ -119,13 +119,6 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
         <SendInterestOutcome outcome={outcome} memberName={memberName} />
       ) : (
         <>
-          {error && (
-            <Banner
-              tone="error"
-              title={t('interests.writes.send.failed')}
-              message={getErrorMessage(error)}
-            />
-          )}
           <TextField
             multiline
             label={t('interests.sheet.noteLabel')}
@@ -141,6 +134,13 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
             onChangeText={setNote}
           />
           <InterestQuotaRow hasBackground />
+          {error && (
+            <Banner
+              tone="error"
+              title={t('interests.writes.send.failed')}
+              message={getErrorMessage(error)}
+            />
+          )}
         </>
       )}
     </Sheet>

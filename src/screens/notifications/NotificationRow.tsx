@@ -23,6 +23,7 @@ import RichText from '../../components/RichText';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing, type Tone } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMe } from '../../hooks/useMe';
 
 const iconsByKind: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> =
@@ -50,6 +51,7 @@ export default function NotificationRow({ notification, onPress }: Props) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useDateFormat();
   const isGuardian = useMe().user.role === 'guardian';
+  const isLargeText = useIsLargeText();
   const { isRead, kind } = notification;
   const { icon, tone } = iconsByKind[kind];
 
@@ -58,7 +60,9 @@ export default function NotificationRow({ notification, onPress }: Props) {
       onPress={() => onPress(notification)}
       style={[styles.row, !isRead && styles.unreadRow]}
     >
-      <IconCircle icon={icon} tone={isRead ? tone : 'surface'} size={44} />
+      {!isLargeText && (
+        <IconCircle icon={icon} tone={isRead ? tone : 'surface'} size={44} />
+      )}
       <View style={styles.text}>
         <RichText
           i18nKey={getSentenceKey(kind, isGuardian)}
@@ -90,11 +94,11 @@ export default function NotificationRow({ notification, onPress }: Props) {
 }
 
 function getSentenceKey(kind: NotificationKind, isGuardian: boolean) {
-  const isShared =
+  const hasGuardianSentence =
     kind === 'interest_received' ||
     kind === 'interest_accepted' ||
     kind === 'verification_approved';
-  return isGuardian && isShared
+  return isGuardian && hasGuardianSentence
     ? (`notifications.guardianKinds.${kind}` as const)
     : (`notifications.kinds.${kind}` as const);
 }

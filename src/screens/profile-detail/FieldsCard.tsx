@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import IconCircle from '../../components/IconCircle';
 import UserText from '../../components/UserText';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 type Field = {
   icon: LucideIcon;
@@ -17,6 +18,8 @@ type Props = { title: string; fields: Field[] };
 
 /** Two fields per row; a field with a long value takes a whole row. */
 export default function FieldsCard({ title, fields }: Props) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card title={title}>
       <View style={styles.grid}>
@@ -24,7 +27,7 @@ export default function FieldsCard({ title, fields }: Props) {
           ({ icon, label, value }) =>
             value !== null && (
               <View key={label} accessible style={styles.field}>
-                <IconCircle icon={icon} />
+                {!isLargeText && <IconCircle icon={icon} />}
                 <View style={styles.text}>
                   <AppText variant="caption" color="textMuted">
                     {label}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ProfileResponse } from '../../api/schema.generated';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import InterestActions from '../interests/InterestActions';
 import PhotoRequestCard from '../privacy/PhotoRequestCard';
 import BlockStatusNote from '../safety/BlockStatusNote';
@@ -17,14 +18,15 @@ type Props = { profile: ProfileResponse; query: QueryResult<ProfileResponse> };
 /** Another member's profile, with the actions that the viewer can take. */
 export default function MemberProfile({ profile, query }: Props) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const { card } = profile;
 
   const footer = (
-    <View style={styles.footer}>
+    <View style={isLargeText ? styles.stackedFooter : styles.footer}>
       {card.access === 'full' && (
         <ShortlistButton card={card} size={50} style={styles.shortlistButton} />
       )}
-      <View style={styles.interestActions}>
+      <View style={!isLargeText && styles.fill}>
         <InterestActions card={card} />
       </View>
     </View>
@@ -53,10 +55,12 @@ export default function MemberProfile({ profile, query }: Props) {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedFooter: { flexDirection: 'column-reverse', gap: spacing.md },
   shortlistButton: {
+    alignSelf: 'center',
     borderWidth: 1,
     borderColor: colors.borderInput,
     borderRadius: radii.control,
   },
-  interestActions: { flex: 1 },
+  fill: { flex: 1 },
 });

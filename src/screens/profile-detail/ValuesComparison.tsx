@@ -7,7 +7,12 @@ import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import LatticeBackground from '../../components/LatticeBackground';
 import UserText from '../../components/UserText';
-import { colors, radii, spacing } from '../../constants/theme';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
 import ProfileAvatar from '../shared/ProfileAvatar';
 import ScoreStar from './ScoreStar';
@@ -24,6 +29,7 @@ function NamedAvatar({ name, children }: PropsWithChildren<{ name: string }>) {
         color="onPrimary"
         isCentered
         numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
         {name}
       </UserText>

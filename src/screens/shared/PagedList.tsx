@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { CursorPage } from '../../api/pagination';
 import StatusView from '../../components/StatusView';
 import { colors, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import QueryView, { type QueryResult } from './QueryView';
 import StaleDataNote from './StaleDataNote';
@@ -17,8 +18,12 @@ export type InfiniteQueryResult<Item> = QueryResult<{
   fetchNextPage(): unknown;
 };
 
-type Props<Item> = Omit<FlashListProps<Item>, 'data'> & {
+type Props<Item> = Omit<
+  FlashListProps<Item>,
+  'data' | 'ListHeaderComponent'
+> & {
   query: InfiniteQueryResult<Item>;
+  ListHeaderComponent?: ReactNode;
   skeleton: ReactNode;
   emptyState: ComponentProps<typeof StatusView>;
 };
@@ -26,6 +31,7 @@ type Props<Item> = Omit<FlashListProps<Item>, 'data'> & {
 /** A cursor-paged list with all of its states. It adds the gutter, so its Screen has none. */
 export default function PagedList<Item extends { id: string }>({
   query,
+  ListHeaderComponent,
   skeleton,
   emptyState,
   ...listProps
@@ -34,6 +40,7 @@ export default function PagedList<Item extends { id: string }>({
   const refreshControl = useRefreshControl(query.refetch);
   const pages = query.currentData?.pages;
   const items = useMemo(() => mergePages(pages ?? []), [pages]);
+  const isNotePinned = !useIsLargeText() || items.length === 0;
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) {
@@ -41,6 +48,12 @@ export default function PagedList<Item extends { id: string }>({
     }
   }
 
+  const header = (
+    <>
+      {!isNotePinned && <StaleDataNote query={query} style={styles.note} />}
+      {ListHeaderComponent}
+    </>
+  );
   const footer = query.isFetchingNextPage ? (
     <ActivityIndicator
       aria-label={t('common.loading')}
@@ -53,7 +66,13 @@ export default function PagedList<Item extends { id: string }>({
     <QueryView query={query} skeleton={skeleton}>
       {() => (
         <>
-          <StaleDataNote query={query} isPinned style={styles.note} />
+          {isNotePinned && (
+            <StaleDataNote
+              query={query}
+              isPinned
+              style={[styles.note, styles.pinnedNote]}
+            />
+          )}
           {items.length === 0 ? (
             <StatusView refreshControl={refreshControl} {...emptyState} />
           ) : (
@@ -65,6 +84,7 @@ export default function PagedList<Item extends { id: string }>({
               // The default would keep an item that is inserted at the top out of view.
               maintainVisibleContentPosition={{ disabled: true }}
               refreshControl={refreshControl}
+              ListHeaderComponent={header}
               ListFooterComponent={footer}
               contentContainerStyle={styles.content}
               {...listProps}
@@ -90,6 +110,7 @@ function getItemId(item: { id: string }): string {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  note: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  note: { marginBottom: spacing.md },
+  pinnedNote: { marginHorizontal: spacing.lg },
   spinner: { padding: spacing.lg },
 });

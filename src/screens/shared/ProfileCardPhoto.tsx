@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import ScoreBadge from '../../components/ScoreBadge';
 import VerifiedPill from '../../components/VerifiedPill';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { VisibleProfileCard } from '../../utils/profileCards';
 import ProfilePhoto from './ProfilePhoto';
 
@@ -14,8 +15,11 @@ export default function ProfileCardPhoto({
   card,
   aspectRatio = CARD_PHOTO_ASPECT_RATIO,
 }: Props) {
+  // A square keeps the enlarged badges off the face and the placeholder's caption.
+  const frameStyle = { aspectRatio: useIsLargeText() ? 1 : aspectRatio };
+
   return (
-    <View style={[styles.frame, { aspectRatio }]}>
+    <View style={[styles.frame, frameStyle]}>
       <ProfilePhoto card={card} layout="card" />
       <View style={styles.badges}>
         <VerifiedPill isOnPhoto />

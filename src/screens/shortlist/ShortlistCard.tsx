@@ -10,6 +10,7 @@ import Divider from '../../components/Divider';
 import ScoreBadge from '../../components/ScoreBadge';
 import { spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getCardName } from '../../utils/profileCards';
 import InterestStatusPill from '../interests/InterestStatusPill';
 import { useRelationship } from '../interests/useRelationship';
@@ -25,6 +26,7 @@ export default function ShortlistCard({ entry, onSendInterest }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeTime } = useDateFormat();
+  const isLargeText = useIsLargeText();
   const { card } = entry;
   const canSendInterest = useRelationship(card).state === 'none';
 
@@ -44,7 +46,7 @@ export default function ShortlistCard({ entry, onSendInterest }: Props) {
         avatar={
           <ProfileAvatar
             card={card}
-            size={SHORTLIST_PHOTO_SIZE}
+            size={isLargeText ? undefined : SHORTLIST_PHOTO_SIZE}
             shape="square"
           />
         }
@@ -61,7 +63,7 @@ export default function ShortlistCard({ entry, onSendInterest }: Props) {
         )}
       </ProfileRow>
       <Divider />
-      <View style={styles.footer}>
+      <View style={[styles.footer, !isLargeText && styles.footerRow]}>
         <View style={styles.attribution}>
           <AppText variant="secondary" weight="medium" color="textBody">
             {getAttribution()}
@@ -95,12 +97,10 @@ const styles = StyleSheet.create({
   shortlistButton: { marginTop: -spacing.sm, marginEnd: -spacing.sm },
   score: { alignSelf: 'flex-start', marginTop: spacing.xs },
   footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  attribution: { flexGrow: 1, flexBasis: 96 },
+  footerRow: { flexDirection: 'row', alignItems: 'center' },
+  attribution: { flexGrow: 1, flexShrink: 1 },
 });

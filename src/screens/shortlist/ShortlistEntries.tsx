@@ -49,28 +49,31 @@ export default function ShortlistEntries() {
     [],
   );
 
-  return (
+  const header = (
     <>
       {isWaiting && (
         <Banner
           tone="neutral"
           icon={Clock}
-          isPinned
           message={t('shortlist.waitingChanges', {
             count: waitingWrites.length,
           })}
           style={styles.banner}
         />
       )}
+      <AppText variant="secondary" color="textMuted" style={styles.note}>
+        {t(`shortlist.privacyNote.${role}`, values)}
+      </AppText>
+    </>
+  );
+
+  return (
+    <>
       <PagedList
         query={query}
         renderItem={renderEntry}
         skeleton={<ShortlistSkeleton />}
-        ListHeaderComponent={
-          <AppText variant="secondary" color="textMuted" style={styles.note}>
-            {t(`shortlist.privacyNote.${role}`, values)}
-          </AppText>
-        }
+        ListHeaderComponent={header}
         emptyState={{
           illustration: emptyIllustration,
           title: t('shortlist.empty.title'),
@@ -92,6 +95,6 @@ export default function ShortlistEntries() {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  banner: { marginBottom: spacing.sm },
   note: { paddingBottom: spacing.md },
 });
