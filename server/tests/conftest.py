@@ -1,5 +1,4 @@
 import os
-from datetime import UTC, datetime
 
 import pytest
 from sqlalchemy import text
@@ -14,6 +13,7 @@ from dev.database import drop_database, get_database_url, migrate_database
 from dev.factories.members import create_candidate
 from dev.fakes.message_sender import FakeMessageSender
 from tests.support.clients import ApiClient
+from tests.support.start_time import START_TIME
 
 
 @pytest.fixture(scope="session")
@@ -62,11 +62,16 @@ def test_client(app):
     return ApiClient(app)
 
 
+@pytest.fixture(autouse=True)
+def fixed_start_time(request, time_machine):
+    if request.node.get_closest_marker("system_clock") is None:
+        time_machine.move_to(START_TIME, tick=True)
+
+
 @pytest.fixture
 def clock(time_machine):
-    """A clock that is frozen at noon UTC today until clock.shift(timedelta) moves it."""
-    noon = datetime.now(UTC).replace(hour=12, minute=0, second=0, microsecond=0)
-    time_machine.move_to(noon, tick=False)
+    """A clock that is frozen at START_TIME until clock.shift(timedelta) moves it."""
+    time_machine.move_to(START_TIME, tick=False)
     return time_machine
 
 

@@ -19,6 +19,8 @@ from tests.support.local_servers import (
 from tests.support.sign_in import EMAIL_ADDRESS, request_code
 from tests.support.waiting import TIMEOUT_SECONDS
 
+pytestmark = pytest.mark.system_clock
+
 ENCRYPTED_MODES = [SmtpSecurity.STARTTLS, SmtpSecurity.TLS]
 
 

@@ -20,6 +20,7 @@ from baytain.policies.values_score import calculate_values_score
 from baytain.schemas.discover import DiscoverQuery
 from dev.factories.members import create_candidate
 from dev.factories.pairs import create_block, create_interest
+from tests.support.start_time import START_TIME
 
 
 def sample_with_bias(common_value, *rare_values):
@@ -31,7 +32,6 @@ TAG_LISTS = st.lists(st.sampled_from([*list(ValueTag)[:4], *list(ValueTag)[-2:]]
 COUNTRIES = st.sampled_from(["GB", "PK"])
 SECTS = st.sampled_from([Sect.SUNNI, Sect.SHIA])
 MARITAL_HISTORIES = st.sampled_from([MaritalHistory.NEVER, MaritalHistory.WIDOWED])
-CURRENT_YEAR = datetime.now(UTC).year
 
 RELATION_FACTORIES = {
     "none": lambda viewer, target: None,
@@ -58,7 +58,7 @@ TARGET_ARGUMENTS = st.fixed_dictionaries(
         "account_status": sample_with_bias(*AccountStatus),
         "locked": st.sampled_from([False, False, True]),
         "values": TAG_LISTS,
-        "dob": st.dates(date(CURRENT_YEAR - 32, 1, 1), date(CURRENT_YEAR - 24, 1, 1)),
+        "dob": st.dates(date(START_TIME.year - 32, 1, 1), date(START_TIME.year - 24, 1, 1)),
         "country": COUNTRIES,
         "sect": SECTS,
         "marital_history": MARITAL_HISTORIES,

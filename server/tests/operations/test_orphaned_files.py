@@ -16,6 +16,8 @@ from dev.factories.photos import create_photo, create_submission
 from tests.support.jobs import execute_job
 from tests.support.storage import list_stored_keys
 
+pytestmark = pytest.mark.system_clock
+
 
 @pytest.fixture
 def orphaned_key(adapters):

@@ -1,5 +1,3 @@
-from datetime import UTC, datetime
-
 import pytest
 from sqlalchemy import select
 
@@ -10,6 +8,7 @@ from baytain.models.verification import VerificationStatus
 from dev.factories.members import create_candidate, create_guardian
 from dev.factories.pairs import create_conversation
 from tests.support.clients import run_concurrently
+from tests.support.start_time import START_TIME
 
 
 def edit_as_guardian(test_client, candidate, changes):
@@ -93,7 +92,7 @@ def test_reverification_updates_open_chat_and_profile(
 
 
 def test_underage_edit_stores_no_field(test_client, female_candidate):
-    changes = {"city": "Leeds", "dob": f"{datetime.now(UTC).year - 17}-01-01"}
+    changes = {"city": "Leeds", "dob": f"{START_TIME.year - 17}-01-01"}
 
     response = test_client.patch("/profile", female_candidate, json=changes)
 
@@ -104,7 +103,7 @@ def test_underage_edit_stores_no_field(test_client, female_candidate):
     "status", [VerificationStatus.VERIFIED, VerificationStatus.PENDING, VerificationStatus.REJECTED]
 )
 def test_gender_is_immutable_after_first_approval(test_client, status):
-    candidate = create_candidate(verification=status, first_verified_at=datetime.now(UTC))
+    candidate = create_candidate(verification=status, first_verified_at=START_TIME)
 
     response = test_client.patch("/profile", candidate, json={"gender": "male"})
 

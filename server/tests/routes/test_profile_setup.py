@@ -8,6 +8,7 @@ from baytain.models.value_tags import ValueTag
 from dev.factories.members import create_user
 from tests.support.clients import run_concurrently
 from tests.support.queries import count_rows
+from tests.support.start_time import START_TIME
 
 STEP_BODIES = {
     "basics": {
@@ -139,7 +140,7 @@ def test_birth_date_is_checked_against_server_date(
 
 
 def test_underage_birth_date_is_not_stored(test_client, new_candidate):
-    save_step(test_client, new_candidate, "basics", dob=f"{datetime.now(UTC).year - 17}-01-01")
+    save_step(test_client, new_candidate, "basics", dob=f"{START_TIME.year - 17}-01-01")
 
     assert count_rows(Profile) == 0
 

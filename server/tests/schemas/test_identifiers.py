@@ -64,7 +64,7 @@ def test_invalid_phone_number_is_rejected(text, country):
         normalize_identifier(text, country)
 
 
-@settings(deadline=None)
+@settings(deadline=None, derandomize=True)
 @given(
     text=strategies.text()
     | strategies.emails()
