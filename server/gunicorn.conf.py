@@ -4,7 +4,7 @@ from gunicorn.config import Config
 from gunicorn.glogging import Logger
 from gunicorn.workers.base import Worker
 
-from baytain.structured_logging import JsonFormatter
+from baytain.deployment.structured_logging import JsonFormatter
 
 
 class JsonLogger(Logger):
@@ -34,6 +34,6 @@ accesslog = None
 
 def post_worker_init(worker: Worker) -> None:
     # Imported here, after gevent has patched the worker.
-    from baytain.worker_tasks import start_worker_tasks
+    from baytain.deployment.worker_tasks import start_worker_tasks
 
     start_worker_tasks(worker)

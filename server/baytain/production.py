@@ -7,14 +7,14 @@ from baytain.adapters.email import SmtpEmailSender
 from baytain.adapters.file_storage import FileStorage
 from baytain.adapters.sms import GatewaySmsSender
 from baytain.app import Application, create_app
-from baytain.production_settings import (
+from baytain.deployment.settings import (
     ProductionSettings,
     exit_with_configuration_errors,
     load_production_settings,
 )
+from baytain.deployment.store_settings import create_receipt_verifiers
+from baytain.deployment.structured_logging import configure_logging
 from baytain.realtime.input_limit import limit_websocket_input
-from baytain.store_settings import create_receipt_verifiers
-from baytain.structured_logging import configure_logging
 
 
 def create_production_app() -> Application:

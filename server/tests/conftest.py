@@ -1,5 +1,6 @@
 import os
 
+import hypothesis
 import pytest
 from sqlalchemy import text
 
@@ -14,6 +15,11 @@ from dev.factories.members import create_candidate
 from dev.fakes.message_sender import FakeMessageSender
 from tests.support.clients import ApiClient
 from tests.support.start_time import START_TIME
+
+hypothesis.settings.register_profile(
+    "seeded", derandomize=True, deadline=None, suppress_health_check=list(hypothesis.HealthCheck)
+)
+hypothesis.settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session")

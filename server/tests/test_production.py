@@ -3,8 +3,8 @@ from flask import Flask, request
 
 from baytain.adapters.email import SmtpSecurity
 from baytain.adapters.sms import GatewaySmsSender
+from baytain.deployment.settings import ProductionSettings, load_production_settings
 from baytain.production import create_production_adapters, create_production_app
-from baytain.production_settings import ProductionSettings, load_production_settings
 from dev.database import SERVER_DIRECTORY
 
 # No test connects to these addresses.

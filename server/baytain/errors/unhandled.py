@@ -34,7 +34,7 @@ def _is_database_outage(exception: BaseException | None) -> bool:
     if not isinstance(exception, exc.DBAPIError):
         return isinstance(exception, exc.TimeoutError)
     sqlstate: str | None = getattr(exception.orig, "sqlstate", None)
-    # A refused or lost connection has no SQLSTATE.
+    # A failed or lost connection has no SQLSTATE.
     if sqlstate is None:
         return isinstance(exception, exc.OperationalError)
     return exception.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_PREFIXES)

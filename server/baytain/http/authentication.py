@@ -38,7 +38,7 @@ def get_access_level(endpoint: str) -> AccessLevel:
 
 
 def authenticate_request() -> None:
-    # Flask answers unmatched URLs and CORS preflight requests without calling a view.
+    # Flask handles unmatched URLs and CORS preflight requests without calling a view.
     if request.endpoint is None or request.method == "OPTIONS":
         return
     access_level = get_access_level(request.endpoint)

@@ -4,7 +4,7 @@ from time import perf_counter
 
 from flask import Response, g, request
 
-from baytain.structured_logging import request_id_variable
+from baytain.deployment.structured_logging import request_id_variable
 
 logger = logging.getLogger(__name__)
 

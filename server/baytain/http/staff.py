@@ -7,7 +7,7 @@ from baytain.models.accounts import Role
 
 
 def create_staff_blueprint(name: str) -> APIBlueprint:
-    """Create a blueprint that refuses other roles before it validates a request."""
+    """Create a blueprint that rejects other roles before it validates a request."""
     blueprint = create_blueprint(name)
     blueprint.before_request(_require_staff)
     return blueprint

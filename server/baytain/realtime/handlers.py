@@ -68,7 +68,7 @@ def handle_connect(credentials: object) -> None:
     except (InvalidSessionError, ValidationError) as error:
         raise ConnectionRefusedError(InvalidSessionError.code) from error
     except Exception as error:
-        # Socket.IO answers no other exception, so the app would wait instead of retrying.
+        # Socket.IO reports no other exception, so the app would wait instead of retrying.
         logger.exception("Handler of connect failed")
         raise ConnectionRefusedError(convert_unhandled_exception(error).code) from error
 

@@ -90,7 +90,7 @@ def test_edge_value_in_each_field(scenario, sockets_by_role, event_name):
 @settings(max_examples=EXAMPLE_COUNT)
 @given(credentials=strategies.fixed_dictionaries({"token": json_values}) | json_values)
 @example(credentials={"token": "\ud800"})
-def test_generated_credentials_are_refused_without_exception(app, caplog, credentials):
+def test_generated_credentials_are_rejected_without_exception(app, caplog, credentials):
     socket = call_server(lambda: socketio.test_client(app, auth=credentials))
 
     assert not socket.is_connected()

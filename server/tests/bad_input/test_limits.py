@@ -37,7 +37,7 @@ def post_with_declared_length(test_client, member, path, content_type, content_l
         ("/verification", MULTIPART_TYPE, "file_too_large"),
     ],
 )
-def test_oversized_body_is_refused_unread(
+def test_oversized_body_is_rejected_unread(
     test_client, female_candidate, path, content_type, expected_code
 ):
     result = post_with_declared_length(test_client, female_candidate, path, content_type, 10**9)
@@ -45,7 +45,7 @@ def test_oversized_body_is_refused_unread(
     assert result == (expected_code, 0)
 
 
-def test_upload_over_rate_limit_is_refused_unread(test_client, settings, female_candidate):
+def test_upload_over_rate_limit_is_rejected_unread(test_client, settings, female_candidate):
     settings.uploads_per_hour = 1
     test_client.post("/photos", female_candidate, data={"photo": build_file_part()})
 
@@ -54,7 +54,7 @@ def test_upload_over_rate_limit_is_refused_unread(test_client, settings, female_
     assert result == ("rate_limit_exceeded", 0)
 
 
-def test_form_with_too_many_parts_is_refused(test_client, female_candidate):
+def test_form_with_too_many_parts_is_rejected(test_client, female_candidate):
     parts = [build_file_part() for _ in range(MAX_FORM_PART_COUNT + 1)]
 
     response = test_client.post("/photos", female_candidate, data={"photo": parts})

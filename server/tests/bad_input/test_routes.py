@@ -1,4 +1,4 @@
-"""No route answers a generated request with status 500 or with a body outside its schema."""
+"""No generated request causes status 500 or a response body outside the route's schema."""
 
 import json
 from operator import attrgetter, itemgetter

@@ -8,7 +8,9 @@ def test_unknown_url_returns_json_error(test_client):
 
 
 @pytest.mark.parametrize(
-    "body", ["", "{", "[]", "null", "[" * 30_000], ids=["empty", "cut", "list", "null", "nested"]
+    "body",
+    ["", "{", "[]", "null", "[" * 30_000],
+    ids=["empty", "truncated", "list", "null", "nested"],
 )
 def test_malformed_json_body_is_rejected(test_client, female_candidate, body):
     response = test_client.post(

@@ -48,7 +48,7 @@ def test_blocked_account_routes_are_pinned(app):
     assert list_routes(app, AccessLevel.ANY_ACCOUNT) == BLOCKED_ACCOUNT_ROUTES
 
 
-def test_every_other_route_refuses_missing_token(app, test_client):
+def test_every_other_route_rejects_missing_token(app, test_client):
     routes = list_routes(app, *AccessLevel) - PUBLIC_ROUTES
 
     error_codes = get_error_codes(test_client, routes, token=None)
@@ -56,7 +56,7 @@ def test_every_other_route_refuses_missing_token(app, test_client):
     assert error_codes == dict.fromkeys(routes, "invalid_session")
 
 
-def test_every_other_route_refuses_blocked_account(app, test_client, female_candidate):
+def test_every_other_route_rejects_blocked_account(app, test_client, female_candidate):
     routes = list_routes(app, *AccessLevel) - PUBLIC_ROUTES - BLOCKED_ACCOUNT_ROUTES
     female_candidate.user.set_status(AccountStatus.BLOCKED)
 

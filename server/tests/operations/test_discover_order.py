@@ -3,7 +3,7 @@
 from datetime import UTC, date, datetime
 from itertools import chain
 
-from hypothesis import HealthCheck, given, settings
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from baytain.database import db
@@ -116,7 +116,7 @@ def fetch_all_pages(viewer, query):
     return list(chain.from_iterable(page.rows for page in pages))
 
 
-@settings(max_examples=50, deadline=None, derandomize=True, suppress_health_check=list(HealthCheck))
+@settings(max_examples=50)
 @given(
     viewer_tags=TAG_LISTS,
     target_arguments=st.lists(TARGET_ARGUMENTS, min_size=12, max_size=20),

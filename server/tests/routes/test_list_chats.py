@@ -108,3 +108,15 @@ def test_closed_conversation_has_no_unread_messages(test_client, female_candidat
     badge_counts = test_client.get("/me", female_candidate).json["badgeCounts"]
 
     assert (chat["unreadCount"], badge_counts["unreadConversationIds"]) == (0, [])
+
+
+def test_thread_shows_last_verified_name_after_rename(
+    test_client, female_candidate, male_candidate
+):
+    create_conversation(male_candidate, female_candidate)
+    test_client.patch("/profile", male_candidate, json={"displayName": "Unreviewed"})
+
+    response = test_client.get("/chats", female_candidate)
+
+    card = response.json["items"][0]["otherProfile"]
+    assert (card["access"], card["displayName"]) == ("unavailable", "Yusuf")

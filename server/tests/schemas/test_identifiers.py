@@ -1,7 +1,7 @@
 from contextlib import suppress
 
 import pytest
-from hypothesis import given, settings, strategies
+from hypothesis import given, strategies
 
 from baytain.errors.auth import InvalidEmailError, InvalidPhoneNumberError
 from baytain.errors.fields import FieldError
@@ -64,7 +64,6 @@ def test_invalid_phone_number_is_rejected(text, country):
         normalize_identifier(text, country)
 
 
-@settings(deadline=None, derandomize=True)
 @given(
     text=strategies.text()
     | strategies.emails()

@@ -14,7 +14,7 @@ LOOPBACK_HOST = "127.0.0.1"
 
 
 def bind_unused_port(port: int = 0) -> socket.socket:
-    """Return a bound socket. It refuses connections, and after listen() it never answers."""
+    """Return a bound socket. It rejects connections, and after listen() it never responds."""
     bound_socket = socket.socket()
     # A fixed port can still have closed connections in the TIME_WAIT state.
     bound_socket.setsockopt(socket.SOL_SOCKET, socket.SO_REUSEADDR, port != 0)

@@ -14,7 +14,7 @@ UNKNOWN_RECIPIENT = "unknown-recipient@example.com"
 
 
 class SmtpInbox(Message):
-    """Keeps the latest sign-in code, and refuses UNKNOWN_RECIPIENT."""
+    """Keeps the latest sign-in code, and rejects UNKNOWN_RECIPIENT."""
 
     latest_code: str | None = None
 

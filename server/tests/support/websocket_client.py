@@ -20,7 +20,7 @@ TRANSPORT_ERRORS = (ConnectionError, websocket.WebSocketConnectionClosedExceptio
 
 
 class SocketRejectedError(Exception):
-    """The server refused or ended the session, as opposed to closing the transport."""
+    """The server rejected or ended the session, as opposed to closing the transport."""
 
 
 class WebSocketClient:

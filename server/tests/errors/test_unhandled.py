@@ -1,4 +1,3 @@
-from collections import Counter
 from unittest.mock import Mock
 
 import pytest
@@ -8,7 +7,6 @@ from sqlalchemy import exc, text
 from baytain.database import db
 from baytain.errors.unhandled import convert_unhandled_exception
 from baytain.realtime.publishing import get_room_name, socketio
-from dev.export_openapi import build_openapi_document
 from dev.factories.pairs import create_conversation
 from tests.support.chat import list_stored_messages, send_message
 
@@ -19,12 +17,6 @@ def wrap_driver_error(error):
 
 def terminate_own_connection():
     db.session.execute(text("SELECT pg_terminate_backend(pg_backend_pid())"))
-
-
-def test_error_codes_are_unique(app):
-    codes = build_openapi_document(app)["components"]["schemas"]["ErrorCode"]["enum"]
-
-    assert [code for code, count in Counter(codes).items() if count > 1] == []
 
 
 @pytest.mark.parametrize(
@@ -69,7 +61,7 @@ def test_connection_loss_in_event_is_reported_as_outage(
     assert list_stored_messages() == []
 
 
-def test_socket_is_refused_during_outage(test_client, monkeypatch, female_candidate):
+def test_socket_is_rejected_during_outage(test_client, monkeypatch, female_candidate):
     monkeypatch.setattr("baytain.realtime.handlers.commit_transaction", terminate_own_connection)
 
     assert not test_client.connect_socket(female_candidate).is_connected

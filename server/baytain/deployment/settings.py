@@ -11,8 +11,8 @@ from pydantic import (
 )
 
 from baytain.adapters.email import SmtpSecurity
+from baytain.deployment.store_settings import StoreSettings
 from baytain.schemas.identifiers import normalize_email_address
-from baytain.store_settings import StoreSettings
 
 # The length of 256 random bits in Base64.
 MIN_SECRET_KEY_LENGTH = 43

@@ -4,8 +4,8 @@ import logging
 import pytest
 from pydantic import ValidationError
 
+from baytain.deployment.structured_logging import JsonFormatter
 from baytain.schemas.common import IdPath
-from baytain.structured_logging import JsonFormatter
 
 PRIVATE_TEXT = "private-text"
 

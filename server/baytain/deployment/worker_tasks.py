@@ -3,8 +3,8 @@
 import gevent
 from gunicorn.workers.base import Worker
 
+from baytain.deployment.structured_logging import log_uncaught_exception
 from baytain.realtime.local_sockets import close_all_sockets, monitor_revocations
-from baytain.structured_logging import log_uncaught_exception
 
 SHUTDOWN_POLL_INTERVAL_SECONDS = 0.5
 

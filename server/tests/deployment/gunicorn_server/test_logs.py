@@ -13,6 +13,8 @@ from tests.support.local_servers import LOOPBACK_HOST
 from tests.support.smtp_inbox import UNKNOWN_RECIPIENT, run_smtp_inbox
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
+pytestmark = pytest.mark.system_clock
+
 EMAIL_ADDRESS = "private-address@example.com"
 PRIVATE_TEXT = "private-text"
 
@@ -30,7 +32,7 @@ def request_code(server, identifier):
 
 @pytest.fixture
 def reject_inserts():
-    """Make PostgreSQL refuse messages and reports, with an error that quotes the row."""
+    """Make PostgreSQL reject messages and reports, with an error that quotes the row."""
 
     def alter_tables(action):
         for table_name in ("messages", "reports"):
@@ -66,7 +68,7 @@ def test_sign_in_logs_no_address_code_or_token(server, smtp_port):
     assert [value for value in (EMAIL_ADDRESS, inbox.latest_code, token) if value in log] == []
 
 
-def test_smtp_refusal_logs_no_address(server, smtp_port):
+def test_smtp_rejection_logs_no_address(server, smtp_port):
     with run_smtp_inbox(smtp_port):
         request_code(server, UNKNOWN_RECIPIENT)
 

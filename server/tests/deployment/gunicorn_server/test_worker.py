@@ -8,12 +8,11 @@ from baytain.database import db
 from baytain.models.accounts import AuthSession
 from baytain.realtime.input_limit import MAX_CONNECTION_INPUT_BYTES
 from baytain.realtime.server import MAX_PACKET_BYTES
+from tests.support.clients import HAS_BLOCKED_QUERY_STATEMENT
 from tests.support.waiting import wait_until
 from tests.support.websocket_client import TRANSPORT_ERRORS, SocketRejectedError
 
-WAITING_LOCK_STATEMENT = text(
-    "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
+pytestmark = pytest.mark.system_clock
 
 
 def send_unfinished_packet(client, byte_count):
@@ -69,7 +68,7 @@ def test_shutdown_closes_sockets_and_finishes_requests(run_server, tmp_path, tok
     ):
         db.session.execute(text("LOCK TABLE blocks"))
         pending_response = executor.submit(server.send_request, "GET", "/blocks", token)
-        wait_until(lambda: db.session.scalar(WAITING_LOCK_STATEMENT))
+        wait_until(lambda: db.session.scalar(HAS_BLOCKED_QUERY_STATEMENT))
 
         server.process.terminate()
 

@@ -5,8 +5,8 @@ from cryptography.hazmat.primitives.asymmetric import ec, rsa
 from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 from pydantic import ValidationError
 
+from baytain.deployment.store_settings import StoreSettings, create_receipt_verifiers
 from baytain.models.purchases import Store
-from baytain.store_settings import StoreSettings, create_receipt_verifiers
 
 
 def encode_key(private_key):
