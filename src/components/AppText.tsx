@@ -31,7 +31,7 @@ export default function AppText({
 }: AppTextProps) {
   const interfaceLanguage = useLanguage();
   const textLanguage = language ?? interfaceLanguage;
-  const { fontFamilies, lineHeightScale } = typefaces[textLanguage];
+  const { fontFamilies, lineHeightScale, overhang } = typefaces[textLanguage];
   const { fontSize, lineHeight } = textVariants[variant];
   const textStyle = {
     color: colors[color],
@@ -41,11 +41,17 @@ export default function AppText({
     textAlign: isCentered ? 'center' : 'auto',
     writingDirection: getLanguageDirection(textLanguage),
   } as const;
+  // Truncated text is clipped to its box, so the box grows upward without moving the text.
+  const overhangStyle = overhang > 0 &&
+    textProps.numberOfLines !== undefined && {
+      paddingTop: fontSize * overhang,
+      marginTop: -fontSize * overhang,
+    };
 
   return (
     <Text
       maxFontSizeMultiplier={headingMaxFontScales[variant]}
-      style={[textStyle, style]}
+      style={[textStyle, overhangStyle, style]}
       {...textProps}
     />
   );

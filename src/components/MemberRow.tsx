@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   // An icon still fits on the first line; a pill or a button wraps to the second.
-  wideSummary: { minWidth: '78%' },
+  wideSummary: { alignItems: 'flex-start', minWidth: '78%' },
   wideTrailing: { maxWidth: '100%' },
 });

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { spacing } from '../constants/theme';
 import AppText from './AppText';
 import { fieldStyles } from './fieldStyles';
 import FormField, { type FormFieldProps } from './FormField';
@@ -50,6 +49,7 @@ export default function SelectField({
         onPress={openPicker}
         style={[
           fieldStyles.box,
+          styles.box,
           Boolean(error) && fieldStyles.highlighted,
           isDisabled && fieldStyles.disabled,
         ]}
@@ -69,5 +69,6 @@ export default function SelectField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, marginVertical: spacing.xs },
+  box: { paddingVertical: 2 },
+  value: { flex: 1 },
 });

@@ -121,6 +121,8 @@ export default function Sheet({
         ) : null}
         {isScrollable ? (
           <ScrollView
+            // Content under a new title starts at the top.
+            key={title}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

@@ -55,8 +55,10 @@ export default function TabBarItem({ options, isSelected, onPress }: Props) {
         variant="tab"
         color={color}
         numberOfLines={1}
+        isCentered
         adjustsFontSizeToFit
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
     minHeight: 63,
     paddingTop: spacing.xs,
   },
+  label: { alignSelf: 'stretch' },
   // Wider than the icon, so that a three-character count does not wrap.
   badge: {
     position: 'absolute',

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '../constants/theme';
+import { textVariants, typefaces } from '../constants/typography';
+import { useLanguage } from '../hooks/useLanguage';
 import AppText from './AppText';
 import BackButton from './BackButton';
 
@@ -14,6 +16,8 @@ type Props = {
 };
 
 export default function TabHeader({ title, leading, onBack, trailing }: Props) {
+  const { overhang } = typefaces[useLanguage()];
+
   return (
     <View style={styles.header}>
       {onBack && <BackButton onPress={onBack} />}
@@ -23,6 +27,7 @@ export default function TabHeader({ title, leading, onBack, trailing }: Props) {
             role="heading"
             variant="title"
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={{ paddingTop: textVariants.title.fontSize * overhang }}
           >
             {title}
           </AppText>

@@ -36,6 +36,8 @@ type Typeface = {
   /** PostScript names, which are also the file names in src/assets/fonts. */
   fontFamilies: Record<FontWeight, string>;
   lineHeightScale: number;
+  /** The distance by which the tallest glyphs rise above their line, in em. */
+  overhang: number;
 };
 
 export const typefaces: Record<Language, Typeface> = {
@@ -48,6 +50,7 @@ export const typefaces: Record<Language, Typeface> = {
       accent: 'YesevaOne-Regular',
     },
     lineHeightScale: 1,
+    overhang: 0,
   },
   ar: {
     fontFamilies: {
@@ -58,6 +61,7 @@ export const typefaces: Record<Language, Typeface> = {
       accent: 'NotoSansArabic-Bold',
     },
     lineHeightScale: 1.2,
+    overhang: 0,
   },
   ur: {
     fontFamilies: {
@@ -69,5 +73,6 @@ export const typefaces: Record<Language, Typeface> = {
     },
     // Nastaliq glyphs span about 2.5 em, and a shorter line clips them.
     lineHeightScale: 1.9,
+    overhang: 0.5,
   },
 };
