@@ -17,6 +17,21 @@ for (const login of ['maryam', 'premium', 'pending', 'rejected']) {
   });
 }
 
+test('Profile tab scrolled', async ({ api, captureScreen, openApp, t }) => {
+  const member = await api.createSession('maryam@example.com');
+  const page = await openApp(member, '/profile');
+
+  await page
+    .getByRole('button', { name: t('profile.plan.free.title') })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-tab-plan');
+
+  await page
+    .getByRole('button', { name: t('common.tabs.settings') })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-tab-rows');
+});
+
 test('Profile tab offline, locked, with a long name', async ({
   api,
   captureScreen,

@@ -46,6 +46,13 @@ function waitForQueue(page) {
   return page.getByRole('button').first().waitFor();
 }
 
+/** A browser loads an image only near the viewport. */
+async function scrollToDocuments(page, t) {
+  for (const label of [t('staff.review.idImage'), t('staff.review.selfie')]) {
+    await page.getByText(label, { exact: true }).scrollIntoViewIfNeeded();
+  }
+}
+
 async function openReport(page, t) {
   await openStaffTab(page, t, 'reports');
   await openQueueItem(page, t('options.reportReason.not_serious'));
@@ -57,6 +64,7 @@ test('verification', async ({ captureScreen, openConsole, t }) => {
   await captureScreen(page, 'staff-verifications');
 
   await openQueueItem(page, PENDING_MEMBER_NAME);
+  await scrollToDocuments(page, t);
   await expect(getButton(page, t('staff.review.approve'))).toBeEnabled();
   await captureScreen(page, 'staff-review');
 
@@ -81,6 +89,7 @@ test('review states', async ({ captureScreen, openConsole, t }) => {
     previousRejectReason: 'image_unreadable',
   });
   await openQueueItem(page, PENDING_MEMBER_NAME);
+  await scrollToDocuments(page, t);
   await expect(page.getByText(t('staff.review.imageFailed'))).toBeVisible();
   await captureScreen(page, 'staff-review-image-error');
   await pressButton(page, t('common.back'));

@@ -15,9 +15,8 @@ import { spacing } from '../../constants/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useMe } from '../../hooks/useMe';
-import { formatIdentifier } from '../../utils/identifiers';
-import { isolateLeftToRight } from '../../utils/textDirection';
 import DeletionHeader from './DeletionHeader';
+import { formatWrappableIdentifier } from './formatWrappableIdentifier';
 import { useAccountDeletion } from './useAccountDeletion';
 
 type Props = { onBack: () => void; onCancel: () => void };
@@ -50,7 +49,7 @@ export default function DeletionConfirmationStep({ onBack, onCancel }: Props) {
               user.status === 'blocked'
                 ? 'account.deletion.identifierReserved'
                 : 'account.deletion.identifierReleased',
-              { identifier: isolateLeftToRight(formatIdentifier(user)) },
+              { identifier: formatWrappableIdentifier(user.phoneOrEmail) },
             )}
           </AppText>
         </View>

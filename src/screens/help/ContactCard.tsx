@@ -10,18 +10,15 @@ import { rowStyles } from '../../components/rowStyles';
 import RowText from '../../components/RowText';
 import Touchable from '../../components/Touchable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { isolateLeftToRight } from '../../utils/textDirection';
 import { showErrorToast } from '../../utils/toast';
-
-// An address has no space to wrap at.
-const ADDRESS_MAX_FONT_SCALE = 1.5;
+import { formatWrappableIdentifier } from '../account/formatWrappableIdentifier';
 
 type Props = { emailAddress: string };
 
 export default function ContactCard({ emailAddress }: Props) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const address = isolateLeftToRight(emailAddress);
+  const address = formatWrappableIdentifier(emailAddress);
 
   function openMailApp() {
     Linking.openURL(`mailto:${emailAddress}`).catch(() =>
@@ -38,7 +35,6 @@ export default function ContactCard({ emailAddress }: Props) {
             language="en"
             variant="secondary"
             color="textMuted"
-            maxFontSizeMultiplier={ADDRESS_MAX_FONT_SCALE}
             style={styles.address}
           >
             {address}

@@ -41,6 +41,7 @@ export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
   return (
     <Screen
       isScrollable={summary !== undefined}
+      gutter={summary === undefined ? 'none' : 'regular'}
       header={<Header title={t('premium.title')} onBack={navigation.goBack} />}
       footer={renderFooter()}
       hasFooterBorder={false}

@@ -27,7 +27,12 @@ export default function PremiumSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, gap: spacing.lg, paddingBottom: 96 },
+  column: {
+    flex: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: 96,
+  },
   planCard: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
   table: {
     flex: 1,

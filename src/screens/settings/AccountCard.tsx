@@ -5,8 +5,8 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconCircle from '../../components/IconCircle';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { formatIdentifier, getSignInMethod } from '../../utils/identifiers';
-import { isolateLeftToRight } from '../../utils/textDirection';
+import { getSignInMethod } from '../../utils/identifiers';
+import { formatWrappableIdentifier } from '../account/formatWrappableIdentifier';
 import { signInMethodIcons } from '../auth/signInMethodIcons';
 
 type Props = { account: Account };
@@ -29,7 +29,7 @@ export default function AccountCard({ account }: Props) {
           {t('settings.signedInWith')}
         </AppText>
         <AppText language="en" variant="label" style={styles.identifier}>
-          {isolateLeftToRight(formatIdentifier(account))}
+          {formatWrappableIdentifier(account.phoneOrEmail)}
         </AppText>
       </View>
     </Card>

@@ -16,8 +16,8 @@ import StatusPill from '../../components/StatusPill';
 import { spacing, type Tone } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { formatIdentifier, getSignInMethod } from '../../utils/identifiers';
-import { isolateLeftToRight } from '../../utils/textDirection';
+import { getSignInMethod } from '../../utils/identifiers';
+import { formatWrappableIdentifier } from '../account/formatWrappableIdentifier';
 import { signInMethodIcons } from '../auth/signInMethodIcons';
 
 const toneByStatus: Record<AccountStatus | VerificationStatus, Tone> = {
@@ -88,7 +88,7 @@ export default function AccountSummaryCard({ account, title }: Props) {
         <SettingsRow
           icon={signInMethodIcons[getSignInMethod({ phoneOrEmail })]}
           label={t('staff.account.signIn')}
-          value={isolateLeftToRight(formatIdentifier({ phoneOrEmail }))}
+          value={formatWrappableIdentifier(phoneOrEmail)}
         />
       )}
       <SettingsRow
