@@ -1,5 +1,7 @@
 """Read by `gunicorn` from the working directory. Pass --bind and --workers on the command line."""
 
+import gc
+
 from gunicorn.config import Config
 from gunicorn.glogging import Logger
 from gunicorn.workers.base import Worker
@@ -37,3 +39,5 @@ def post_worker_init(worker: Worker) -> None:
     from baytain.deployment.worker_tasks import start_worker_tasks
 
     start_worker_tasks(worker)
+    # A full garbage collection pauses every request. This makes it skip the imported modules.
+    gc.freeze()

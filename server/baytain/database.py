@@ -37,7 +37,8 @@ def build_engine_options(pool_size: int) -> dict[str, object]:
     return {
         "connect_args": {
             "connect_timeout": DATABASE_TIMEOUT_SECONDS,
-            "options": "-c timezone=UTC",
+            # PostgreSQL starts its JIT compiler by estimated cost, which grows with the tables.
+            "options": "-c timezone=UTC -c jit=off",
             "tcp_user_timeout": DATABASE_TIMEOUT_SECONDS * 1000,
         },
         # Statement parameters hold personal data, which must not reach the logs.

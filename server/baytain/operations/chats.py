@@ -1,11 +1,12 @@
 """The chat list and the pages of a thread."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select, true
+from sqlalchemy import Select, any_, select, true
 from sqlalchemy.orm import aliased
 
-from baytain.database import db
+from baytain.database import build_id_array_parameter, db
 from baytain.models.chat import Conversation, Message
 from baytain.models.guardians import GuardianAction
 from baytain.operations.guardian_activity import record_guardian_activity
@@ -122,6 +123,14 @@ def _read_message_page(thread: Thread, query: MessageListQuery) -> list[MessageR
 
 
 def _load_last_messages(conversation_ids: list[UUID]) -> dict[UUID, MessageResponse]:
+    messages = db.session.scalars(_select_last_messages(), {"conversation_ids": conversation_ids})
+    return {
+        message.conversation_id: MessageResponse.model_validate(message) for message in messages
+    }
+
+
+@cache
+def _select_last_messages() -> Select[Message]:
     last_message = aliased(
         Message,
         select(Message)
@@ -130,11 +139,8 @@ def _load_last_messages(conversation_ids: list[UUID]) -> dict[UUID, MessageRespo
         .limit(1)
         .lateral(),
     )
-    messages = db.session.scalars(
+    return (
         select(last_message)
         .join_from(Conversation, last_message, true())
-        .where(Conversation.id.in_(conversation_ids))
+        .where(Conversation.id == any_(build_id_array_parameter("conversation_ids")))
     )
-    return {
-        message.conversation_id: MessageResponse.model_validate(message) for message in messages
-    }

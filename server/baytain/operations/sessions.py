@@ -12,7 +12,7 @@ from baytain.context import derive_key
 from baytain.database import commit_transaction, db
 from baytain.errors.common import AccountBlockedError, InvalidSessionError
 from baytain.models.accounts import AuthSession, SocketConnection, User
-from baytain.models.profiles import AccountStatus
+from baytain.models.profiles import AccountStatus, Profile
 from baytain.operations.due_rows import process_due_rows
 from baytain.realtime.publishing import disconnect_socket
 
@@ -20,12 +20,18 @@ SESSION_IDLE_TIMEOUT = timedelta(days=30)
 ACTIVITY_WRITE_INTERVAL = timedelta(minutes=15)
 JWT_ALGORITHM = "HS256"
 
-SESSION_STATEMENT = select(AuthSession).options(
-    joinedload(AuthSession.user, innerjoin=True).joinedload(User.profile)
+USER_LOADER = joinedload(AuthSession.user, innerjoin=True)
+SESSION_BY_ID_STATEMENT = (
+    select(AuthSession)
+    .where(AuthSession.id == bindparam("id"))
+    .options(USER_LOADER.joinedload(User.profile))
 )
-SESSION_BY_ID_STATEMENT = SESSION_STATEMENT.where(AuthSession.id == bindparam("id"))
-SESSION_BY_SOCKET_STATEMENT = SESSION_STATEMENT.join(SocketConnection).where(
-    SocketConnection.socket_id == bindparam("socket_id")
+SESSION_BY_SOCKET_STATEMENT = (
+    select(AuthSession)
+    .join(SocketConnection)
+    .where(SocketConnection.socket_id == bindparam("socket_id"))
+    # Every message executes this. A handler that reads another column loads it on access.
+    .options(USER_LOADER.load_only(User.status).joinedload(User.profile).load_only(Profile.user_id))
 )
 
 

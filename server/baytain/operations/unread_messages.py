@@ -4,6 +4,7 @@ Their cost does not depend on the length of a thread.
 """
 
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
@@ -11,6 +12,8 @@ from sqlalchemy import (
     ScalarSelect,
     Select,
     SQLColumnExpression,
+    any_,
+    bindparam,
     case,
     func,
     select,
@@ -18,7 +21,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
-from baytain.database import db
+from baytain.database import build_id_array_parameter, db
 from baytain.models.chat import Conversation, Message
 from baytain.models.profiles import Profile
 from baytain.policies.actors import Actor
@@ -28,30 +31,23 @@ from baytain.schemas.chat import MAX_UNREAD_COUNT, ChatReceipts
 
 ReceiptColumn = InstrumentedAttribute[datetime | None]
 
+RECIPIENT_PROFILE_ID = bindparam("profile_id", type_=Profile.id.type)
+
 
 def list_unread_conversation_ids(actor: Actor) -> list[UUID]:
     """A guardian has none, because a guardian's reading could never clear them."""
     if actor.is_guardian:
         return []
-    unread_messages = _select_incoming_unacknowledged(Message.read_at, actor.profile)
-    statement = select(Conversation.id).where(
-        build_participation_condition(actor.profile.id),
-        # PostgreSQL can turn EXISTS into a join that reads every unread message.
-        unread_messages.limit(1).scalar_subquery().is_not(None),
-    )
-    return list(db.session.scalars(statement))
+    parameters = {"profile_id": actor.profile.id}
+    return list(db.session.scalars(_select_unread_conversation_ids(), parameters))
 
 
 def count_unread_messages(actor: Actor, conversation_ids: list[UUID]) -> dict[UUID, int]:
     """Count the incoming unread messages of each conversation, up to MAX_UNREAD_COUNT."""
     if actor.is_guardian:
         return dict.fromkeys(conversation_ids, 0)
-    unread_messages = _select_incoming_unacknowledged(Message.read_at, actor.profile)
-    unread_count = func.cardinality(
-        func.array(unread_messages.limit(MAX_UNREAD_COUNT).scalar_subquery())
-    )
-    statement = select(Conversation.id, unread_count).where(Conversation.id.in_(conversation_ids))
-    return dict(db.session.execute(statement).all())
+    parameters = {"profile_id": actor.profile.id, "conversation_ids": conversation_ids}
+    return dict(db.session.execute(_select_unread_counts(), parameters).all())
 
 
 def get_receipts(pair: Pair, conversation: Conversation) -> ChatReceipts:
@@ -72,21 +68,44 @@ def get_receipts(pair: Pair, conversation: Conversation) -> ChatReceipts:
 
 def load_last_undelivered_messages(recipient: Profile) -> dict[UUID, Message]:
     """Return the latest undelivered message of each open conversation, by interest id."""
+    parameters = {"profile_id": recipient.id}
+    return dict(db.session.execute(_select_last_undelivered_messages(), parameters).all())
+
+
+@cache
+def _select_unread_conversation_ids() -> Select[UUID]:
+    return select(Conversation.id).where(
+        build_participation_condition(RECIPIENT_PROFILE_ID),
+        # PostgreSQL can turn EXISTS into a join that reads every unread message.
+        _select_incoming_unacknowledged(Message.read_at).limit(1).scalar_subquery().is_not(None),
+    )
+
+
+@cache
+def _select_unread_counts() -> Select[UUID, int]:
+    unread_messages = _select_incoming_unacknowledged(Message.read_at).limit(MAX_UNREAD_COUNT)
+    unread_count = func.cardinality(func.array(unread_messages.scalar_subquery()))
+    return select(Conversation.id, unread_count).where(
+        Conversation.id == any_(build_id_array_parameter("conversation_ids"))
+    )
+
+
+@cache
+def _select_last_undelivered_messages() -> Select[UUID, Message]:
     message = aliased(
         Message,
-        _select_incoming_unacknowledged(Message.delivered_at, recipient)
+        _select_incoming_unacknowledged(Message.delivered_at)
         .with_only_columns(Message)
         .order_by(None)
         .order_by(Message.sequence_number.desc())
         .limit(1)
         .lateral(),
     )
-    statement = (
+    return (
         select(Conversation.interest_id, message)
         .join_from(Conversation, message, true())
-        .where(build_participation_condition(recipient.id))
+        .where(build_participation_condition(RECIPIENT_PROFILE_ID))
     )
-    return dict(db.session.execute(statement).all())
 
 
 def _build_last_acknowledged(
@@ -96,11 +115,9 @@ def _build_last_acknowledged(
     return func.coalesce(first_missing.scalar_subquery() - 1, Conversation.last_sequence_number)
 
 
-def _select_incoming_unacknowledged(
-    receipt_column: ReceiptColumn, recipient: Profile
-) -> Select[int]:
+def _select_incoming_unacknowledged(receipt_column: ReceiptColumn) -> Select[int]:
     """A closed conversation has none, because it stores no receipt that could clear them."""
-    statement = _select_unacknowledged(receipt_column, _select_other_user_id(recipient))
+    statement = _select_unacknowledged(receipt_column, _select_other_user_id())
     return statement.where(~Conversation.closed)
 
 
@@ -121,9 +138,9 @@ def _select_unacknowledged(
     )
 
 
-def _select_other_user_id(profile: Profile) -> ScalarSelect[UUID]:
+def _select_other_user_id() -> ScalarSelect[UUID]:
     other_profile_id = case(
-        (Conversation.profile_a_id == profile.id, Conversation.profile_b_id),
+        (Conversation.profile_a_id == RECIPIENT_PROFILE_ID, Conversation.profile_b_id),
         else_=Conversation.profile_a_id,
     )
     statement = select(Profile.user_id).where(Profile.id == other_profile_id)
