@@ -1,8 +1,8 @@
-"""An account's role, which is assigned once, and the consent that accompanies it."""
+"""An account's language and its role, which is assigned once, together with the consent."""
 
 from baytain.clock import get_current_time
 from baytain.errors.auth import RoleAlreadyChosenError
-from baytain.models.accounts import Role, User
+from baytain.models.accounts import Language, Role, User
 from baytain.operations.locks import lock_row
 from baytain.operations.sessions import require_active_account
 from baytain.operations.users import lock_or_create_user
@@ -29,6 +29,10 @@ def create_staff_account(identifier: str, display_name: str | None) -> User:
     if user.role is not Role.STAFF:
         _assign_role(user, Role.STAFF, display_name)
     return user
+
+
+def set_language(user: User, language: Language) -> None:
+    user.language = language
 
 
 def _assign_role(user: User, role: Role, display_name: str | None) -> None:

@@ -16,8 +16,7 @@ from baytain.operations.conversation_state import add_guardian_access_notices, l
 from baytain.operations.locks import lock_row, lock_rows
 from baytain.operations.notifications import send_notification
 from baytain.operations.profile_access_events import emit_profile_access_event
-from baytain.policies.actors import select_guardian_ids
-from baytain.policies.chat_access import load_participants
+from baytain.policies.actors import has_active_guardian
 from baytain.realtime.publishing import emit_user_event
 from baytain.schemas.guardians import GuardianLinkUpdateEvent, GuardianUnlinkEvent
 
@@ -85,7 +84,7 @@ def _end_link(user: User, link: GuardianLink) -> None:
         return
     with publish_link_change(profile):
         link.status = GuardianLinkStatus.REVOKED
-        if not db.session.scalar(select(select_guardian_ids(profile.id).exists())):
+        if not has_active_guardian(profile):
             profile.guardian_chat_access = False
     if link.guardian_id is not None:
         emit_user_event(link.guardian_id, GuardianUnlinkEvent(profile_id=profile.id))
@@ -101,4 +100,4 @@ def _build_membership_condition(user: User) -> ColumnElement[bool]:
 
 def _is_chat_shared(profile: Profile) -> bool:
     """Ignore a staff block of profile, which adds no notice when it starts or ends."""
-    return bool(load_participants([profile.id])[profile.id].allowed_guardian_ids)
+    return profile.guardian_chat_access and has_active_guardian(profile)

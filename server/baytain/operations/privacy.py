@@ -1,14 +1,11 @@
 """A candidate's privacy settings."""
 
-from sqlalchemy import select
-
-from baytain.database import db
 from baytain.errors.privacy import GuardianRequiredError
 from baytain.models.profiles import Profile
 from baytain.operations.conversation_state import add_guardian_access_notices
 from baytain.operations.locks import lock_own_profile
 from baytain.operations.profile_access_events import emit_profile_access_event
-from baytain.policies.actors import Actor, select_guardian_ids
+from baytain.policies.actors import Actor, has_active_guardian
 from baytain.realtime.publishing import emit_profile_event
 from baytain.schemas.me import AccountUpdateEvent
 from baytain.schemas.privacy import UpdatePrivacyRequest
@@ -35,7 +32,7 @@ def update_privacy(actor: Actor, request: UpdatePrivacyRequest) -> Profile:
 def _set_guardian_chat_access(profile: Profile, *, is_allowed: bool) -> None:
     if is_allowed == profile.guardian_chat_access:
         return
-    has_guardian = db.session.scalar(select(select_guardian_ids(profile.id).exists()))
+    has_guardian = has_active_guardian(profile)
     if is_allowed and not has_guardian:
         raise GuardianRequiredError
     profile.guardian_chat_access = is_allowed

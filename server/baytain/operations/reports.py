@@ -10,6 +10,7 @@ from baytain.models.chat import Conversation, Message, MessageKind
 from baytain.models.reports import Report, ReportedMessage
 from baytain.operations.locks import lock_pair
 from baytain.policies.actors import Actor
+from baytain.policies.chat_access import can_read_chats
 from baytain.policies.safety_access import require_ever_visible_target
 from baytain.schemas.reports import SubmitReportRequest
 
@@ -38,8 +39,11 @@ def submit_report(actor: Actor, request: SubmitReportRequest) -> None:
     if report_id is None:
         return
 
-    can_read_chats = not actor.is_guardian or actor.profile.guardian_chat_access
-    if pair.interest is not None and pair.interest.id == request.interest_id and can_read_chats:
+    if (
+        pair.interest is not None
+        and pair.interest.id == request.interest_id
+        and can_read_chats(actor)
+    ):
         _attach_latest_messages(report_id, pair.interest.id)
 
 

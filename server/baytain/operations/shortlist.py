@@ -10,7 +10,7 @@ from baytain.models.guardians import GuardianAction
 from baytain.models.profiles import Profile
 from baytain.models.shortlist import ShortlistEntry
 from baytain.operations.guardian_activity import record_guardian_activity
-from baytain.operations.locks import lock_pair
+from baytain.operations.locks import lock_own_profile, lock_pair
 from baytain.pagination import Page, fetch_page
 from baytain.policies.actors import Actor, list_acting_user_ids
 from baytain.policies.profile_access import (
@@ -56,6 +56,7 @@ def add_shortlist_entry(actor: Actor, listed_profile_id: UUID) -> None:
 
 def remove_shortlist_entry(actor: Actor, listed_profile_id: UUID) -> None:
     """Delete the entry of listed_profile_id, if there is one."""
+    lock_own_profile(actor)
     deleted_entry_id = db.session.scalar(
         delete(ShortlistEntry)
         .filter_by(profile_id=actor.profile.id, listed_profile_id=listed_profile_id)

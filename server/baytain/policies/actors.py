@@ -74,6 +74,10 @@ def select_guardian_ids(profile_id: UUID | SQLColumnExpression[UUID]) -> Select[
     )
 
 
+def has_active_guardian(profile: Profile) -> bool:
+    return db.session.scalar(select_guardian_ids(profile.id).limit(1)) is not None
+
+
 def list_acting_user_ids(profile: Profile) -> list[UUID]:
     """Return the candidate and the guardians who may currently act for profile."""
     if profile.account_status is not AccountStatus.ACTIVE:

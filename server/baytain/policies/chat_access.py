@@ -107,8 +107,12 @@ def build_participation_condition(
     return (Conversation.profile_a_id == profile_id) | (Conversation.profile_b_id == profile_id)
 
 
+def can_read_chats(actor: Actor) -> bool:
+    return not actor.is_guardian or actor.profile.guardian_chat_access
+
+
 def require_chat_access(actor: Actor) -> None:
-    if actor.is_guardian and not actor.profile.guardian_chat_access:
+    if not can_read_chats(actor):
         raise GuardianChatAccessError
 
 

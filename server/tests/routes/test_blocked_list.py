@@ -43,7 +43,7 @@ def test_locked_profile_stays_initial_after_unlocking(
 def test_later_name_is_not_disclosed(test_client, female_candidate, male_candidate):
     test_client.put(f"/blocks/{male_candidate.id}", female_candidate)
 
-    male_candidate.display_name = "Yusuf Rahman"
+    male_candidate.display_name = male_candidate.last_verified_name = "Yusuf Rahman"
 
     assert list_blocked_names(test_client, female_candidate) == ["Yusuf"]
 

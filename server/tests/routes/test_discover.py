@@ -75,6 +75,14 @@ def test_ineligible_profile_is_omitted(test_client, female_candidate, attributes
     assert list_names(response) == []
 
 
+def test_partner_preferences_do_not_filter(test_client):
+    preferences = {"pref_age_min": 50, "pref_age_max": 60, "pref_countries": ["PK"]}
+    viewer = create_candidate(Gender.FEMALE, **preferences)
+    create_candidate(Gender.MALE, **preferences)
+
+    assert list_names(test_client.get("/discover", viewer)) == ["Yusuf"]
+
+
 def test_block_hides_each_member_from_the_other(test_client, female_candidate, male_candidate):
     create_block(female_candidate, male_candidate)
 
