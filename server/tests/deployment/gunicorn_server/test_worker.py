@@ -67,14 +67,19 @@ def test_shutdown_closes_sockets_and_finishes_requests(run_server, tmp_path, tok
         server.connect_socket(token) as client,
     ):
         db.session.execute(text("LOCK TABLE blocks"))
-        pending_response = executor.submit(server.send_request, "GET", "/blocks", token)
+        # Both clients close their connection, or gunicorn would wait until graceful_timeout.
+        pending_response = executor.submit(
+            server.send_request, "GET", "/blocks", token, headers={"Connection": "close"}
+        )
         wait_until(lambda: db.session.scalar(HAS_BLOCKED_QUERY_STATEMENT))
 
         server.process.terminate()
 
         with pytest.raises(TRANSPORT_ERRORS):
             client.receive_event()
+        client.connection.shutdown()
         db.session.rollback()
         assert pending_response.result().status_code == 200
         assert server.wait_for_exit() == 0
-        assert server.list_log_entries("Worker graceful timeout") == []
+        # A worker that the master kills at graceful_timeout does not log this.
+        assert server.list_log_entries("Worker exiting")
