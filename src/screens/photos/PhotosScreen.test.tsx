@@ -65,6 +65,13 @@ test('a retry repeats the client id', async () => {
   expect(secondRequest.params.clientId).toBe(firstRequest.params.clientId);
 });
 
+test('offers no retry for an unsupported file', async () => {
+  await pickPhoto(buildErrorResult('image_format_unsupported'));
+
+  await screen.findByRole('button', { name: 'Discard photo' });
+  expect(screen.queryByRole('button', { name: 'Retry upload' })).toBeNull();
+});
+
 test('offers the system settings when photo access is denied', async () => {
   const { services } = await renderScreen(PhotosScreen);
   services.permissions.checkPermission.mockResolvedValue('denied');
