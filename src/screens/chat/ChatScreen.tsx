@@ -36,8 +36,8 @@ export default function ChatScreen({ route }: ScreenProps<'Chat'>) {
           {chat => (
             <>
               <GuardianBanner chat={chat} />
-              <BlockStatusNote profileId={chat.otherProfile.id} isPinned />
-              <StaleDataNote query={query} isFullBleed isPinned />
+              <BlockStatusNote profileId={chat.otherProfile.id} />
+              <StaleDataNote query={query} isFullBleed />
               {chat.state.sendRestriction === 'awaiting_acceptance' ? (
                 <ChatGateView chat={chat} />
               ) : (

@@ -23,7 +23,6 @@ export default function GuardianBanner({ chat }: Props) {
   return (
     <Banner
       isFullBleed
-      isPinned
       icon={UsersRound}
       message={t(
         `chat.banner.${getMessageKey(state, isGuardian)}`,

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const EFFECTS = [
   { name: 'profiles', icon: EyeOff },
@@ -15,12 +16,13 @@ const EFFECTS = [
 
 export default function BlockEffects() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.list}>
       {EFFECTS.map(({ name, icon }) => (
         <View key={name} style={styles.row}>
-          <Icon icon={icon} color="primary" />
+          {!isLargeText && <Icon icon={icon} color="primary" />}
           <AppText color="textBody" style={styles.text}>
             {t(`safety.block.effects.${name}`)}
           </AppText>

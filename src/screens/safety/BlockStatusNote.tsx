@@ -5,7 +5,7 @@ import { useBlockWrite } from './useBlockWrite';
 
 type Props = Pick<
   ComponentProps<typeof WriteStatusNote>,
-  'isFullBleed' | 'isPinned' | 'style'
+  'isFullBleed' | 'style'
 > & {
   profileId: string;
 };

@@ -16,9 +16,9 @@ const MAX_TEXT_LENGTH = limits.SubmitReportRequest.text.maxLength;
 
 export type ReportValues = { reason: ReportReason; text: string };
 
-type Props = { control: Control<ReportValues> };
+type Props = { control: Control<ReportValues>; reasonError?: string };
 
-export default function ReportFields({ control }: Props) {
+export default function ReportFields({ control, reasonError }: Props) {
   const { t } = useTranslation();
   const reasonLabel = t('safety.report.reasonLabel');
   const reason = useController({
@@ -38,7 +38,7 @@ export default function ReportFields({ control }: Props) {
 
   return (
     <>
-      <FormField label={reasonLabel} error={reason.fieldState.error?.message}>
+      <FormField label={reasonLabel} error={reasonError}>
         <View role="radiogroup" aria-label={reasonLabel}>
           <SettingsGroup>
             {reportReasonValues.map(value => (

@@ -7,6 +7,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Sheet from '../../components/Sheet';
 import { useActor } from '../../hooks/useActor';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import ReportConfirmation from './ReportConfirmation';
 import ReportFields, { type ReportValues } from './ReportFields';
 import { useTrackedWrite } from './useTrackedWrite';
@@ -31,6 +32,7 @@ export default function ReportSheet({
   onBlock,
 }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { actorQuery } = useActor();
   const { status, errorMessage, submitWrite, stopTracking } = useTrackedWrite();
   const form = useForm<ReportValues>({
@@ -39,6 +41,9 @@ export default function ReportSheet({
   });
   const isBlockChosenRef = useRef(false);
   const isSubmitted = status === 'applied' || status === 'delayed';
+  const reasonError = form.formState.errors.reason?.message;
+  // With large text, the reasons are out of view when Submit is pressed.
+  const footerError = errorMessage ?? (isLargeText ? reasonError : undefined);
 
   function submitReport(values: ReportValues) {
     submitWrite({
@@ -91,7 +96,7 @@ export default function ReportSheet({
       message={t('safety.report.message')}
       footer={
         <>
-          {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+          {footerError ? <Banner tone="error" message={footerError} /> : null}
           {interestId !== undefined && (
             <AppText variant="secondary" color="textMuted" isCentered>
               {t('safety.report.messagesAttached')}
@@ -105,7 +110,10 @@ export default function ReportSheet({
         </>
       }
     >
-      <ReportFields control={form.control} />
+      <ReportFields
+        control={form.control}
+        reasonError={isLargeText ? undefined : reasonError}
+      />
     </Sheet>
   );
 }

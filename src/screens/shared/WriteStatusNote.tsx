@@ -12,7 +12,6 @@ type Props = {
   write?: OutboxItem;
   waitingMessage?: string;
   isFullBleed?: boolean;
-  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -21,7 +20,7 @@ export default function WriteStatusNote({
   write,
   waitingMessage,
   isFullBleed = true,
-  ...bannerProps
+  style,
 }: Props) {
   const { t } = useTranslation();
   const { discardWrite } = useOutboxActions();
@@ -39,7 +38,7 @@ export default function WriteStatusNote({
           onPress: () => discardWrite(write.id),
         }}
         isFullBleed={isFullBleed}
-        {...bannerProps}
+        style={style}
       />
     );
   }
@@ -50,7 +49,7 @@ export default function WriteStatusNote({
       title={t('safety.write.waitingTitle')}
       message={waitingMessage ?? t('safety.write.waitingMessage')}
       isFullBleed={isFullBleed}
-      {...bannerProps}
+      style={style}
     />
   ) : null;
 }
