@@ -17,7 +17,12 @@ export default function ChatFooter({ chat }: Props) {
   const { candidate, isGuardian, otherMember } = useChatMembers(chat);
   const { canSend, sendRestriction } = chat.state;
   const explanations: Record<SendRestriction, RestrictionBannerProps> = {
-    awaiting_acceptance: { title: t('chat.restriction.awaitingAcceptance') },
+    awaiting_acceptance: {
+      title:
+        chat.interest.status === 'pending'
+          ? t('chat.restriction.awaitingAcceptance')
+          : t('chat.restriction.closed'),
+    },
     closed: {
       title: t('chat.restriction.closed'),
       message: t('chat.restriction.closedMessage'),

@@ -148,6 +148,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  senderPrefix: { maxWidth: '50%' },
+  senderPrefix: { flexShrink: 0, maxWidth: '50%' },
   text: { flexShrink: 1 },
 });

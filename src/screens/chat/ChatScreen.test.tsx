@@ -5,6 +5,8 @@ import {
   buildGuardianOptions,
   buildMessage,
 } from '../../../test-support/factories/chat';
+import { buildInterestSummary } from '../../../test-support/factories/members';
+import { pressButton } from '../../../test-support/pressButton';
 import { receiveMessage, renderChat } from '../../../test-support/renderChat';
 import MessageBubble from './MessageBubble';
 
@@ -17,18 +19,29 @@ function listRenderedBodies() {
 }
 
 test.each([
-  ['awaiting_acceptance', 'Chat opens after acceptance'],
-  ['closed', 'This chat is closed'],
-  ['paused', 'This chat is paused'],
+  ['awaiting_acceptance', 'pending', 'Chat opens after acceptance'],
+  ['awaiting_acceptance', 'declined', 'This chat is closed'],
+  ['closed', 'accepted', 'This chat is closed'],
+  ['paused', 'accepted', 'This chat is paused'],
 ])(
-  '%s disables sending and gives the reason',
-  async (sendRestriction, reason) => {
-    await renderChat(buildChat({ state: { sendRestriction } }));
+  '%s with interest status %s disables sending and gives the reason',
+  async (sendRestriction, status, reason) => {
+    const interest = buildInterestSummary({ status });
+
+    await renderChat(buildChat({ interest, state: { sendRestriction } }));
 
     expect(screen.getByText(reason)).toBeVisible();
     expect(screen.getByLabelText('Write a message')).toBeDisabled();
   },
 );
+
+test('with large text, the explanation of a restriction opens in a dialog', async () => {
+  await renderChat(buildChat({ state: { sendRestriction: 'closed' } }));
+
+  await pressButton('Why?');
+
+  expect(screen.getByText(/You can still read it/)).toBeOnTheScreen();
+});
 
 test('conversation:closed disables sending and keeps the draft', async () => {
   const { emitEvent, server } = await renderChat();
@@ -70,7 +83,7 @@ test.each([
     buildChat({ state: { canOwnGuardianRead: true } }),
   );
 
-  await userEvent.press(screen.getByRole('button', { name }));
+  await pressButton(name);
 
   expect(onNavigate).toHaveBeenCalledWith(screenName, params);
 });

@@ -4,6 +4,7 @@ import {
   buildLinkedCandidate,
   buildLinkedCandidates,
 } from '../../../test-support/factories/guardians';
+import { NETWORK_ERROR_RESULT } from '../../../test-support/fakeTransports';
 import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
 import GuardianHomeScreen from './GuardianHomeScreen';
@@ -19,6 +20,12 @@ function renderHome(candidates, suspendedLinks) {
       'DELETE /guardian-links/link-1': {},
     },
   });
+}
+
+async function leaveCandidate() {
+  await pressButton('Leave a candidate’s search');
+  await pressButton('Maryam');
+  await pressButton('Leave');
 }
 
 test('explains how to get a code when no candidate is linked', async () => {
@@ -57,17 +64,26 @@ test('a shortcut opens the area of its own candidate', async () => {
   });
 });
 
-test.each([
+describe.each([
   ['an active', [buildLinkedCandidate()], []],
   ['a suspended', [], [buildLinkedCandidate()]],
-])('leaving removes %s link', async (_name, candidates, suspendedLinks) => {
-  const { server } = await renderHome(candidates, suspendedLinks);
-  await screen.findByText('1 of 5 candidates');
-  server.routes['GET /linked-candidates'] = buildLinkedCandidates();
+])('leaving %s link', (_name, candidates, suspendedLinks) => {
+  test('removes it', async () => {
+    const { server } = await renderHome(candidates, suspendedLinks);
+    await screen.findByText('1 of 5 candidates');
+    server.routes['GET /linked-candidates'] = buildLinkedCandidates();
 
-  await pressButton('Leave a candidate’s search');
-  await pressButton('Maryam');
-  await pressButton('Leave');
+    await leaveCandidate();
 
-  expect(await screen.findByText('0 of 5 candidates')).toBeVisible();
+    expect(await screen.findByText('0 of 5 candidates')).toBeVisible();
+  });
+
+  test('is shown as not applied while offline', async () => {
+    const { server } = await renderHome(candidates, suspendedLinks);
+    server.routes['DELETE /guardian-links/link-1'] = NETWORK_ERROR_RESULT;
+
+    await leaveCandidate();
+
+    expect(await screen.findByText('Not applied yet')).toBeVisible();
+  });
 });
