@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import {
   buildMe,
@@ -115,16 +115,14 @@ describe('report', () => {
   });
 
   test('keeps the note after an error response', async () => {
-    await renderMenu({
-      routes: {
-        'POST /reports': buildErrorResult(
-          'rate_limit_exceeded',
-          'Please wait.',
-        ),
-      },
-    });
-
+    let resolveRequest;
+    const response = new Promise(resolve => (resolveRequest = resolve));
+    await renderMenu({ routes: { 'POST /reports': () => response } });
     await submitReport('Not his photos');
+
+    await act(async () =>
+      resolveRequest(buildErrorResult('rate_limit_exceeded', 'Please wait.')),
+    );
 
     await screen.findByText('Please wait.');
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue(
