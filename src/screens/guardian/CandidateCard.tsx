@@ -49,7 +49,7 @@ export default function CandidateCard({ candidate }: Props) {
       photo={candidate.mainPhoto}
       gender={gender}
       profileId={profileId}
-      size={isLargeText ? 56 : 84}
+      size={isLargeText ? 48 : 84}
       shape="square"
     />
   );
@@ -70,7 +70,11 @@ export default function CandidateCard({ candidate }: Props) {
         <View style={styles.text}>
           <View style={styles.titleRow}>
             {isLargeText && avatar}
-            <AppText variant="header" style={styles.title}>
+            <AppText
+              variant={isLargeText ? 'label' : 'header'}
+              weight="bold"
+              style={styles.title}
+            >
               {t('common.nameAndAge', {
                 name: candidate.displayName,
                 age: candidate.age,
