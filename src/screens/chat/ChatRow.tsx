@@ -92,6 +92,7 @@ export default memo(function ChatRow({
               <AppText
                 color="textMuted"
                 numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                 style={styles.senderPrefix}
               >
                 {senderPrefix}
