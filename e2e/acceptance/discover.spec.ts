@@ -178,6 +178,19 @@ test('age and country filters narrow the suggestions', async ({
   await expect(getCards(page)).toHaveText([/^Rabab/]);
 });
 
+test('tapping the age track moves the nearest bound', async ({
+  api,
+  openApp,
+}) => {
+  const page = await openApp(await api.createCandidate('male', 'Idris'));
+  await pressButton(page, 'Filters');
+  const thumb = page.getByRole('slider', { name: 'Oldest' });
+
+  await thumb.locator('..').click();
+
+  await expect(page.getByText('18 to 44')).toBeVisible();
+});
+
 test.describe('in Arabic', () => {
   test.use({ locale: 'ar-SA' });
 

@@ -43,6 +43,15 @@ test('note over the limit', async ({ captureScreen }) => {
   await captureScreen(page, 'send-interest-note-too-long');
 });
 
+test('rejected', async ({ api, captureScreen, t }) => {
+  await api.sendRequest('PATCH', '/privacy', recipient, { locked: true });
+
+  await pressDialogButton(page, t('interests.actions.send'));
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'send-interest-rejected');
+});
+
 test('crossed interests', async ({ api, captureScreen, t }) => {
   await api.sendInterest(recipient, sender);
 

@@ -110,7 +110,9 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
     <Sheet
       isOpen={isOpen}
       title={outcome ? undefined : t('interests.sheet.title', values)}
-      message={t(`interests.sheet.message.${role}`, values)}
+      message={
+        outcome ? undefined : t(`interests.sheet.message.${role}`, values)
+      }
       footer={renderFooter()}
       onClose={onClose}
       onClosed={handleClosed}

@@ -24,7 +24,12 @@ export default function MemberProfile({ profile, query }: Props) {
   const footer = (
     <View style={isLargeText ? styles.stackedFooter : styles.footer}>
       {card.access === 'full' && (
-        <ShortlistButton card={card} size={50} style={styles.shortlistButton} />
+        <ShortlistButton
+          card={card}
+          isLabelVisible={isLargeText}
+          size={50}
+          style={styles.shortlistButton}
+        />
       )}
       <View style={!isLargeText && styles.fill}>
         <InterestActions card={card} />
@@ -57,7 +62,6 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stackedFooter: { flexDirection: 'column-reverse', gap: spacing.md },
   shortlistButton: {
-    alignSelf: 'center',
     borderWidth: 1,
     borderColor: colors.borderInput,
     borderRadius: radii.control,

@@ -76,7 +76,11 @@ export default function ProfileCover({ card, badge, onPhotoPress }: Props) {
         <View style={[styles.row, styles.locationRow]}>
           <View style={styles.location}>
             <Icon icon={MapPin} size={15} color="onPrimary" />
-            <AppText color="onPrimary" style={styles.text}>
+            <AppText
+              color="onPrimary"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              style={styles.text}
+            >
               {card.access === 'full'
                 ? t('profileDetail.location', { city: card.city, country })
                 : country}

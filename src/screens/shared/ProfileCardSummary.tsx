@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     columnGap: spacing.sm,
   },
-  title: { flexGrow: 1, flexBasis: '45%', paddingVertical: 2 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 2 },
   cornerButton: { position: 'absolute', top: 7, end: 7 },
 });

@@ -2,6 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import IconCircle from '../../components/IconCircle';
 import { useActorQuery } from '../../hooks/useActor';
@@ -13,11 +14,17 @@ import { useShortlistWrites } from './useShortlistWrites';
 type Props = {
   /** A locked card must come from the shortlist, because a locked profile cannot be added. */
   card: VisibleProfileCard;
+  isLabelVisible?: boolean;
   size?: number;
   style?: StyleProp<ViewStyle>;
 };
 
-export default function ShortlistButton({ card, size, style }: Props) {
+export default function ShortlistButton({
+  card,
+  isLabelVisible = false,
+  size,
+  style,
+}: Props) {
   const { t } = useTranslation();
   const actorQuery = useActorQuery();
   const { enqueueWrite } = useOutboxActions();
@@ -32,6 +39,9 @@ export default function ShortlistButton({ card, size, style }: Props) {
   const label = t(isShortlisted ? 'shortlist.remove' : 'shortlist.add', {
     name,
   });
+  const accessibilityLabel = isWaiting
+    ? t('shortlist.waitingLabel', { label })
+    : label;
 
   function toggleShortlisted() {
     enqueueWrite({
@@ -45,11 +55,23 @@ export default function ShortlistButton({ card, size, style }: Props) {
     });
   }
 
+  if (isLabelVisible) {
+    return (
+      <Button
+        label={label}
+        accessibilityLabel={accessibilityLabel}
+        icon={isWaiting ? Clock : Bookmark}
+        variant="neutral"
+        size="compact"
+        onPress={toggleShortlisted}
+      />
+    );
+  }
   return (
     <View style={style}>
       <IconButton
         icon={Bookmark}
-        label={isWaiting ? t('shortlist.waitingLabel', { label }) : label}
+        label={accessibilityLabel}
         variant="surface"
         size={size}
         isActive={isShortlisted}
