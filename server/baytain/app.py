@@ -11,10 +11,10 @@ from baytain.adapters.container import Adapters
 from baytain.database import build_engine_options, commit_transaction, db
 from baytain.http.authentication import authenticate_request
 from baytain.http.error_handlers import handle_validation_error, register_error_handlers
-from baytain.http.rate_limits import limiter
 from baytain.http.request_logging import finish_request_log, start_request_log
 from baytain.http.security_headers import add_security_headers
 from baytain.module_loading import import_submodules
+from baytain.rate_limits import limiter
 from baytain.realtime.server import attach_socket_server
 from baytain.settings import Settings
 

@@ -1,25 +1,9 @@
 """The database session and the transaction of one request, socket event or job step."""
 
 import logging
-from collections.abc import Callable, Sequence
-from enum import StrEnum
-from typing import Any
-from uuid import UUID
+from collections.abc import Callable
 
 from flask_sqlalchemy import SQLAlchemy
-from psycopg import Cursor
-from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
-    Engine,
-    ExecutionContext,
-    Uuid,
-    bindparam,
-    cast,
-    event,
-    literal_column,
-    select,
-)
 
 from baytain.models.base import Model
 
@@ -48,34 +32,6 @@ def build_engine_options(pool_size: int) -> dict[str, object]:
         "pool_size": pool_size,
         "pool_timeout": DATABASE_TIMEOUT_SECONDS,
     }
-
-
-@event.listens_for(Engine, "do_execute")
-def execute_without_preparing(
-    cursor: Cursor[Any], statement: str, parameters: dict[str, Any], context: ExecutionContext
-) -> bool:
-    """Implement the execution option prepare=False, which makes PostgreSQL plan each execution.
-
-    psycopg prepares a repeated statement, whose cached plan then ignores its parameter values.
-    """
-    if context.execution_options.get("prepare", True):
-        return False
-    cursor.execute(statement, parameters, prepare=False)
-    return True
-
-
-def build_id_array_parameter(name: str) -> ColumnElement[Sequence[UUID]]:
-    """Return a bound uuid[] whose length the subquery hides from PostgreSQL's planner.
-
-    With a visible length below 10, PostgreSQL rejects its cached plan and plans each execution.
-    """
-    array_type = ARRAY(Uuid())
-    return cast(select(bindparam(name, type_=array_type)).scalar_subquery(), array_type)
-
-
-def inline_constant(value: StrEnum) -> ColumnElement[str]:
-    """Render value as a literal. A cached plan cannot match a parameter to a partial index."""
-    return literal_column(f"'{value}'")
 
 
 def run_after_commit(side_effect: Callable[[], object]) -> None:

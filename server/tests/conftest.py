@@ -6,9 +6,9 @@ from sqlalchemy import text
 
 from baytain.app import create_app
 from baytain.database import db
-from baytain.http.rate_limits import limiter
 from baytain.models.base import Model
 from baytain.models.profile_options import Gender
+from baytain.rate_limits import limiter
 from dev.configuration import create_dev_settings, create_fake_adapters
 from dev.database import drop_database, get_database_url, migrate_database
 from dev.factories.members import create_candidate

@@ -10,8 +10,8 @@ from baytain.context import get_settings
 from baytain.database import commit_transaction
 from baytain.errors.uploads import EmptyFileError, FileTooLargeError
 from baytain.http.authentication import get_user_rate_limit_key
-from baytain.http.rate_limits import limiter
 from baytain.image_processing import convert_image
+from baytain.rate_limits import limiter
 
 MAX_FILE_MEGABYTES = 25
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import Select, any_, select, true
 from sqlalchemy.orm import aliased
 
-from baytain.database import build_id_array_parameter, db
+from baytain.database import db
 from baytain.models.chat import Conversation, Message
 from baytain.models.guardians import GuardianAction
 from baytain.operations.guardian_activity import record_guardian_activity
@@ -23,6 +23,7 @@ from baytain.policies.chat_access import (
     require_chat_access,
 )
 from baytain.policies.pairs import Pair, load_pairs
+from baytain.query_planning import build_id_array_parameter
 from baytain.schemas.chat import (
     ChatPage,
     ChatReceipts,

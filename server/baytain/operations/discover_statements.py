@@ -28,6 +28,7 @@ from baytain.policies.profile_access import (
     build_not_blocked_condition,
 )
 from baytain.policies.values_score import calculate_percentage
+from baytain.query_planning import disable_plan_caching
 
 VIEWER_MASK = bindparam("viewer_mask", type_=Profile.value_mask.type)
 VIEWER_TAG_COUNT = bindparam("viewer_tag_count", type_=Integer)
@@ -105,9 +106,8 @@ def build_discover_statements(
         tuple_(SCORE, *ACTIVITY_KEY) < tuple_(CURSOR_SCORE, *CURSOR_ACTIVITY_KEY)
     ).order_by(SCORE.desc(), *ACTIVITY_ORDER)
 
+    statements = (union_all(tier, locked_pairs), lower_tiers)
+    if not filter_names:
+        return DiscoverStatements(*statements)
     # Which index is faster depends on the values of the filters.
-    can_prepare = not filter_names
-    return DiscoverStatements(
-        tier_and_locked_pairs=union_all(tier, locked_pairs).execution_options(prepare=can_prepare),
-        lower_tiers=lower_tiers.execution_options(prepare=can_prepare),
-    )
+    return DiscoverStatements(*map(disable_plan_caching, statements))

@@ -12,7 +12,6 @@ from baytain.context import get_settings
 from baytain.database import db, roll_back_transaction
 from baytain.errors.chat import ChatAwaitingAcceptanceError
 from baytain.errors.common import ApiError, RateLimitError
-from baytain.http.rate_limits import limiter
 from baytain.models.accounts import User
 from baytain.models.chat import Conversation, Message, MessageKind
 from baytain.models.profiles import Profile
@@ -24,6 +23,7 @@ from baytain.policies.chat_access import (
     load_readable_thread,
     require_send_access,
 )
+from baytain.rate_limits import limiter
 from baytain.realtime.publishing import emit_event, emit_user_event
 from baytain.schemas.chat import MessageResponse, NewMessageEvent, SendMessageRequest
 

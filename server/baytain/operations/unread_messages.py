@@ -21,12 +21,13 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
-from baytain.database import build_id_array_parameter, db
+from baytain.database import db
 from baytain.models.chat import Conversation, Message
 from baytain.models.profiles import Profile
 from baytain.policies.actors import Actor
 from baytain.policies.chat_access import build_participation_condition
 from baytain.policies.pairs import Pair
+from baytain.query_planning import build_id_array_parameter
 from baytain.schemas.chat import MAX_UNREAD_COUNT, ChatReceipts
 
 ReceiptColumn = InstrumentedAttribute[datetime | None]

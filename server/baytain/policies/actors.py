@@ -6,11 +6,12 @@ from uuid import UUID
 from sqlalchemy import Select, SQLColumnExpression, select
 from sqlalchemy.orm import joinedload
 
-from baytain.database import db, inline_constant
+from baytain.database import db
 from baytain.errors.common import GuardianLinkInactiveError, PermissionDeniedError
 from baytain.models.accounts import Role, User
 from baytain.models.guardians import GuardianLink, GuardianLinkStatus
 from baytain.models.profiles import AccountStatus, Profile
+from baytain.query_planning import inline_constant
 
 
 @dataclass(frozen=True)

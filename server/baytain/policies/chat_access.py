@@ -14,7 +14,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import load_only
 
-from baytain.database import build_id_array_parameter, db
+from baytain.database import db
 from baytain.errors.chat import (
     ChatClosedError,
     ChatPausedError,
@@ -29,6 +29,7 @@ from baytain.models.verification import VerificationStatus
 from baytain.policies.actors import Actor, select_guardian_ids
 from baytain.policies.pairs import Pair, load_pair
 from baytain.policies.profile_access import require_visible_target
+from baytain.query_planning import build_id_array_parameter
 
 
 class SendRestriction(StrEnum):

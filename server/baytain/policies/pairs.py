@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import Uuid, any_, bindparam, exists, func, select, text
 
-from baytain.database import build_id_array_parameter, db
+from baytain.database import db
 from baytain.errors.common import NotFoundError
 from baytain.models.blocks import Block
 from baytain.models.interests import Interest, InterestStatus
@@ -16,6 +16,7 @@ from baytain.models.photos import Photo
 from baytain.models.profiles import Profile
 from baytain.models.shortlist import ShortlistEntry
 from baytain.policies.actors import Actor, select_guardian_ids
+from baytain.query_planning import build_id_array_parameter
 
 
 @dataclass(frozen=True)

@@ -9,9 +9,9 @@ from baytain.http.authentication import (
     get_user_rate_limit_key,
 )
 from baytain.http.blueprint import create_blueprint
-from baytain.http.rate_limits import limiter
 from baytain.models.accounts import Role
 from baytain.operations import account_deletion, data_export
+from baytain.rate_limits import limiter
 from baytain.schemas.account import ExportLink
 from baytain.schemas.common import EmptyResponse, TokenPath
 from baytain.signed_urls import verify_url_token

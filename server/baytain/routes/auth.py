@@ -1,10 +1,10 @@
 from baytain.context import get_adapters, get_settings
 from baytain.http.authentication import allow_anonymous, allow_blocked_account, get_current_session
 from baytain.http.blueprint import create_blueprint
-from baytain.http.rate_limits import limiter
 from baytain.models.accounts import Language
 from baytain.operations.auth import sign_in_user, sign_out_user
 from baytain.operations.sign_in_codes import RESEND_DELAY, send_sign_in_code
+from baytain.rate_limits import limiter
 from baytain.schemas.auth import (
     SendCodeRequest,
     SendCodeResponse,

@@ -1,10 +1,10 @@
 from baytain.context import get_settings
 from baytain.http.authentication import get_actor, get_user_rate_limit_key
 from baytain.http.blueprint import create_blueprint
-from baytain.http.rate_limits import limiter
 from baytain.operations.discover import list_suggested_profile_ids
 from baytain.operations.profile_preview import load_preview_pair
 from baytain.policies.pairs import load_pair
+from baytain.rate_limits import limiter
 from baytain.schemas.common import ActorQuery, IdPath
 from baytain.schemas.discover import DiscoverPage, DiscoverQuery
 from baytain.schemas.profile_details import ProfileResponse

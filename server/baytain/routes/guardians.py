@@ -5,11 +5,11 @@ from baytain.http.authentication import (
     get_user_with_role,
 )
 from baytain.http.blueprint import create_blueprint
-from baytain.http.rate_limits import limiter
 from baytain.models.accounts import Role
 from baytain.models.profiles import Profile
 from baytain.operations import guardian_activity, guardian_invites, guardian_links
 from baytain.operations.linked_candidates import list_candidate_summaries
+from baytain.rate_limits import limiter
 from baytain.schemas.common import EmptyResponse, IdPath, PageQuery
 from baytain.schemas.guardians import (
     CandidateLink,

@@ -1,7 +1,7 @@
 from baytain.http.authentication import get_candidate_actor, get_user_rate_limit_key
 from baytain.http.blueprint import create_blueprint
-from baytain.http.rate_limits import limiter
 from baytain.operations import photo_requests
+from baytain.rate_limits import limiter
 from baytain.schemas.common import EmptyResponse, IdPath, PageQuery
 from baytain.schemas.photo_requests import (
     PhotoAccessResponse,

@@ -1,8 +1,8 @@
 from baytain.http.authentication import get_user_rate_limit_key, get_user_with_role
 from baytain.http.blueprint import create_blueprint
-from baytain.http.rate_limits import limiter
 from baytain.models.accounts import Role
 from baytain.operations import purchases
+from baytain.rate_limits import limiter
 from baytain.schemas.common import EmptyResponse
 from baytain.schemas.purchases import (
     PaymentFailureRequest,

@@ -1,7 +1,7 @@
 from baytain.http.authentication import get_actor, get_user_rate_limit_key
 from baytain.http.blueprint import create_blueprint
-from baytain.http.rate_limits import limiter
 from baytain.operations import reports
+from baytain.rate_limits import limiter
 from baytain.schemas.common import ActorQuery, EmptyResponse
 from baytain.schemas.reports import SubmitReportRequest
 

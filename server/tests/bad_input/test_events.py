@@ -6,7 +6,7 @@ import pytest
 from hypothesis import example, given, settings, strategies
 
 from baytain.database import db
-from baytain.http.rate_limits import limiter
+from baytain.rate_limits import limiter
 from baytain.realtime.publishing import socketio
 from baytain.schemas.chat import MessageResponse
 from baytain.schemas.common import EmptyResponse, ErrorResponse

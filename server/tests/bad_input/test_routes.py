@@ -10,7 +10,7 @@ from hypothesis import Phase, find, given, settings, strategies
 from schemathesis import GenerationMode
 from schemathesis.specs.openapi.checks import content_type_conformance, response_schema_conformance
 
-from baytain.http.rate_limits import limiter
+from baytain.rate_limits import limiter
 from tests.support.bad_input import EDGE_VALUES, OPENAPI_DOCUMENT, get_schema
 from tests.support.images import build_file_part
 

@@ -4,12 +4,12 @@ from unittest.mock import Mock
 import pytest
 from redis import RedisError
 
-from baytain.http.rate_limits import limiter
 from baytain.models.guardians import GuardianLinkStatus
 from baytain.models.interests import InterestStatus
 from baytain.models.profile_options import Gender
 from baytain.models.profiles import AccountStatus
 from baytain.models.verification import VerificationStatus
+from baytain.rate_limits import limiter
 from dev.factories.members import create_candidate, create_guardian, create_guardian_link
 from dev.factories.pairs import create_interest, create_message
 from tests.support.chat import build_send_payload, list_stored_messages, send_message
