@@ -106,7 +106,7 @@ def build_discover_statements(
         tuple_(SCORE, *ACTIVITY_KEY) < tuple_(CURSOR_SCORE, *CURSOR_ACTIVITY_KEY)
     ).order_by(SCORE.desc(), *ACTIVITY_ORDER)
 
-    statements = (union_all(tier, locked_pairs), lower_tiers)
+    statements: list[Executable] = [union_all(tier, locked_pairs), lower_tiers]
     if not filter_names:
         return DiscoverStatements(*statements)
     # Which index is faster depends on the values of the filters.
