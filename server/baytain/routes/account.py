@@ -1,19 +1,15 @@
 from flask import Response, g, send_file
 
-from baytain.errors.common import PermissionDeniedError
 from baytain.http.authentication import (
     allow_anonymous,
-    allow_blocked_account,
     get_current_session,
-    get_current_user,
     get_user_rate_limit_key,
 )
 from baytain.http.blueprint import create_blueprint
-from baytain.models.accounts import Role
-from baytain.operations import account_deletion, data_export
+from baytain.operations import data_export
 from baytain.rate_limits import limiter
 from baytain.schemas.account import ExportLink
-from baytain.schemas.common import EmptyResponse, TokenPath
+from baytain.schemas.common import TokenPath
 from baytain.signed_urls import verify_url_token
 
 MAX_EXPORT_LINKS_PER_HOUR = 5
@@ -25,16 +21,6 @@ ARCHIVE_RESPONSE = {
 }
 
 blueprint = create_blueprint("account")
-
-
-@blueprint.delete("/me", responses={200: EmptyResponse})
-@allow_blocked_account
-def delete_account() -> EmptyResponse:
-    user = get_current_user()
-    if user.role is Role.STAFF:
-        raise PermissionDeniedError
-    account_deletion.delete_account(user)
-    return EmptyResponse()
 
 
 @blueprint.post("/me/exports", responses={200: ExportLink})
