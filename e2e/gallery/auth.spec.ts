@@ -23,6 +23,10 @@ test('welcome', async ({ captureScreen, openApp, t }) => {
   await captureScreen(page, 'auth-welcome-privacy');
   await nextButton.click();
   await captureScreen(page, 'auth-welcome-family');
+
+  await page.getByRole('button', { name: t('language.title') }).click();
+  await expect(page.getByRole('radio').first()).toBeInViewport();
+  await captureScreen(page, 'auth-welcome-language');
 });
 
 test('sign-in', async ({ captureScreen, openApp, t }) => {

@@ -32,7 +32,13 @@ test('photo manager', async ({ api, captureScreen, openApp, t }) => {
   await page
     .getByText(t('photos.guidelines.footnote'))
     .scrollIntoViewIfNeeded();
+  await expect(page.locator('img').last()).toHaveJSProperty('complete', true);
   await captureScreen(page, 'photos-guidelines');
+
+  await pressButton(page, t('photos.mainPhoto'));
+  await pressButton(page, t('photos.menu.view'));
+  await expect(page.getByText(t('common.imageViewer.zoomHint'))).toBeVisible();
+  await captureScreen(page, 'photos-viewer');
 });
 
 test('photo upload states', async ({ api, captureScreen, openApp, t }) => {

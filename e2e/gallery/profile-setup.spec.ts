@@ -53,6 +53,17 @@ test('setup errors', async ({ api, captureScreen, openApp, t }) => {
   await captureScreen(page, 'setup-country-sheet');
 });
 
+test('preferred countries', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(await createDraftCandidate(api, 3));
+  await getProfileSelect(page, t, 'prefCountries').click();
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'setup-preferred-countries');
+
+  await page.getByRole('textbox', { name: t('common.search') }).fill('xyz');
+  await expect(page.getByText(t('common.noSearchResults'))).toBeVisible();
+  await captureScreen(page, 'setup-preferred-countries-empty');
+});
+
 test('edit profile', async ({ api, captureScreen, openApp, t }) => {
   const page = await openApp(
     await api.createCandidate('female', 'Maryam'),

@@ -1,7 +1,7 @@
 import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
-import { getStageMessage } from '../support/profileSetup';
+import { captureDocuments, getStageMessage } from '../support/profileSetup';
 
 function createApplicant(api) {
   return api.createCandidate('female', 'Maryam', { verification: 'none' });
@@ -64,6 +64,11 @@ test('re-verification', async ({ api, captureScreen, openApp, t }) => {
 
   await expect(getStageMessage(page, t, 'resubmission_required')).toBeVisible();
   await captureScreen(page, 'verification-resubmission');
+
+  await captureDocuments(page, t);
+  await pressButton(page, t('common.back'));
+  await expect(page.getByText(t('verification.unsent.title'))).toBeVisible();
+  await captureScreen(page, 'verification-unsent-dialog');
 });
 
 test('loading, error and offline', async ({

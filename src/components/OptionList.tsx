@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FlatList } from 'react-native-actions-sheet';
-import { colors, radii, spacing } from '../constants/theme';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  radii,
+  spacing,
+} from '../constants/theme';
 import { searchOptions, type SelectOption } from '../utils/searchOptions';
 import AppText from './AppText';
 import SelectionIndicator from './SelectionIndicator';
@@ -67,7 +72,11 @@ export default function OptionList<Value extends string>({
           </UserText>
         </View>
         {option.detail ? (
-          <AppText language="en" color="textMuted">
+          <AppText
+            language="en"
+            color="textMuted"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {option.detail}
           </AppText>
         ) : null}
