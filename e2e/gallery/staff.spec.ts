@@ -198,11 +198,11 @@ test('accounts', async ({ api, captureScreen, openConsole, t }) => {
   await expect(page.getByText(t('staff.accounts.introTitle'))).toBeVisible();
   await captureScreen(page, 'staff-accounts');
 
-  await findAccount(page, t, 'maryam');
+  await findAccount(page, t, '0770');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'staff-accounts-invalid');
 
-  await findAccount(page, t, '07700 900999');
+  await findAccount(page, t, '+44 7700 900999');
   await expect(page.getByText(t('staff.accounts.notFoundTitle'))).toBeVisible();
   await captureScreen(page, 'staff-accounts-not-found');
 
@@ -216,6 +216,7 @@ test('accounts', async ({ api, captureScreen, openConsole, t }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'staff-account-blocked');
 
+  await expect(page.getByRole('status')).toBeHidden();
   await pressButton(page, t('staff.unblock.open'));
   await captureScreen(page, 'staff-account-unblock');
 });
