@@ -4,6 +4,7 @@ import { useGetPremiumSummaryQuery } from '../../api/purchasesApi';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import { spacing } from '../../constants/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
 import QueryView from '../shared/QueryView';
@@ -17,6 +18,7 @@ import { useAvailableBilling, useBillingPlan } from './useBillingPlan';
 export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
   const { t } = useTranslation();
   const { user } = useMe();
+  const isShortScreen = useIsShortScreen();
   const billing = useAvailableBilling();
   const planQuery = useBillingPlan(billing);
   const summaryQuery = useGetPremiumSummaryQuery();
@@ -44,7 +46,7 @@ export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
       gutter={summary === undefined ? 'none' : 'regular'}
       header={<Header title={t('premium.title')} onBack={navigation.goBack} />}
       footer={renderFooter()}
-      hasFooterBorder={false}
+      hasFooterBorder={isShortScreen}
       contentStyle={styles.content}
     >
       <QueryView query={summaryQuery} skeleton={<PremiumSkeleton />}>

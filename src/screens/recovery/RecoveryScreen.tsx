@@ -1,3 +1,4 @@
+import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { purgeStoredState } from 'redux-persist';
@@ -44,6 +45,7 @@ export default function RecoveryScreen({ onRestart }: Props) {
       </StatusView>
       <ConfirmDialog
         isOpen={isSignOutDialogOpen}
+        icon={LogOut}
         isDestructive
         title={t('errors.recovery.signOutTitle')}
         message={t('errors.recovery.signOutMessage')}
