@@ -5,6 +5,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   buildMe,
   buildOwnProfile,
@@ -48,6 +49,11 @@ async function applyPreferences() {
 function getLastParameters(server) {
   return server.listRequests('GET /discover').at(-1).params;
 }
+
+// Jest's default font scale is 2, at which the filter chips are omitted.
+beforeAll(() =>
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }),
+);
 
 describe('cards', () => {
   test('a card opens its profile', async () => {

@@ -71,13 +71,22 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
   function renderFooter() {
     if (outcome === null) {
       return (
-        <Button
-          label={t('interests.actions.send')}
-          icon={Send}
-          isBusy={isSending}
-          isDisabled={isNoteTooLong}
-          onPress={submitInterest}
-        />
+        <>
+          {error && (
+            <Banner
+              tone="error"
+              title={t('interests.writes.send.failed')}
+              message={getErrorMessage(error)}
+            />
+          )}
+          <Button
+            label={t('interests.actions.send')}
+            icon={Send}
+            isBusy={isSending}
+            isDisabled={isNoteTooLong}
+            onPress={submitInterest}
+          />
+        </>
       );
     }
     if (outcome === 'crossed') {
@@ -136,13 +145,6 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
             onChangeText={setNote}
           />
           <InterestQuotaRow hasBackground />
-          {error && (
-            <Banner
-              tone="error"
-              title={t('interests.writes.send.failed')}
-              message={getErrorMessage(error)}
-            />
-          )}
         </>
       )}
     </Sheet>
