@@ -20,7 +20,7 @@ export type RoleChoice =
 
 export type MemberRole = RoleChoice['role'];
 
-export const authApi = baseApi.injectEndpoints({
+const authApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getSignInMethods: build.query<SignInMethods, void>({
       query: () => ({ url: '/auth/methods' }),

@@ -18,7 +18,7 @@ function clearImageCaches(): void {
   Image.clearMemoryCache();
 }
 
-export const linkedCandidatesApi = baseApi.injectEndpoints({
+const linkedCandidatesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listLinkedCandidates: build.query<LinkedCandidatesResponse, void>({
       query: () => ({ url: '/linked-candidates' }),

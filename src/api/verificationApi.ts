@@ -9,7 +9,7 @@ type SubmissionArguments = UploadOptions & {
   images: Record<DocumentType, LocalImage>;
 };
 
-export const verificationApi = baseApi.injectEndpoints({
+const verificationApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getVerification: build.query<OwnVerification, void>({
       query: () => ({ url: '/verification' }),

@@ -10,7 +10,7 @@ const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** Returns the direction of the first letter of `text`, or null if it has no letter. */
-export function getTextDirection(text: string): LayoutDirection | null {
+function getTextDirection(text: string): LayoutDirection | null {
   const firstLetter = text.match(LETTER_PATTERN)?.[0];
   if (firstLetter === undefined) {
     return null;

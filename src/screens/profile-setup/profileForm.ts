@@ -23,7 +23,7 @@ export type ProfileForm = UseFormReturn<
 >;
 
 /** In the order of the screen. */
-export const FIELD_NAMES_BY_STEP: Record<ProfileStep, ProfileFieldName[]> = {
+const FIELD_NAMES_BY_STEP: Record<ProfileStep, ProfileFieldName[]> = {
   basics: ['displayName', 'gender', 'dob', 'country', 'city'],
   faith: ['sect', 'maritalHistory', 'prayer', 'hijab', 'beard', 'values'],
   career: ['education', 'occupation'],
