@@ -6,19 +6,11 @@ import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Header from '../../components/Header';
 import { useActor } from '../../hooks/useActor';
-import { useOutboxActions } from '../../hooks/useOutbox';
 import type { ScreenProps } from '../../navigation/types';
 import { useOwnerWording } from '../profile/useOwnerWording';
 import LeaveConfirmation from '../shared/LeaveConfirmation';
-import {
-  createFormValues,
-  hasStepChanges,
-  pickChangedFields,
-  showRequestError,
-} from './profileForm';
 import StepForm from './StepForm';
-import { applyEdits, useProfileEdits } from './useProfileEdits';
-import { useProfileForm } from './useProfileForm';
+import { useStepEdit } from './useStepEdit';
 
 export default function EditProfileStepScreen({
   navigation,
@@ -27,26 +19,11 @@ export default function EditProfileStepScreen({
   const { step } = route.params;
   const { t } = useTranslation();
   const wording = useOwnerWording();
-  const { actorQuery, profile } = useActor();
-  const { enqueueWrite, discardWrite } = useOutboxActions();
-  const { editedProfile, listEdits } = useProfileEdits();
-  // Comparing with the profile at opening keeps another editor's later changes out of the request.
-  const [initialProfile] = useState(editedProfile);
-  const [failedEdits] = useState(() => listEdits(step, 'failed'));
-  const form = useProfileForm(
-    step,
-    createFormValues(applyEdits(initialProfile, failedEdits)),
-  );
+  const { profile } = useActor();
+  const { form, getChanges, enqueueChanges } = useStepEdit(step);
   const [unconfirmedChanges, setUnconfirmedChanges] =
     useState<ProfileChanges>();
   const [isSaved, setIsSaved] = useState(false);
-  const requestError = failedEdits.at(-1)?.error;
-
-  useEffect(() => {
-    if (requestError) {
-      showRequestError(form, step, requestError);
-    }
-  }, [form, requestError, step]);
 
   // Runs after the render in which LeaveConfirmation stops blocking navigation.
   useEffect(() => {
@@ -56,7 +33,7 @@ export default function EditProfileStepScreen({
   }, [isSaved, navigation]);
 
   function submitValues(values: ProfileChanges) {
-    const changes = pickChangedFields(step, values, initialProfile);
+    const changes = getChanges(values);
     if (
       profile.verification === 'verified' &&
       (changes.displayName || changes.dob)
@@ -68,14 +45,7 @@ export default function EditProfileStepScreen({
   }
 
   function saveChanges(changes: ProfileChanges) {
-    failedEdits.forEach(edit => discardWrite(edit.id));
-    if (hasStepChanges(step, changes)) {
-      enqueueWrite({
-        type: 'editProfile',
-        args: { ...actorQuery, changes },
-        memberName: profile.displayName,
-      });
-    }
+    enqueueChanges(changes);
     setUnconfirmedChanges(undefined);
     setIsSaved(true);
   }
