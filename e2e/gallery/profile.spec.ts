@@ -1,6 +1,4 @@
-import { createApiProxy } from '../support/apiProxy';
 import { expect, test } from '../support/fixtures';
-import { waitUntilStored } from '../support/storage';
 
 for (const login of ['maryam', 'premium', 'pending', 'rejected']) {
   test(`Profile tab of ${login}`, async ({
@@ -45,12 +43,12 @@ test('Profile tab offline, locked, with a long name', async ({
     'Muhammad Abdurrahman ibn Khalid Al-Farsi',
     { locked: true },
   );
-  const proxy = createApiProxy();
-  const page = await openApp(member, '/profile', proxy.attach);
-  await waitUntilStored(page, member.phoneOrEmail);
+  const page = await openApp(member, '/profile');
+  await expect(page.getByText(t('profile.preview'))).toBeVisible();
+  // A response that arrives after setOffline would clear the offline state.
+  await page.waitForLoadState('networkidle');
 
-  await proxy.disconnect();
-  await page.reload();
+  await page.context().setOffline(true);
 
   await expect(page.getByText(t('offline.note.title'))).toBeVisible();
   await captureScreen(page, 'profile-tab-offline');

@@ -14,7 +14,7 @@ import Screen from '../../components/Screen';
 import StatusView from '../../components/StatusView';
 import TabHeader from '../../components/TabHeader';
 import TextField from '../../components/TextField';
-import { spacing } from '../../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtection';
 import {
@@ -82,6 +82,7 @@ export default function AccountsScreen() {
             )
           }
           isLeftToRight
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}

@@ -1,4 +1,5 @@
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import Globe from 'lucide-react-native/icons/globe';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type PropsWithChildren } from 'react';
@@ -48,11 +49,13 @@ export default function ProfileEvidenceCard({
         {about ? <UserText style={styles.section}>{about}</UserText> : null}
         <SettingsRow
           icon={MapPin}
-          label={t('staff.account.location')}
-          value={t('staff.account.cityAndCountry', {
-            city,
-            country: getCountryName(country, language),
-          })}
+          label={t('staff.account.city')}
+          value={city}
+        />
+        <SettingsRow
+          icon={Globe}
+          label={t('staff.account.country')}
+          value={getCountryName(country, language)}
         />
         {education !== null && (
           <SettingsRow
