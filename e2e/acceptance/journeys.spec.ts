@@ -95,7 +95,10 @@ test.describe('ur-PK at 200% font size on a small phone', () => {
     await openProfileSection(page, t, 'basics');
     await getProfileTextField(page, t, 'city').fill('لاہور');
     await pressButton(page, t('common.save'));
-    await expect(getVisibleText(page, 'عمران')).toBeVisible();
+    const lastEditText = t('profileSetup.edit.lastEditedByYou', {
+      time: t('common.dates.justNow'),
+    });
+    await expect(getVisibleText(page, lastEditText)).toBeVisible();
     await returnToFamily(page, t);
 
     await openShortcut(page, t, 'common.tabs.interests');
