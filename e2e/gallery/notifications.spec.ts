@@ -53,6 +53,7 @@ test('empty list and push message', async ({
   await page.evaluate(() =>
     globalThis.baytainFakes.push.emitTestNotification(),
   );
+  await expect(page.getByRole('status')).toBeInViewport();
   await captureScreen(page, 'notifications-push-message');
 });
 
