@@ -40,7 +40,9 @@ export default function SignOutDialog({ isOpen, onClose }: Props) {
       isOpen={isOpen}
       icon={LogOut}
       title={t('settings.signOutDialog.title')}
-      message={t('settings.signOutDialog.message')}
+      message={
+        unsentItemCount > 0 ? undefined : t('settings.signOutDialog.message')
+      }
       confirmLabel={t('settings.signOut')}
       isBusy={isSigningOut}
       onConfirm={confirmSignOut}
