@@ -43,7 +43,9 @@ test('unsent items', async ({ api, captureScreen, openApp, t }) => {
   await captureScreen(page, 'settings-unsent-items');
 
   await page.getByRole('button', { name: t('settings.signOut') }).click();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(
+    page.getByText(t('settings.signOutDialog.unsentItems', { count: 1 })),
+  ).toBeInViewport();
   await captureScreen(page, 'settings-sign-out-unsent-items');
 });
 
