@@ -1,7 +1,12 @@
 import { API_URL } from '../support/addresses';
 import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { abortRequests, recordApiRequests } from '../support/network';
+import {
+  abortRequests,
+  disableNetwork,
+  enableNetwork,
+  recordApiRequests,
+} from '../support/network';
 
 const MAX_MOUNTED_CARDS = 10;
 
@@ -249,7 +254,7 @@ test('a profile shortlisted offline is saved after reconnecting', async ({
   const { viewer } = await createPair(api, 'Umaymah');
   const page = await openApp(viewer);
   await expect(getCard(page, 'Umaymah')).toBeVisible();
-  await page.context().setOffline(true);
+  await disableNetwork(page);
 
   await page
     .getByRole('button', { name: 'Add Umaymah to the shortlist' })
@@ -257,7 +262,7 @@ test('a profile shortlisted offline is saved after reconnecting', async ({
   await expect(
     page.getByRole('button', { name: /waiting for a connection/ }),
   ).toBeVisible();
-  await page.context().setOffline(false);
+  await enableNetwork(page);
   await page.getByRole('tab', { name: 'Shortlist' }).click();
 
   await expect(page.getByText('Added by you')).toBeVisible();

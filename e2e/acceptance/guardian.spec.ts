@@ -1,6 +1,7 @@
 import { getButton, pressButton, pressDialogButton } from '../support/buttons';
 import { createChat, createMessages, getBubble } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { disableNetwork, enableNetwork } from '../support/network';
 import {
   createInvite,
   getVisibleText,
@@ -113,11 +114,11 @@ test('an offline revocation is applied after reconnecting', async ({
   await api.createGuardian('Imran', [maryam]);
   const page = await openApp(maryam, '/guardian-link');
   await expect(page.getByText('Father · linked')).toBeVisible();
-  await page.context().setOffline(true);
+  await disableNetwork(page);
   await revokeGuardian(page);
   await expect(page.getByText('Not applied yet')).toBeVisible();
 
-  await page.context().setOffline(false);
+  await enableNetwork(page);
 
   await expect(page.getByText('No guardian yet')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { getButton, pressDialogButton } from '../support/buttons';
 import { getBubble, sendMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { disableNetwork, enableNetwork } from '../support/network';
 import {
   exhaustDailyLimit,
   listSentInterests,
@@ -58,7 +59,7 @@ test('a queued interest is rechecked against the limit', async ({
 }) => {
   const page = await openApp(yusuf, `/profiles/${maryam.profileId}`);
   await writeInterestNote(page, t, 'Assalamu alaikum');
-  await page.context().setOffline(true);
+  await disableNetwork(page);
   await pressDialogButton(page, 'Send interest');
   await expect(
     page.getByRole('heading', { name: 'Waiting to send' }),
@@ -66,7 +67,7 @@ test('a queued interest is rechecked against the limit', async ({
   await pressDialogButton(page, 'Done');
   await exhaustDailyLimit(api, yusuf);
 
-  await page.context().setOffline(false);
+  await enableNetwork(page);
 
   await expect(page.getByRole('alert')).toContainText(LIMIT_MESSAGE);
   expect(await listSentInterests(api, yusuf)).toHaveLength(5);

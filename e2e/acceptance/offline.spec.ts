@@ -7,7 +7,11 @@ import {
   sendMessage,
 } from '../support/chat';
 import { expect, test } from '../support/fixtures';
-import { stallRequests } from '../support/network';
+import {
+  disableNetwork,
+  enableNetwork,
+  stallRequests,
+} from '../support/network';
 import { readStorage, waitUntilStored } from '../support/storage';
 
 async function listStoredBodies(api, member, interestId) {
@@ -21,12 +25,12 @@ test('acceptance 11: offline send', async ({ api, openApp, t }) => {
   const senderPage = await openApp(yusuf, chatPath);
   await expect(getComposer(senderPage, t)).toBeEditable();
 
-  await senderPage.context().setOffline(true);
+  await disableNetwork(senderPage);
   await sendMessage(senderPage, t, 'Salaam');
   await expect(senderPage.getByText('You are offline').last()).toBeVisible();
   await expect(getBubble(senderPage, 'Salaam')).toContainText('Waiting');
   expect(await listStoredBodies(api, maryam, interestId)).toEqual([]);
-  await senderPage.context().setOffline(false);
+  await enableNetwork(senderPage);
 
   await expect(getBubble(senderPage, 'Salaam')).toContainText('Read');
   await expect(getBubble(recipientPage, 'Salaam')).toHaveCount(1);

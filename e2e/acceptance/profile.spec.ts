@@ -1,6 +1,10 @@
 import { pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { abortRequests } from '../support/network';
+import {
+  abortRequests,
+  disableNetwork,
+  enableNetwork,
+} from '../support/network';
 import {
   captureDocuments,
   completePhotos,
@@ -159,12 +163,12 @@ test('an offline edit waits, then is saved', async ({ api, openApp, t }) => {
   const page = await openApp(member, '/profile');
   await pressButton(page, 'Edit profile');
   await openProfileSection(page, t, 'basics');
-  await page.context().setOffline(true);
+  await disableNetwork(page);
   await getProfileTextField(page, t, 'city').fill('Bradford');
   await pressButton(page, 'Save');
   await expect(page.getByText('Waiting to save')).toBeVisible();
 
-  await page.context().setOffline(false);
+  await enableNetwork(page);
 
   await expect(page.getByText('Waiting to save')).toBeHidden();
   expect((await getProfile(api, member)).city).toBe('Bradford');

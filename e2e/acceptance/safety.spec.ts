@@ -1,6 +1,7 @@
 import { getButton, pressButton } from '../support/buttons';
 import { sendMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { disableNetwork, enableNetwork } from '../support/network';
 import { chooseSafetyAction, confirmBlockDialog } from '../support/safety';
 
 /** `name` must be absent from the seed and from the other tests. */
@@ -139,10 +140,10 @@ test('a lock set offline is applied after reconnecting', async ({
   const lockSwitch = page.getByRole('switch', { name: 'Lock my profile' });
   await expect(lockSwitch).toBeVisible();
 
-  await page.context().setOffline(true);
+  await disableNetwork(page);
   await lockSwitch.click();
   await expect(page.getByText('Not applied yet')).toBeVisible();
-  await page.context().setOffline(false);
+  await enableNetwork(page);
 
   await expect(page.getByText('Not applied yet')).toBeHidden();
   const { profile } = await api.sendRequest('GET', '/me', member);

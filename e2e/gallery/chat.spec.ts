@@ -7,7 +7,12 @@ import {
 } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { setChatAccess } from '../support/guardians';
-import { abortRequests, failRequests, stallRequests } from '../support/network';
+import {
+  abortRequests,
+  disableNetwork,
+  failRequests,
+  stallRequests,
+} from '../support/network';
 
 const LONG_NAME = 'Muhammad Abdurrahman ibn Yusuf al-Hashim';
 const REJECTED_BODY = 'Shall we say four o’clock?';
@@ -45,7 +50,7 @@ test('list', async ({ api, captureScreen, openApp, t }) => {
   await expect(page.getByRole('button', { name: 'Yusuf' })).toBeVisible();
   await captureScreen(page, 'chats');
 
-  await page.context().setOffline(true);
+  await disableNetwork(page);
   await expect(page.getByText(t('offline.note.title'))).toBeVisible();
   await captureScreen(page, 'chats-cached');
 });

@@ -1,6 +1,11 @@
 import { API_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
-import { abortRequests, failRequests, stallRequests } from '../support/network';
+import {
+  abortRequests,
+  disableNetwork,
+  failRequests,
+  stallRequests,
+} from '../support/network';
 
 const FEMALE = { context: 'female' };
 
@@ -57,7 +62,7 @@ test('cached suggestions while offline', async ({
   await expect(page.getByTestId('member-photo').first()).toBeVisible();
   await page.waitForLoadState('networkidle');
 
-  await page.context().setOffline(true);
+  await disableNetwork(page);
 
   await expect(page.getByText(t('offline.note.message'))).toBeVisible();
   await captureScreen(page, 'discover-offline-cached');

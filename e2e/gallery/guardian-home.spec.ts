@@ -1,7 +1,12 @@
 import { getButton, pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { createInvite, submitInviteCode } from '../support/guardians';
-import { abortRequests, failRequests, stallRequests } from '../support/network';
+import {
+  abortRequests,
+  disableNetwork,
+  failRequests,
+  stallRequests,
+} from '../support/network';
 
 test('two candidates, and leaving one', async ({
   api,
@@ -13,7 +18,7 @@ test('two candidates, and leaving one', async ({
   await expect(page.getByTestId('member-photo')).toHaveCount(2);
   await captureScreen(page, 'guardian-home');
 
-  await page.context().setOffline(true);
+  await disableNetwork(page);
   await expect(page.getByText(t('offline.note.message'))).toBeVisible();
   await captureScreen(page, 'guardian-home-offline-cached');
 

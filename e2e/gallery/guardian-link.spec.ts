@@ -1,7 +1,12 @@
 import { getButton, pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { createInvite, getVisibleText } from '../support/guardians';
-import { abortRequests, failRequests, stallRequests } from '../support/network';
+import {
+  abortRequests,
+  disableNetwork,
+  failRequests,
+  stallRequests,
+} from '../support/network';
 
 const LONG_NAME = 'Muhammad Abdur-Rahman ibn Khalid Qureshi';
 
@@ -54,7 +59,7 @@ test('open code, linked guardian and revocation', async ({
   await pressButton(page, t('guardian.link.revokeLabel', { name }));
   await captureScreen(page, 'guardian-link-revoke');
 
-  await page.context().setOffline(true);
+  await disableNetwork(page);
   await pressButton(page, t('guardian.link.revoke'));
   await page.getByText(t('safety.write.waitingTitle')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'guardian-link-revoke-waiting');

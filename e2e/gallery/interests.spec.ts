@@ -1,6 +1,11 @@
 import { pressDialogButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { abortRequests, failRequests, stallRequests } from '../support/network';
+import {
+  abortRequests,
+  disableNetwork,
+  failRequests,
+  stallRequests,
+} from '../support/network';
 
 const NOTE =
   'Assalamu alaikum. Your words about a calm, generous home stayed with me. My family and I would be glad to know you and yours.';
@@ -72,7 +77,7 @@ test('locked sender and queued acceptance', async ({
   await expect(acceptButton).toBeVisible();
   await captureScreen(page, 'interests-received-locked');
 
-  await page.context().setOffline(true);
+  await disableNetwork(page);
   await acceptButton.click();
 
   await expect(

@@ -1,6 +1,6 @@
 import { pressButton, pressDialogButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { abortRequests } from '../support/network';
+import { abortRequests, disableNetwork } from '../support/network';
 import {
   createDraftCandidate,
   fillAboutStep,
@@ -83,7 +83,7 @@ test('edit profile', async ({ api, captureScreen, openApp, t }) => {
   await pressButton(page, t('common.save'));
   await captureScreen(page, 'edit-profile-identity-dialog');
 
-  await page.context().setOffline(true);
+  await disableNetwork(page);
   await pressDialogButton(page, t('profileSetup.edit.identityWarning.confirm'));
   await expect(page.getByText(t('profileSetup.edit.waiting'))).toBeVisible();
   await captureScreen(page, 'edit-profile-waiting');

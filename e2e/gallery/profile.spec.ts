@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { disableNetwork } from '../support/network';
 
 for (const login of ['maryam', 'premium', 'pending', 'rejected']) {
   test(`Profile tab of ${login}`, async ({
@@ -48,7 +49,7 @@ test('Profile tab offline, locked, with a long name', async ({
   // A response that arrives after setOffline would clear the offline state.
   await page.waitForLoadState('networkidle');
 
-  await page.context().setOffline(true);
+  await disableNetwork(page);
 
   await expect(page.getByText(t('offline.note.title'))).toBeVisible();
   await captureScreen(page, 'profile-tab-offline');

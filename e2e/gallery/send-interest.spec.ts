@@ -1,7 +1,11 @@
 import { pressDialogButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { exhaustDailyLimit, writeInterestNote } from '../support/interests';
-import { abortRequests } from '../support/network';
+import {
+  abortRequests,
+  disableNetwork,
+  enableNetwork,
+} from '../support/network';
 
 const NOTE =
   'Assalamu alaikum. Your words about a calm, generous home stayed with me.';
@@ -82,11 +86,11 @@ test('queued', async ({ captureScreen, t }) => {
 });
 
 test('queued, then rejected', async ({ api, captureScreen, t }) => {
-  await page.context().setOffline(true);
+  await disableNetwork(page);
   await submitInterest(t, 'waiting');
   await pressDialogButton(page, t('common.done'));
   await exhaustDailyLimit(api, sender);
-  await page.context().setOffline(false);
+  await enableNetwork(page);
   await expect(
     page.getByRole('button', { name: t('interests.actions.discard') }),
   ).toBeVisible();

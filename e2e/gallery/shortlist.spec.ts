@@ -1,5 +1,9 @@
 import { expect, test } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import {
+  disableNetwork,
+  failRequests,
+  stallRequests,
+} from '../support/network';
 
 test('entries and a waiting removal', async ({
   api,
@@ -16,7 +20,7 @@ test('entries and a waiting removal', async ({
   await expect(removeButton).toBeVisible();
   await captureScreen(page, 'shortlist');
 
-  await page.context().setOffline(true);
+  await disableNetwork(page);
   await removeButton.click();
 
   await expect(

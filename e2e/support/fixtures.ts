@@ -4,6 +4,7 @@ import { getLanguageDirection } from '../../src/utils/textDirection';
 import { listSeriousViolations } from './accessibility';
 import { PREVIEW_URL } from './addresses';
 import { createApiClient } from './apiClient';
+import { trackPendingRequests } from './network';
 import { saveScreenshot } from './screenshots';
 
 export { expect };
@@ -40,6 +41,7 @@ export const test = baseTest.extend({
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => uncaughtErrors.push(error.stack));
+      trackPendingRequests(page);
       await preparePage(page);
       await page.goto(path);
       return page;

@@ -1,4 +1,31 @@
+import { expect } from '@playwright/test';
 import { API_URL } from './addresses';
+
+const pendingRequestsByPage = new WeakMap();
+
+export function trackPendingRequests(page) {
+  const requests = new Set();
+  pendingRequestsByPage.set(page, requests);
+  page.on('request', request => {
+    if (request.isNavigationRequest()) {
+      requests.clear();
+    } else if (request.resourceType() === 'xhr') {
+      requests.add(request);
+    }
+  });
+  page.on('requestfinished', request => requests.delete(request));
+  page.on('requestfailed', request => requests.delete(request));
+}
+
+/** Waits for pending requests first, because a late response clears the app's offline state. */
+export async function disableNetwork(page) {
+  await expect.poll(() => pendingRequestsByPage.get(page).size).toBe(0);
+  await page.context().setOffline(true);
+}
+
+export function enableNetwork(page) {
+  return page.context().setOffline(false);
+}
 
 function matchApiPath(path) {
   return url => url.origin === API_URL && url.pathname.startsWith(path);
