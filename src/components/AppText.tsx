@@ -1,3 +1,4 @@
+import { Children, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { colors, type ColorName } from '../constants/theme';
 import {
@@ -9,7 +10,10 @@ import {
 } from '../constants/typography';
 import { useLanguage } from '../hooks/useLanguage';
 import type { Language } from '../i18n/languages';
-import { getLanguageDirection } from '../utils/textDirection';
+import {
+  getLanguageDirection,
+  splitAtLatinIsolates,
+} from '../utils/textDirection';
 
 export type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -27,6 +31,7 @@ export default function AppText({
   isCentered = false,
   language,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const interfaceLanguage = useLanguage();
@@ -53,6 +58,30 @@ export default function AppText({
       maxFontSizeMultiplier={headingMaxFontScales[variant]}
       style={[textStyle, overhangStyle, style]}
       {...textProps}
-    />
+    >
+      {textLanguage === 'en' ? children : applyLatinTypeface(children, weight)}
+    </Text>
+  );
+}
+
+/** Sets a Latin name inside an Arabic or Urdu sentence in the Latin typeface. */
+function applyLatinTypeface(
+  children: ReactNode,
+  weight: FontWeight,
+): ReactNode {
+  const latinStyle = { fontFamily: typefaces.en.fontFamilies[weight] };
+  const renderSegment = (segment: string, index: number) =>
+    index % 2 === 0 ? (
+      segment
+    ) : (
+      <Text key={index} style={latinStyle}>
+        {segment}
+      </Text>
+    );
+
+  return Children.map(children, child =>
+    typeof child === 'string'
+      ? splitAtLatinIsolates(child).map(renderSegment)
+      : child,
   );
 }
