@@ -36,6 +36,6 @@ def _set_guardian_chat_access(profile: Profile, *, is_allowed: bool) -> None:
     if is_allowed and not has_guardian:
         raise GuardianRequiredError
     profile.guardian_chat_access = is_allowed
-    # While every guardian is staff-blocked, nobody can read, so the effective access is unchanged.
+    # While every guardian is staff-blocked, none can read, so the effective access is unchanged.
     if has_guardian:
         add_guardian_access_notices(profile, is_started=is_allowed)

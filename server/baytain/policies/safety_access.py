@@ -1,4 +1,4 @@
-"""Whom an actor may block or report."""
+"""The profiles that an actor may block or report."""
 
 from baytain.errors.common import NotFoundError
 from baytain.policies.pairs import Pair

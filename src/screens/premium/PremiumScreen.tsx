@@ -24,7 +24,7 @@ export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
   const summaryQuery = useGetPremiumSummaryQuery();
   const summary = summaryQuery.currentData;
 
-  function renderFooter() {
+  function renderActions() {
     if (summary === undefined) {
       return null;
     }
@@ -45,8 +45,7 @@ export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
       isScrollable={summary !== undefined}
       gutter={summary === undefined ? 'none' : 'regular'}
       header={<Header title={t('premium.title')} onBack={navigation.goBack} />}
-      footer={renderFooter()}
-      hasFooterBorder={isShortScreen}
+      footer={isShortScreen ? null : renderActions()}
       contentStyle={styles.content}
     >
       <QueryView query={summaryQuery} skeleton={<PremiumSkeleton />}>
@@ -56,6 +55,8 @@ export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
               activeUntil={user.isPremium ? user.premiumUntil : null}
               planQuery={planQuery}
             />
+            {/* As a footer, the actions would cover half of a short screen. */}
+            {isShortScreen && renderActions()}
             <BenefitTable summary={data} />
           </>
         )}
