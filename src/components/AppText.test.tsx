@@ -13,3 +13,11 @@ test.each([
 
   expect(screen.getByText(name, { exact: false })).toHaveStyle({ fontFamily });
 });
+
+test('a Latin name alone is set in the Latin typeface', () => {
+  render(<AppText language="ur">Kamran</AppText>);
+
+  expect(screen.getByText('Kamran')).toHaveStyle({
+    fontFamily: 'Outfit-Regular',
+  });
+});

@@ -12,7 +12,7 @@ import { useLanguage } from '../hooks/useLanguage';
 import type { Language } from '../i18n/languages';
 import {
   getLanguageDirection,
-  splitAtLatinIsolates,
+  splitAtLatinValues,
 } from '../utils/textDirection';
 
 export type AppTextProps = TextProps & {
@@ -81,7 +81,7 @@ function applyLatinTypeface(
 
   return Children.map(children, child =>
     typeof child === 'string'
-      ? splitAtLatinIsolates(child).map(renderSegment)
+      ? splitAtLatinValues(child).map(renderSegment)
       : child,
   );
 }

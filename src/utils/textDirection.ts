@@ -5,7 +5,8 @@ const RTL_LETTER_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const URDU_LETTER_PATTERN =
   /[\u0679\u0688\u0691\u06A9\u06BA\u06BE\u06C1\u06CC\u06D2]/;
 const ARABIC_LETTER_PATTERN = /[\u0623\u0625\u0629\u0643\u0647\u0649\u064A]/;
-const LATIN_ISOLATE_PATTERN = /([\u2066\u2068][\u0020-\u024F\u2019]+\u2069)/;
+const LATIN_VALUE_PATTERN =
+  /([\u2066\u2068][\u0020-\u024F\u2019]+\u2069|^[A-Za-z][\u0020-\u024F\u2019]*$)/;
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
@@ -35,9 +36,9 @@ export function isolateLeftToRight(text: string): string {
   return `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
 }
 
-/** Each odd index of the result is an isolated value of `text` that has only Latin characters. */
-export function splitAtLatinIsolates(text: string): string[] {
-  return text.split(LATIN_ISOLATE_PATTERN);
+/** Each odd index of the result has only Latin characters: an isolated value, or all of `text`. */
+export function splitAtLatinValues(text: string): string[] {
+  return text.split(LATIN_VALUE_PATTERN);
 }
 
 export function getLanguageDirection(language: Language): LayoutDirection {
