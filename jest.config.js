@@ -19,6 +19,8 @@ const untranspiledPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
+  // On two cores, the default would run every file in one process.
+  maxWorkers: '100%',
   testMatch: ['**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/(android|build|ios|server)/'],
   setupFiles: [
