@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
 });
 
 // Playwright controls the fakes through this global.
-Object.assign(window, { baytainFakes: fakes });
+Object.assign(window, { baytainFakes: services });
 
 document.documentElement.dir = direction;
 i18n.on('languageChanged', language => {

@@ -198,7 +198,7 @@ test('notices, scripts and a closed thread', async ({
   await captureScreen(page, 'chat-closed');
 });
 
-test('paused thread', async ({ api, captureScreen, openApp, t }) => {
+test('paused thread', async ({ api, captureScreen, fontScale, openApp, t }) => {
   const { maryam, yusuf, interestId, chatPath } = await createChat(api);
   await createMessages(yusuf, interestId, ['Assalamu alaikum, Maryam.']);
   await api.sendRequest('PATCH', '/profile', yusuf, { displayName: 'Yousuf' });
@@ -207,6 +207,15 @@ test('paused thread', async ({ api, captureScreen, openApp, t }) => {
 
   await expect(page.getByText(t('chat.restriction.paused'))).toBeVisible();
   await captureScreen(page, 'chat-paused');
+
+  // At a large font size, the explanation moves into a dialog.
+  if (fontScale > 1) {
+    await page
+      .getByRole('button', { name: t('chat.restriction.showReason') })
+      .click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await captureScreen(page, 'chat-paused-reason');
+  }
 });
 
 test('thread before acceptance', async ({ api, captureScreen, openApp, t }) => {

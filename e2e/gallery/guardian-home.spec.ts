@@ -109,3 +109,20 @@ for (const [stateName, interceptRequests, getStateLocator] of [
     await captureScreen(page, `guardian-home-${stateName}`);
   });
 }
+
+test('suspended candidate', async ({ api, captureScreen, openApp, t }) => {
+  const maryam = await api.createCandidate('female', 'Maryam');
+  const guardian = await api.createGuardian('Imran Siddiqui', [maryam]);
+  await api.sendRequest(
+    'POST',
+    `/staff/accounts/${maryam.userId}/block`,
+    await api.createStaff(),
+  );
+
+  const page = await openApp(guardian);
+
+  await expect(
+    page.getByText(t('guardian.home.suspended', { name: 'Maryam' })),
+  ).toBeVisible();
+  await captureScreen(page, 'guardian-home-suspended');
+});

@@ -91,3 +91,22 @@ test('guardian', async ({ api, captureScreen, openApp, t }) => {
     .click();
   await captureScreen(page, 'interests-guardian-accept-dialog');
 });
+
+test('push permission denied', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(
+    await api.createCandidate('female', 'Maryam'),
+    '/settings',
+  );
+  await page.evaluate(() => {
+    globalThis.baytainFakes.push.register = async () => null;
+  });
+
+  await page
+    .getByRole('button', { name: t('common.tabs.notifications') })
+    .click();
+
+  await expect(
+    page.getByText(t('notifications.settings.denied.title')),
+  ).toBeVisible();
+  await captureScreen(page, 'notifications-settings-denied');
+});

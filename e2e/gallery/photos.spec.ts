@@ -73,3 +73,17 @@ test('file that is not a photo', async ({ api, captureScreen, openApp, t }) => {
   await expect(page.getByText(t('photos.uploadFailed'))).toBeVisible();
   await captureScreen(page, 'photos-rejected');
 });
+
+test('photo access denied', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(await createDraftCandidate(api, 4));
+  await page.evaluate(() => {
+    const { permissions } = globalThis.baytainFakes;
+    permissions.checkPermission = async () => 'denied';
+    permissions.requestPermission = async () => 'denied';
+  });
+
+  await pressButton(page, t('photos.addNumberedPhoto', { number: 6 }));
+
+  await expect(page.getByText(t('photos.permission.title'))).toBeVisible();
+  await captureScreen(page, 'photos-permission-denied');
+});

@@ -4,7 +4,7 @@ import type { PermissionName } from '../services/types';
 import { useIsAppActive } from './useIsAppActive';
 
 type Permission = {
-  /** True from a refused request until the member grants access. */
+  /** True from a denied request until the member grants access. */
   isDenied: boolean;
   /** Resolves to whether access is granted. */
   requestPermission(): Promise<boolean>;
