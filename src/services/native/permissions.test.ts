@@ -61,7 +61,7 @@ test.each([
   );
 });
 
-test('a refused permission stays denied on the next check', async () => {
+test('a denied permission stays denied on the next check', async () => {
   const permissions = createPermissions();
 
   await permissions.requestPermission('camera');
@@ -69,7 +69,7 @@ test('a refused permission stays denied on the next check', async () => {
   expect(await permissions.checkPermission('camera')).toBe('denied');
 });
 
-test('detects a permission granted in Settings after a refusal', async () => {
+test('detects a permission granted in Settings after a denial', async () => {
   const permissions = createPermissions();
   await permissions.requestPermission('camera');
 
@@ -78,7 +78,7 @@ test('detects a permission granted in Settings after a refusal', async () => {
   expect(await permissions.checkPermission('camera')).toBe('granted');
 });
 
-test('a refused permission is requestable after Settings was opened', async () => {
+test('a denied permission is requestable after Settings was opened', async () => {
   const permissions = createPermissions();
   await permissions.requestPermission('camera');
 

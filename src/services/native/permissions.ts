@@ -28,15 +28,15 @@ function getNativePermission(name: PermissionName): Permission | null {
 }
 
 export function createPermissions(): Permissions {
-  // Android's check() never returns "blocked". Without this set, a refused
+  // Android's check() never returns "blocked". Without this set, a denied
   // permission would become requestable again each time the app resumes.
-  const refusedNames = new Set<PermissionName>();
+  const deniedNames = new Set<PermissionName>();
 
   return {
     async checkPermission(name) {
       const permission = getNativePermission(name);
       const status = permission ? STATUSES[await check(permission)] : 'granted';
-      return status === 'requestable' && refusedNames.has(name)
+      return status === 'requestable' && deniedNames.has(name)
         ? 'denied'
         : status;
     },
@@ -46,13 +46,13 @@ export function createPermissions(): Permissions {
       if (!permission || STATUSES[await request(permission)] === 'granted') {
         return 'granted';
       }
-      refusedNames.add(name);
+      deniedNames.add(name);
       return 'denied';
     },
 
     async openSettings() {
       // The member can select "Ask every time", which makes a permission requestable.
-      refusedNames.clear();
+      deniedNames.clear();
       await openSettings('application');
     },
   };
