@@ -1,9 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import {
   writeDisplayed,
   writeHidden,
-} from '../store/outbox/displayedWriteSlice';
+} from '../store/outbox/displayedWritesSlice';
 import {
   writeQueued,
   writeRemoved,
@@ -35,18 +36,18 @@ export function useOutboxActions(): OutboxActions {
   );
 }
 
-/** Suppresses the failure toast of the outbox item `itemId`, whose error the caller shows. */
+/** Suppresses the failure toast of the outbox item `itemId` while the caller, which shows its error, is focused. */
 export function useSuppressFailureToast(itemId: string | undefined): void {
   const dispatch = useAppDispatch();
 
-  useEffect(() => {
-    if (itemId !== undefined) {
-      dispatch(writeDisplayed(itemId));
-      return () => {
-        dispatch(writeHidden());
-      };
-    }
-  }, [dispatch, itemId]);
+  useFocusEffect(
+    useCallback(() => {
+      if (itemId !== undefined) {
+        dispatch(writeDisplayed(itemId));
+        return () => dispatch(writeHidden(itemId));
+      }
+    }, [dispatch, itemId]),
+  );
 }
 
 /** Returns the outbox items of `type`, oldest first. */

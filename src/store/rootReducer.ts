@@ -5,7 +5,7 @@ import { reduceCache } from './cache/cacheReducer';
 import { chatDraftsSlice } from './chatDraftsSlice';
 import { connectionSlice } from './connectionSlice';
 import { discoverFiltersSlice } from './discoverFiltersSlice';
-import { displayedWriteSlice } from './outbox/displayedWriteSlice';
+import { displayedWritesSlice } from './outbox/displayedWritesSlice';
 import { outboxPersistConfig } from './outbox/outboxPersistence';
 import { outboxSlice } from './outbox/outboxSlice';
 import { purchasePersistConfig, purchaseSlice } from './purchaseSlice';
@@ -17,7 +17,7 @@ export function createRootReducer(storedOutbox: PersistedState) {
     chatDrafts: chatDraftsSlice.reducer,
     connection: connectionSlice.reducer,
     discoverFilters: discoverFiltersSlice.reducer,
-    displayedWrite: displayedWriteSlice.reducer,
+    displayedWrites: displayedWritesSlice.reducer,
     outbox: persistReducer(
       { ...outboxPersistConfig, getStoredState: async () => storedOutbox },
       outboxSlice.reducer,

@@ -5,7 +5,10 @@ import { getErrorMessage } from '../../api/errors';
 import Banner from '../../components/Banner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsWriteDelayed } from '../../hooks/useIsWriteDelayed';
-import { useOutboxActions } from '../../hooks/useOutbox';
+import {
+  useOutboxActions,
+  useSuppressFailureToast,
+} from '../../hooks/useOutbox';
 import type { OutboxItem } from '../../store/outbox/outboxSlice';
 
 type Props = {
@@ -26,6 +29,7 @@ export default function WriteStatusNote({
   const { discardWrite } = useOutboxActions();
   const isDelayed = useIsWriteDelayed(write);
   useAnnouncement(isDelayed ? t('safety.write.waitingTitle') : undefined);
+  useSuppressFailureToast(write?.id);
 
   if (write?.error !== undefined) {
     return (

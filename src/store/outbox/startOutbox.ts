@@ -15,7 +15,7 @@ export function startOutbox(flushStorage: () => Promise<unknown>): AppThunk {
       addAppListener({
         actionCreator: writeFailed,
         effect: ({ payload }, { getState }) => {
-          if (payload.id !== getState().displayedWrite.itemId) {
+          if (!getState().displayedWrites.itemIds.includes(payload.id)) {
             showErrorToast(getErrorMessage(payload.error));
           }
         },
