@@ -65,7 +65,7 @@ export default function AppText({
 }
 
 /** Sets a Latin name inside an Arabic or Urdu sentence in the Latin typeface. */
-function applyLatinTypeface(
+export function applyLatinTypeface(
   children: ReactNode,
   weight: FontWeight,
 ): ReactNode {

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { colors } from '../constants/theme';
 import i18n from '../i18n/i18n';
 import RichText from './RichText';
@@ -12,6 +13,16 @@ test('a highlight element is drawn in the primary color', () => {
   render(<RichText i18nKey="sample" values={{ name: 'Maryam', count: 5 }} />);
 
   expect(screen.getByText('Maryam')).toHaveStyle({ color: colors.primary });
+});
+
+test('a bold Latin name in an Urdu sentence is set in the Latin typeface', () => {
+  render(
+    <I18nextProvider i18n={i18n.cloneInstance({ lng: 'ur' })}>
+      <RichText i18nKey="sample" values={{ name: 'Maryam', count: 5 }} />
+    </I18nextProvider>,
+  );
+
+  expect(screen.getByText(/Maryam/)).toHaveStyle({ fontFamily: 'Outfit-Bold' });
 });
 
 test.each([

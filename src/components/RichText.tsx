@@ -4,8 +4,8 @@ import { Text } from 'react-native';
 import { colors, type ColorName } from '../constants/theme';
 import { typefaces, type FontWeight } from '../constants/typography';
 import { useLanguage } from '../hooks/useLanguage';
-import { escapeMarkup, parseMarkup } from '../utils/markup';
-import AppText, { type AppTextProps } from './AppText';
+import { escapeMarkup, parseMarkup, type MarkupSegment } from '../utils/markup';
+import AppText, { applyLatinTypeface, type AppTextProps } from './AppText';
 
 export type RichTextProps = Omit<AppTextProps, 'children' | 'language'> & {
   i18nKey: ParseKeys;
@@ -26,35 +26,37 @@ export default function RichText({
   ...textProps
 }: RichTextProps) {
   const { t } = useTranslation();
-  const { fontFamilies } = typefaces[useLanguage()];
+  const language = useLanguage();
+  const { fontFamilies } = typefaces[language];
   const escapedValues = Object.fromEntries(
     Object.entries(values).map(([name, value]) => [
       name,
       typeof value === 'string' ? escapeMarkup(value) : value,
     ]),
   );
-  const tagStyles = {
-    highlight: {
-      color: colors[highlightColor],
-      fontFamily: fontFamilies[highlightWeight],
-    },
-    bold: [
-      { fontFamily: fontFamilies.bold },
-      boldColor && { color: colors[boldColor] },
-    ],
-  };
+
+  function renderSegment({ text, tag }: MarkupSegment, index: number) {
+    if (tag === null) {
+      return text;
+    }
+    const weight = tag === 'highlight' ? highlightWeight : 'bold';
+    const color = tag === 'highlight' ? highlightColor : boldColor;
+    return (
+      <Text
+        key={index}
+        style={[
+          { fontFamily: fontFamilies[weight] },
+          color && { color: colors[color] },
+        ]}
+      >
+        {language === 'en' ? text : applyLatinTypeface(text, weight)}
+      </Text>
+    );
+  }
 
   return (
     <AppText {...textProps}>
-      {parseMarkup(t(i18nKey, escapedValues)).map(({ text, tag }, index) =>
-        tag ? (
-          <Text key={index} style={tagStyles[tag]}>
-            {text}
-          </Text>
-        ) : (
-          text
-        ),
-      )}
+      {parseMarkup(t(i18nKey, escapedValues)).map(renderSegment)}
     </AppText>
   );
 }
