@@ -10,7 +10,7 @@ import {
   radii,
   spacing,
 } from '../constants/theme';
-import { formatBadgeCount } from '../utils/counts';
+import { formatLabelWithCount } from '../utils/counts';
 import AppText from './AppText';
 import CountBadge from './CountBadge';
 import Icon from './Icon';
@@ -95,19 +95,10 @@ function TabChip({
   count = 0,
   style,
 }: Props) {
-  const { t } = useTranslation();
-
   return (
     <Touchable
       role="tab"
-      aria-label={
-        count > 0
-          ? t('common.labelWithCount', {
-              label,
-              total: formatBadgeCount(count),
-            })
-          : label
-      }
+      aria-label={formatLabelWithCount(label, count)}
       aria-selected={isSelected}
       onPress={() => onPress()}
       style={[styles.target, styles.tabTarget, style]}

@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   colors,
@@ -7,7 +6,7 @@ import {
   radii,
   type ColorName,
 } from '../constants/theme';
-import { formatBadgeCount } from '../utils/counts';
+import { formatLabelWithCount } from '../utils/counts';
 import CountBadge from './CountBadge';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -46,19 +45,11 @@ export default function IconButton({
   isDisabled = false,
   style,
 }: Props) {
-  const { t } = useTranslation();
   const palette = palettes[variant];
 
   return (
     <Touchable
-      aria-label={
-        badgeCount > 0
-          ? t('common.labelWithCount', {
-              label,
-              total: formatBadgeCount(badgeCount),
-            })
-          : label
-      }
+      aria-label={formatLabelWithCount(label, badgeCount)}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.target, isDisabled && styles.disabled, style]}

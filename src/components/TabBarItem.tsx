@@ -1,5 +1,4 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   colors,
@@ -7,7 +6,7 @@ import {
   iconSizes,
   spacing,
 } from '../constants/theme';
-import { formatBadgeCount } from '../utils/counts';
+import { formatLabelWithCount } from '../utils/counts';
 import AppText from './AppText';
 import CountBadge from './CountBadge';
 import Touchable from './Touchable';
@@ -19,22 +18,14 @@ type Props = {
 };
 
 export default function TabBarItem({ options, isSelected, onPress }: Props) {
-  const { t } = useTranslation();
-  const { title: label, tabBarIcon, tabBarBadge } = options;
+  const { title: label = '', tabBarIcon, tabBarBadge } = options;
   const badgeCount = Number(tabBarBadge ?? 0);
   const color = isSelected ? 'primary' : 'textMuted';
 
   return (
     <Touchable
       role="tab"
-      aria-label={
-        badgeCount > 0
-          ? t('common.labelWithCount', {
-              label,
-              total: formatBadgeCount(badgeCount),
-            })
-          : label
-      }
+      aria-label={formatLabelWithCount(label, badgeCount)}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
