@@ -4,7 +4,7 @@ import { createProfileTag } from './cacheTags';
 import { cursorPagination, type Cursor } from './pagination';
 import type { ChatPage, ChatResponse, MessageList } from './schema.generated';
 
-export type ChatQuery = ActorQuery & { interestId: string };
+type ChatQuery = ActorQuery & { interestId: string };
 
 export const chatQueriesApi = baseApi.injectEndpoints({
   endpoints: build => ({

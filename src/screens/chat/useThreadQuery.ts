@@ -17,8 +17,7 @@ export function useThreadQuery(
   isEnabled: boolean,
 ): QueryResult<ChatResponse> {
   const dispatch = useAppDispatch();
-  const { actingProfileId } = useActorQuery();
-  const chatQuery = { actingProfileId, interestId };
+  const chatQuery = { ...useActorQuery(), interestId };
   const { currentData, error, isFetching, refetch } = useGetChatQuery(
     isEnabled ? chatQuery : skipToken,
   );
@@ -33,9 +32,9 @@ export function useThreadQuery(
 
   useEffect(
     () => () => {
-      dispatch(trimCachedMessages({ actingProfileId, interestId }));
+      dispatch(trimCachedMessages(interestId));
     },
-    [actingProfileId, dispatch, interestId],
+    [dispatch, interestId],
   );
 
   function refetchThread() {

@@ -1,7 +1,6 @@
 import {
   buildChatState,
   buildChatSummary,
-  buildMessage,
   buildMessageEvent,
   buildReceiptEvent,
 } from '../../../test-support/factories/chat';
@@ -13,7 +12,8 @@ import { meApi } from '../../api/meApi';
 const { listChats } = chatQueriesApi.endpoints;
 const { getMe } = meApi.endpoints;
 
-async function startChatSession(summary = buildChatSummary()) {
+async function startChatSession() {
+  const summary = buildChatSummary();
   const otherSummary = buildChatSummary({
     id: 'conversation-2',
     interestId: 'interest-2',
@@ -125,14 +125,14 @@ test('reading on any device clears both badges', async () => {
   expect(session.listUnreadIds()).toEqual([]);
 });
 
-test('a receipt for an earlier message leaves the chat unread', async () => {
-  const session = await startChatSession(
-    buildChatSummary({ lastMessage: buildMessage(2), unreadCount: 1 }),
-  );
+test('a receipt for an earlier message keeps both badges', async () => {
+  const session = await startChatSession();
+  await session.emitEvent('message:new', buildMessageEvent(2));
 
   await session.emitEvent('message:read', buildReceiptEvent('user-yusuf', 1));
 
   expect(session.listSummaries()[1].unreadCount).toBe(1);
+  expect(session.listUnreadIds()).toEqual(['conversation-1']);
 });
 
 test('closing an unread chat clears the tab badge', async () => {

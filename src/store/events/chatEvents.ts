@@ -5,8 +5,9 @@ import {
   cacheDeliveryReceipt,
   cacheMessage,
   cacheReadReceipt,
-  isChatListed,
+  selectIsRecipient,
 } from '../../api/chatCache';
+import { selectSummary } from '../../api/chatCacheEntries';
 import { meApi } from '../../api/meApi';
 import type {
   ConversationUpdateEvent,
@@ -33,11 +34,10 @@ function handleNewMessage(event: NewMessageEvent): AppThunk {
       return;
     }
     // A chat beyond the loaded pages moves to the top, and only the server has its card.
-    if (!isChatListed(getState(), interestId)) {
+    if (selectSummary(getState(), interestId) === undefined) {
       dispatch(baseApi.util.invalidateTags(['Chats']));
     }
-    const user = meApi.endpoints.getMe.select({})(getState()).data?.user;
-    if (user?.role !== 'guardian' && user?.id !== message.senderUserId) {
+    if (selectIsRecipient(getState(), message.senderUserId)) {
       // A failed acknowledgement needs no retry: the next connection replaces it.
       dispatch(
         chatApi.endpoints.markMessagesDelivered.initiate(
