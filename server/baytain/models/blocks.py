@@ -17,6 +17,7 @@ class Block(Model):
 
     blocker_profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
     blocked_profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
-    # The name or initial that the blocker could see at created_at; null if the profile was hidden.
+    # Each name or initial as the other side could see it at created_at; null if it was hidden.
+    blocker_name: Mapped[str | None]
     blocked_name: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -15,13 +15,13 @@ from baytain.operations.locks import lock_pair, lock_rows
 from baytain.operations.profile_access_events import emit_profile_access_event
 from baytain.pagination import Page, fetch_page
 from baytain.policies.actors import Actor
-from baytain.policies.pairs import Pair
+from baytain.policies.pairs import Pair, load_pair
 from baytain.policies.safety_access import require_ever_visible_target
+from baytain.policies.visible_names import get_visible_name
 from baytain.realtime.publishing import emit_profile_event, emit_user_event
 from baytain.schemas.common import PageQuery
 from baytain.schemas.photo_requests import PhotoRequestUpdateEvent
 from baytain.schemas.profile_cards import ProfileAccessEvent
-from baytain.serializers.profile_cards import get_visible_name
 
 
 def block_profile(actor: Actor, target_id: UUID) -> None:
@@ -31,10 +31,12 @@ def block_profile(actor: Actor, target_id: UUID) -> None:
 
     require_ever_visible_target(pair)
     _publish_change(actor.profile, target_id)
+    reverse_pair = load_pair(Actor(pair.target.user, pair.target), actor.profile.id)
     db.session.add(
         Block(
             blocker_profile_id=actor.profile.id,
             blocked_profile_id=target_id,
+            blocker_name=get_visible_name(reverse_pair),
             blocked_name=get_visible_name(pair),
         )
     )

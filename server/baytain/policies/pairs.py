@@ -6,6 +6,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Uuid, any_, bindparam, exists, func, select, text
+from sqlalchemy.orm import aliased
 
 from baytain.database import db
 from baytain.errors.common import NotFoundError
@@ -33,6 +34,8 @@ class Pair:
     last_declined_at: datetime | None
     is_blocked_by_actor: bool
     is_blocked_by_target: bool
+    # The name that the actor could see when a block of the pair was created.
+    target_name_at_block: str | None
     is_shortlisted: bool
     target_has_guardian: bool
     target_main_photo_id: UUID | None
@@ -47,6 +50,8 @@ class Pair:
 
 
 ACTOR_PROFILE_ID = bindparam("actor_profile_id", type_=Uuid())
+BLOCK_BY_ACTOR = aliased(Block, name="block_by_actor")
+BLOCK_BY_TARGET = aliased(Block, name="block_by_target")
 
 # Built once, because constructing this statement takes longer than executing it.
 PAIRS_STATEMENT = (
@@ -59,12 +64,11 @@ PAIRS_STATEMENT = (
         .where(Interest.from_profile_id == ACTOR_PROFILE_ID, Interest.to_profile_id == Profile.id)
         .correlate(Profile)
         .label("last_declined_at"),
-        exists()
-        .where(Block.blocker_profile_id == ACTOR_PROFILE_ID, Block.blocked_profile_id == Profile.id)
-        .label("is_blocked_by_actor"),
-        exists()
-        .where(Block.blocker_profile_id == Profile.id, Block.blocked_profile_id == ACTOR_PROFILE_ID)
-        .label("is_blocked_by_target"),
+        BLOCK_BY_ACTOR.id.is_not(None).label("is_blocked_by_actor"),
+        BLOCK_BY_TARGET.id.is_not(None).label("is_blocked_by_target"),
+        func.coalesce(BLOCK_BY_ACTOR.blocked_name, BLOCK_BY_TARGET.blocker_name).label(
+            "target_name_at_block"
+        ),
         exists()
         .where(
             ShortlistEntry.profile_id == ACTOR_PROFILE_ID,
@@ -95,6 +99,16 @@ PAIRS_STATEMENT = (
         (PhotoRequest.from_profile_id == ACTOR_PROFILE_ID)
         & (PhotoRequest.to_profile_id == Profile.id),
     )
+    .outerjoin(
+        BLOCK_BY_ACTOR,
+        (BLOCK_BY_ACTOR.blocker_profile_id == ACTOR_PROFILE_ID)
+        & (BLOCK_BY_ACTOR.blocked_profile_id == Profile.id),
+    )
+    .outerjoin(
+        BLOCK_BY_TARGET,
+        (BLOCK_BY_TARGET.blocker_profile_id == Profile.id)
+        & (BLOCK_BY_TARGET.blocked_profile_id == ACTOR_PROFILE_ID),
+    )
     .where(Profile.id == any_(build_id_array_parameter("target_ids")))
 )
 
@@ -113,6 +127,7 @@ def load_pairs(actor: Actor, target_ids: Iterable[UUID]) -> dict[UUID, Pair]:
             last_declined_at=row.last_declined_at,
             is_blocked_by_actor=row.is_blocked_by_actor,
             is_blocked_by_target=row.is_blocked_by_target,
+            target_name_at_block=row.target_name_at_block,
             is_shortlisted=row.is_shortlisted,
             target_has_guardian=row.target_has_guardian,
             target_main_photo_id=row.target_main_photo_id,

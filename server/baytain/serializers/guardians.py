@@ -7,6 +7,7 @@ from baytain.models.profiles import AccountStatus, Profile
 from baytain.operations.linked_candidates import CandidateSummary
 from baytain.policies.actors import Actor
 from baytain.policies.pairs import load_pairs
+from baytain.policies.visible_names import get_visible_name
 from baytain.schemas.guardians import (
     CandidateLink,
     GuardianActivityResponse,
@@ -17,7 +18,7 @@ from baytain.schemas.guardians import (
     LinkedGuardian,
 )
 from baytain.serializers.guardian_names import get_guardian_name
-from baytain.serializers.profile_cards import get_visible_name, serialize_photo
+from baytain.serializers.profile_cards import serialize_photo
 
 
 def serialize_guardian_links(

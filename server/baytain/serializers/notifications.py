@@ -3,9 +3,9 @@ from baytain.models.notifications import Notification
 from baytain.policies.actors import Actor
 from baytain.policies.pairs import Pair, load_pairs
 from baytain.policies.profile_access import ProfileAccess, get_profile_access
+from baytain.policies.visible_names import get_visible_name
 from baytain.schemas.notifications import NotificationResponse
 from baytain.serializers.guardian_names import get_guardian_name
-from baytain.serializers.profile_cards import get_visible_name
 
 
 def serialize_notifications(

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-import regex
 from sqlalchemy import select
 
 from baytain.database import db
@@ -8,13 +7,14 @@ from baytain.models.accounts import User
 from baytain.models.interests import Interest
 from baytain.models.photos import Photo
 from baytain.models.profile_options import PhotoVisibility
-from baytain.models.profiles import AccountStatus, Profile
+from baytain.models.profiles import Profile
 from baytain.models.value_tags import decode_value_mask
 from baytain.policies.interest_limits import get_cooldown_end
 from baytain.policies.pairs import Pair
 from baytain.policies.photo_access import PhotoAccess, get_photo_access
-from baytain.policies.profile_access import ProfileAccess, get_profile_access, is_target_locked
+from baytain.policies.profile_access import ProfileAccess, get_profile_access
 from baytain.policies.values_score import calculate_values_score
+from baytain.policies.visible_names import get_initial, get_visible_name
 from baytain.schemas.profile_cards import (
     FullProfileCard,
     InterestSummary,
@@ -24,8 +24,6 @@ from baytain.schemas.profile_cards import (
     UnavailableProfileCard,
 )
 from baytain.signed_urls import UrlClaims, create_signed_url
-
-INITIAL_PATTERN = regex.compile(r"\p{L}\p{M}*")
 
 
 def serialize_profile_card(pair: Pair) -> ProfileCard:
@@ -47,24 +45,6 @@ def serialize_profile_card(pair: Pair) -> ProfileCard:
                 display_name=get_visible_name(pair),
                 is_blocked=pair.is_blocked_by_actor,
             )
-
-
-def get_visible_name(pair: Pair) -> str | None:
-    """Return the target's last verified name, or its initial if the profile is locked.
-
-    A hidden profile keeps its name only in an existing thread; a deleted one never does.
-    """
-    is_hidden = get_profile_access(pair) is ProfileAccess.NONE and not pair.is_accepted
-    name = pair.target.last_verified_name
-    if name is None or is_hidden or pair.target.account_status is AccountStatus.DELETING:
-        return None
-    return get_initial(name) if is_target_locked(pair) else name
-
-
-def get_initial(display_name: str) -> str:
-    """Return the first letter of display_name with its combining marks."""
-    match = INITIAL_PATTERN.search(display_name)
-    return match[0] if match else ""
 
 
 def serialize_photo(photo_id: UUID, owner: Profile, viewer: User) -> SignedPhoto:

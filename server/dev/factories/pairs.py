@@ -61,6 +61,7 @@ def create_block(blocker: Profile, blocked: Profile) -> Block:
         Block(
             blocker_profile_id=blocker.id,
             blocked_profile_id=blocked.id,
+            blocker_name=blocker.display_name,
             blocked_name=blocked.display_name,
         )
     )

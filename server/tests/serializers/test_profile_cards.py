@@ -3,22 +3,8 @@ from uuid import uuid4
 import pytest
 
 from baytain.models.profile_options import PhotoVisibility
-from baytain.serializers.profile_cards import get_initial, serialize_photo
+from baytain.serializers.profile_cards import serialize_photo
 from dev.factories.members import create_candidate
-
-
-@pytest.mark.parametrize(
-    ("display_name", "expected_initial"),
-    [
-        ("O’Neil", "O"),
-        ("‘Aisha", "A"),
-        ("عائشہ", "ع"),
-        ("عَائشہ", "عَ"),
-        ("A\N{COMBINING MACRON}mina", "A\N{COMBINING MACRON}"),
-    ],
-)
-def test_initial_is_first_letter_with_its_combining_marks(display_name, expected_initial):
-    assert get_initial(display_name) == expected_initial
 
 
 @pytest.mark.parametrize(
