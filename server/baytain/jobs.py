@@ -12,6 +12,7 @@ from baytain.operations.interest_expiry import expire_interests
 from baytain.operations.orphaned_files import delete_orphaned_files
 from baytain.operations.sessions import delete_expired_sessions
 from baytain.operations.sign_in_codes import delete_expired_sign_in_codes
+from baytain.operations.submission_expiry import expire_submissions
 from baytain.operations.subscription_refresh import refresh_subscriptions
 
 Job = Callable[[], None]
@@ -20,6 +21,7 @@ INTERVAL_BY_JOB: dict[Job, timedelta] = {
     refresh_subscriptions: timedelta(minutes=5),
     purge_deleted_accounts: timedelta(hours=1),
     expire_interests: timedelta(hours=1),
+    expire_submissions: timedelta(hours=1),
     delete_expired_sign_in_codes: timedelta(hours=1),
     delete_expired_sessions: timedelta(hours=1),
     delete_orphaned_files: timedelta(days=1),

@@ -20,6 +20,7 @@ class SubmissionStatus(StrEnum):
     PENDING = auto()
     APPROVED = auto()
     REJECTED = auto()
+    EXPIRED = auto()
 
 
 class RejectReason(StrEnum):
@@ -41,7 +42,7 @@ class VerificationSubmission(Model):
     )
 
     profile_id: Mapped[UUID] = mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))
-    # Both files are erased, and their keys set to null, at decided_at.
+    # A decision or the expiry erases both files, sets their keys to null, and sets decided_at.
     id_image_key: Mapped[str | None] = mapped_column(unique=True)
     selfie_key: Mapped[str | None] = mapped_column(unique=True)
     status: Mapped[SubmissionStatus] = mapped_column(default=SubmissionStatus.PENDING)

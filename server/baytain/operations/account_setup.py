@@ -10,7 +10,7 @@ from baytain.realtime.publishing import emit_event
 from baytain.schemas.me import AccountUpdateEvent
 
 # Change this value when the terms, the privacy policy or a declaration's wording changes.
-CONSENT_VERSION = "2027-01"
+CONSENT_VERSION = "2027-01-08"
 
 
 def choose_role(user: User, role: Role, display_name: str | None = None) -> User:

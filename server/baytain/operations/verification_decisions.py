@@ -8,7 +8,12 @@ from baytain.models.accounts import User
 from baytain.models.audit import AuditAction
 from baytain.models.notifications import NotificationKind
 from baytain.models.profiles import Profile
-from baytain.models.verification import RejectReason, SubmissionStatus, VerificationStatus
+from baytain.models.verification import (
+    RejectReason,
+    SubmissionStatus,
+    VerificationStatus,
+    VerificationSubmission,
+)
 from baytain.operations.conversation_state import emit_conversation_updates
 from baytain.operations.notifications import send_notification
 from baytain.operations.own_verification import find_latest_submission
@@ -30,8 +35,7 @@ def approve_submission(reviewer: User, submission_id: UUID, request: DecisionReq
     if _is_replay(review, SubmissionStatus.APPROVED):
         return
     _validate_decision(review, request)
-    _close_submission(review, SubmissionStatus.APPROVED)
-    record_review_action(review, AuditAction.SUBMISSION_APPROVED)
+    _record_decision(review, SubmissionStatus.APPROVED, AuditAction.SUBMISSION_APPROVED)
 
     profile = review.profile
     profile.verification = VerificationStatus.VERIFIED
@@ -59,11 +63,22 @@ def reject_profile(reviewer: User, profile: Profile, reason: RejectReason) -> No
     if submission is not None and submission.status is SubmissionStatus.PENDING:
         review = Review(reviewer, submission, profile)
         submission.reason = reason
-        _close_submission(review, SubmissionStatus.REJECTED)
-        record_review_action(review, AuditAction.SUBMISSION_REJECTED)
+        _record_decision(review, SubmissionStatus.REJECTED, AuditAction.SUBMISSION_REJECTED)
     profile.verification = VerificationStatus.REJECTED
     profile.reject_reason = reason
     emit_profile_event(profile, AccountUpdateEvent())
+
+
+def close_submission(
+    submission: VerificationSubmission, status: SubmissionStatus, reviewer_id: UUID | None
+) -> None:
+    """Set the final status of submission, and erase its ID image and selfie after the commit."""
+    submission.status = status
+    submission.reviewer_id = reviewer_id
+    submission.decided_at = get_current_time()
+    storage_keys = (submission.id_image_key, submission.selfie_key)
+    delete_files_after_commit([key for key in storage_keys if key is not None])
+    submission.id_image_key = submission.selfie_key = None
 
 
 def _is_replay(review: Review, status: SubmissionStatus) -> bool:
@@ -77,11 +92,6 @@ def _validate_decision(review: Review, request: DecisionRequest) -> None:
         raise IdentityChangedError
 
 
-def _close_submission(review: Review, status: SubmissionStatus) -> None:
-    submission = review.submission
-    submission.status = status
-    submission.reviewer_id = review.reviewer.id
-    submission.decided_at = get_current_time()
-    storage_keys = (submission.id_image_key, submission.selfie_key)
-    delete_files_after_commit([key for key in storage_keys if key is not None])
-    submission.id_image_key = submission.selfie_key = None
+def _record_decision(review: Review, status: SubmissionStatus, action: AuditAction) -> None:
+    close_submission(review.submission, status, review.reviewer.id)
+    record_review_action(review, action)

@@ -26,5 +26,7 @@ class OwnVerification(Schema):
     stage: VerificationStage
     submitted_at: datetime | None
     files_erased_at: datetime | None = Field(description="Of the latest ID photo and selfie.")
-    reject_reason: RejectReason | None
+    reject_reason: RejectReason | None = Field(
+        description="Null in the rejected stage if the submission expired without a decision."
+    )
     reject_note: str | None
