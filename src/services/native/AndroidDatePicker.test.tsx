@@ -40,6 +40,12 @@ test('opens on the current value', () => {
   expect(getDialogOptions().value).toEqual(new Date(2000, 2, 1, 12));
 });
 
+test('allows a date before 1970', () => {
+  render(createPicker());
+
+  expect(getDialogOptions().minimumDate.getFullYear()).toBe(1900);
+});
+
 test('passes the calendar date to the latest onConfirm', () => {
   const onConfirm = jest.fn();
   render(createPicker());

@@ -5,6 +5,9 @@ import { toCalendarDate } from '../../utils/dates';
 import type { DatePickerProps } from '../types';
 import { toPickerDate } from './pickerDate';
 
+// Without a minimumDate, the library moves every earlier selection to 1 January 1970.
+const MINIMUM_DATE = '1900-01-01';
+
 /** Uses the imperative API: the library's component resets the selection when a callback changes. */
 export default function AndroidDatePicker({
   value,
@@ -22,6 +25,7 @@ export default function AndroidDatePicker({
     DateTimePickerAndroid.open({
       mode: 'date',
       value: toPickerDate(value ?? maximumDate),
+      minimumDate: toPickerDate(MINIMUM_DATE),
       maximumDate: toPickerDate(maximumDate),
       startOnYearSelection: value === null,
       positiveButton: { label: t('common.done') },
