@@ -1,8 +1,9 @@
 source 'https://rubygems.org'
 
-ruby ">= 2.6.10"
+# Expo's autolinking calls Enumerable#filter_map, which the Ruby 2.6 of macOS lacks.
+ruby '>= 2.7'
 
-# Exclude problematic versions of cocoapods and activesupport that causes build failures.
+# React Native's template excludes these versions, which fail the build.
 gem 'cocoapods', '>= 1.13', '!= 1.15.0', '!= 1.15.1'
 gem 'activesupport', '>= 6.1.7.5', '!= 7.1.0'
 gem 'xcodeproj', '< 1.26.0'
