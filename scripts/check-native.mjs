@@ -40,6 +40,18 @@ function assertEmpty(values, description) {
   }
 }
 
+/** Runs the command that settings.gradle and the Podfile run. */
+function listLinkedLibraries(platform) {
+  const { dependencies } = JSON.parse(
+    runCommand('expo-modules-autolinking', [
+      'react-native-config',
+      '--json',
+      `--platform=${platform}`,
+    ]),
+  );
+  return Object.keys(dependencies);
+}
+
 function checkAutolinking() {
   // The verify command exits with status 0 even when it finds duplicates.
   const { duplicates } = JSON.parse(
@@ -50,17 +62,17 @@ function checkAutolinking() {
     'Native libraries installed more than once',
   );
 
-  const { dependencies } = JSON.parse(runCommand('react-native', ['config']));
-  const libraries = Object.values(dependencies);
-  for (const platform of PLATFORMS) {
-    assertEmpty(
-      libraries
-        .filter(library => !library.platforms[platform])
-        .map(library => library.name),
-      `Native libraries that do not link on ${platform}`,
-    );
-  }
-  console.log(`autolinking: ${libraries.length} libraries on both platforms`);
+  const namesByPlatform = PLATFORMS.map(listLinkedLibraries);
+  const libraryNames = [...new Set(namesByPlatform.flat())];
+  assertEmpty(
+    libraryNames.filter(name =>
+      namesByPlatform.some(names => !names.includes(name)),
+    ),
+    'Native libraries that link on only one platform',
+  );
+  console.log(
+    `autolinking: ${libraryNames.length} libraries on both platforms`,
+  );
 }
 
 function checkCodegen(outputDirectory) {
