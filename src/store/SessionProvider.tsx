@@ -15,8 +15,10 @@ type Props = PropsWithChildren<{ fallback: ReactNode }>;
 export default function SessionProvider({ fallback, children }: Props) {
   const services = useServices();
   const [state, setState] = useState<SessionState | null>(null);
-  const [startupError, setStartupError] = useState<Error | null>(null);
-  const [manager] = useState(() => createSessionManager(services, setState));
+  const [error, setError] = useState<Error | null>(null);
+  const [manager] = useState(() =>
+    createSessionManager(services, setState, setError),
+  );
   const isSignedIn = state?.isSignedIn ?? false;
   const controls = useMemo(
     () => ({ isSignedIn, signIn: manager.signIn, signOut: manager.signOut }),
@@ -24,14 +26,14 @@ export default function SessionProvider({ fallback, children }: Props) {
   );
 
   useEffect(() => {
-    manager.restoreSession().catch(setStartupError);
+    manager.restoreSession().catch(setError);
     return () => {
       manager.stopSession();
     };
   }, [manager]);
 
-  if (startupError !== null) {
-    throw startupError;
+  if (error !== null) {
+    throw error;
   }
   if (state === null) {
     return fallback;

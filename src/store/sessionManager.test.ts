@@ -18,6 +18,7 @@ jest.mock('../api/httpClient');
 jest.mock('../services/socketConnection');
 
 let manager;
+let onError;
 let server;
 let services;
 let sessionState;
@@ -38,7 +39,12 @@ beforeEach(async () => {
   createHttpClient.mockReturnValue(server.httpClient);
   createSocketConnection.mockReturnValue(server.socket);
   services = createFakeServices({ push: { unregister: jest.fn() } });
-  manager = createSessionManager(services, state => (sessionState = state));
+  onError = jest.fn();
+  manager = createSessionManager(
+    services,
+    state => (sessionState = state),
+    onError,
+  );
   await manager.signIn('candidate-token');
   await fetchMe();
   sessionState.store.dispatch(writeQueued({ type: 'submitReport', args: {} }));
@@ -77,6 +83,15 @@ test('sign-out disconnects the socket', async () => {
   await manager.signOut();
 
   expect(server.socket.disconnect).toHaveBeenCalled();
+});
+
+test('sign-out reports a keychain error', async () => {
+  const error = new Error('Keychain is unavailable');
+  jest.spyOn(services.tokenStorage, 'deleteToken').mockRejectedValueOnce(error);
+
+  await manager.signOut();
+
+  expect(onError).toHaveBeenCalledWith(error);
 });
 
 test('the next account starts with an empty outbox', async () => {

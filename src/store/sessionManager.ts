@@ -17,6 +17,7 @@ type SessionManager = {
 export function createSessionManager(
   { apiUrl, push, tokenStorage }: Services,
   onChange: (state: SessionState | null) => void,
+  onError: (error: Error) => void,
 ): SessionManager {
   let session: Session | null = null;
 
@@ -52,11 +53,16 @@ export function createSessionManager(
     await restoreSession();
   }
 
-  async function signOut(): Promise<void> {
-    onChange(null);
+  async function eraseSession(): Promise<void> {
     await stopSession();
     await tokenStorage.deleteToken();
-    await Promise.all([push?.unregister(), restoreSession()]);
+    await restoreSession();
+  }
+
+  async function signOut(): Promise<void> {
+    // This unmounts every screen, so no caller could display a storage error.
+    onChange(null);
+    await Promise.all([eraseSession().catch(onError), push?.unregister()]);
   }
 
   return { restoreSession, stopSession, signIn, signOut };
