@@ -7,6 +7,7 @@ const nativeLibraryImports = {
   group: [
     '@react-native-community/blur',
     '@react-native-community/datetimepicker',
+    'expo-file-system',
     'expo-screen-capture',
     'react-native-image-picker',
     'react-native-keychain',

@@ -1,11 +1,5 @@
-import type { Permissions, PermissionStatus } from '../../src/services/types';
+import type { Permissions } from '../../src/services/types';
 import { showErrorToast } from '../../src/utils/toast';
-
-const statusesByState: Record<PermissionState, PermissionStatus> = {
-  granted: 'granted',
-  prompt: 'requestable',
-  denied: 'denied',
-};
 
 /** A file input needs no permission, so `photoLibrary` is always granted. */
 export const browserPermissions: Permissions = {
@@ -14,7 +8,7 @@ export const browserPermissions: Permissions = {
       return 'granted';
     }
     const { state } = await navigator.permissions.query({ name });
-    return statusesByState[state];
+    return state === 'granted' ? 'granted' : 'denied';
   },
 
   async requestPermission(name) {

@@ -9,11 +9,11 @@ import { applyStoredFontScale } from './fontScale';
 import { mountSignInCodeNotice } from './signInCodeNotice';
 
 const apiUrl: string = import.meta.env.VITE_API_URL ?? 'http://127.0.0.1:8000';
-const fakes = {
+const services = {
+  ...createBrowserServices(apiUrl),
   push: new FakePushService(),
   billing: new FakeBillingService(),
 };
-const services = { ...createBrowserServices(apiUrl), ...fakes };
 const direction = services.layoutDirection.getDirection();
 
 function Preview() {

@@ -1,4 +1,4 @@
-import type { ComponentType, PropsWithChildren, Ref } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { LayoutDirection } from '../i18n/languages';
 
@@ -31,7 +31,7 @@ export type ImagePicker = {
 
 export type PermissionName = 'camera' | 'photoLibrary';
 
-export type PermissionStatus = 'granted' | 'requestable' | 'denied';
+export type PermissionStatus = 'granted' | 'denied';
 
 export type Permissions = {
   checkPermission(name: PermissionName): Promise<PermissionStatus>;
@@ -48,7 +48,7 @@ export type DatePickerProps = {
   onCancel(): void;
 };
 
-export type BlurViewProps = PropsWithChildren<{ style?: StyleProp<ViewStyle> }>;
+export type BlurViewProps = { style?: StyleProp<ViewStyle> };
 
 /** Capture stays prevented until every `key` passed to preventCapture is allowed again. */
 export type ScreenCaptureProtection = {

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
 import type { BlurViewProps } from '../types';
 
-export default function NativeBlurView({ children, style }: BlurViewProps) {
-  // Android's BlurView disables pointer events, so children are its siblings.
+export default function NativeBlurView({ style }: BlurViewProps) {
   return (
     <View style={[styles.container, style]}>
       <BlurView
@@ -14,7 +13,6 @@ export default function NativeBlurView({ children, style }: BlurViewProps) {
         reducedTransparencyFallbackColor={colors.coverScrim}
         style={StyleSheet.absoluteFill}
       />
-      {children}
     </View>
   );
 }

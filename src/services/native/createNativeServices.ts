@@ -11,7 +11,7 @@ import { layoutDirection } from './layoutDirection';
 import { deleteLocalImage } from './localImage';
 import NativeBlurView from './NativeBlurView';
 import NativeCameraView from './NativeCameraView';
-import { createPermissions } from './permissions';
+import { permissions } from './permissions';
 import { tokenStorage } from './tokenStorage';
 
 /** Omits `push` and `billing`, which the entry point adds when it has an implementation. */
@@ -22,7 +22,7 @@ export function createNativeServices(apiUrl: string): Services {
     CameraView: NativeCameraView,
     imagePicker,
     deleteLocalImage,
-    permissions: createPermissions(),
+    permissions,
     DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
     BlurView: NativeBlurView,
     async shareText(text) {

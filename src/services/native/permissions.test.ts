@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { check, openSettings, request } from 'react-native-permissions';
-import { createPermissions } from './permissions';
+import { permissions } from './permissions';
 
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
@@ -20,57 +20,33 @@ test.each([
 ])('on %s, %s requests %s', async (platform, name, expectedPermission) => {
   jest.replaceProperty(Platform, 'OS', platform);
 
-  await createPermissions().requestPermission(name);
+  await permissions.requestPermission(name);
 
   expect(request).toHaveBeenCalledWith(expectedPermission);
 });
 
-test.each(['checkPermission', 'requestPermission'])(
-  "%s always grants Android's photo picker",
-  async methodName => {
-    expect(await createPermissions()[methodName]('photoLibrary')).toBe(
-      'granted',
-    );
-  },
-);
+describe.each([
+  ['checkPermission', check],
+  ['requestPermission', request],
+])('%s', (methodName, libraryFunction) => {
+  test("always grants Android's photo picker", async () => {
+    expect(await permissions[methodName]('photoLibrary')).toBe('granted');
+  });
 
-test.each([
-  ['granted', 'granted'],
-  ['limited', 'granted'],
-  ['denied', 'requestable'],
-  ['blocked', 'denied'],
-  ['unavailable', 'denied'],
-])('maps the check result %s to %s', async (result, expectedStatus) => {
-  check.mockResolvedValue(result);
+  test.each([
+    ['granted', 'granted'],
+    ['limited', 'granted'],
+    ['denied', 'denied'],
+    ['blocked', 'denied'],
+    ['unavailable', 'denied'],
+  ])('maps %s to %s', async (nativeStatus, expectedStatus) => {
+    libraryFunction.mockResolvedValue(nativeStatus);
 
-  expect(await createPermissions().checkPermission('camera')).toBe(
-    expectedStatus,
-  );
-});
-
-test.each([
-  ['granted', 'granted'],
-  ['limited', 'granted'],
-  ['denied', 'denied'],
-  ['blocked', 'denied'],
-])('maps the request result %s to %s', async (result, expectedStatus) => {
-  request.mockResolvedValue(result);
-
-  expect(await createPermissions().requestPermission('camera')).toBe(
-    expectedStatus,
-  );
-});
-
-test('a denied permission stays denied on the next check', async () => {
-  const permissions = createPermissions();
-
-  await permissions.requestPermission('camera');
-
-  expect(await permissions.checkPermission('camera')).toBe('denied');
+    expect(await permissions[methodName]('camera')).toBe(expectedStatus);
+  });
 });
 
 test('detects a permission granted in Settings after a denial', async () => {
-  const permissions = createPermissions();
   await permissions.requestPermission('camera');
 
   check.mockResolvedValue('granted');
@@ -78,17 +54,8 @@ test('detects a permission granted in Settings after a denial', async () => {
   expect(await permissions.checkPermission('camera')).toBe('granted');
 });
 
-test('a denied permission is requestable after Settings was opened', async () => {
-  const permissions = createPermissions();
-  await permissions.requestPermission('camera');
-
-  await permissions.openSettings();
-
-  expect(await permissions.checkPermission('camera')).toBe('requestable');
-});
-
 test("opens the app's page in Settings", async () => {
-  await createPermissions().openSettings();
+  await permissions.openSettings();
 
   expect(openSettings).toHaveBeenCalledWith('application');
 });
