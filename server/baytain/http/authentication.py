@@ -49,7 +49,7 @@ def authenticate_request() -> None:
         raise InvalidSessionError
     g.auth_session = authenticate_token(authorization.token)
     if access_level is AccessLevel.ACTIVE_ACCOUNT:
-        require_active_account(get_current_user())
+        require_active_account(get_current_user().status)
 
 
 def get_current_session() -> AuthSession:

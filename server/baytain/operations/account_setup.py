@@ -36,7 +36,7 @@ def set_language(user: User, language: Language) -> None:
 
 
 def _assign_role(user: User, role: Role, display_name: str | None) -> None:
-    require_active_account(user)
+    require_active_account(user.status)
     if user.role is not None:
         raise RoleAlreadyChosenError
     user.role = role

@@ -20,7 +20,7 @@ from baytain.policies.chat_access import (
     load_participants,
 )
 from baytain.policies.pairs import load_pairs
-from baytain.realtime.publishing import emit_event
+from baytain.realtime.publishing import emit_event, emit_session_event
 from baytain.schemas.chat import (
     ConversationClosedEvent,
     ConversationUpdateEvent,
@@ -40,7 +40,7 @@ def update_conversation_closure(profile: Profile, other_profile_id: UUID | None 
     other_ids = [conversation.get_other_profile_id(profile.id) for conversation in conversations]
     pairs = load_pairs(Actor(profile.user, profile), other_ids)
     for conversation, own_side, other_side in _load_sides(profile, conversations):
-        is_deleted = AccountStatus.DELETING in (own_side.user.status, other_side.user.status)
+        is_deleted = AccountStatus.DELETING in (own_side.status, other_side.status)
         is_closed = is_deleted or pairs[other_side.profile_id].is_blocked
         if conversation.closed != is_closed or is_deleted:
             conversation.closed = is_closed
@@ -78,7 +78,7 @@ def add_guardian_access_notices(profile: Profile, is_started: bool) -> None:
         event = NewMessageEvent(
             interest_id=conversation.interest_id, message=MessageResponse.model_validate(notice)
         )
-        emit_event(own_side.reader_ids + other_side.reader_ids, event)
+        emit_session_event(own_side.reader_session_ids + other_side.reader_session_ids, event)
         _emit_state(ConversationUpdateEvent, conversation, own_side, other_side)
 
 
@@ -109,13 +109,14 @@ def _emit_state(
 ) -> None:
     """Emit to each reader the state of conversation from that reader's side."""
     for own_side, other_side in permutations(sides):
-        for reader_id in own_side.reader_ids:
+        for session_id in own_side.reader_session_ids:
+            is_guardian = session_id in own_side.guardian_session_ids
             restriction = get_send_restriction(
-                sides, is_closed=conversation.closed, is_guardian=reader_id != own_side.user.id
+                sides, is_closed=conversation.closed, is_guardian=is_guardian
             )
             event = event_type(
                 interest_id=conversation.interest_id,
                 profile_id=own_side.profile_id,
                 state=serialize_chat_state(own_side, other_side, restriction),
             )
-            emit_event([reader_id], event)
+            emit_session_event([session_id], event)

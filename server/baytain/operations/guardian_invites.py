@@ -76,7 +76,7 @@ def generate_invite_code() -> str:
 def redeem_invite(guardian: User, request: RedeemInviteRequest) -> tuple[GuardianLink, Profile]:
     """Activate the invite with request.code. After an error, the invite stays open."""
     # The lock serializes both the attempt count and the candidate count of guardian.
-    require_active_account(lock_row(User, guardian.id))
+    require_active_account(lock_row(User, guardian.id).status)
     _require_remaining_attempts(guardian)
     try:
         link, profile = _lock_open_invite(guardian, request.code)

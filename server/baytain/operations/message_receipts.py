@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import func, update
+from sqlalchemy import func, select, update
 
 from baytain.clock import get_current_time
 from baytain.database import db
@@ -10,15 +10,19 @@ from baytain.errors.common import NotFoundError
 from baytain.models.accounts import User
 from baytain.models.chat import Conversation, Message
 from baytain.models.profiles import AccountStatus
-from baytain.operations.conversation_state import lock_conversations
+from baytain.operations.locks import lock_row
 from baytain.operations.unread_messages import (
     ReceiptColumn,
-    count_unread_messages,
+    count_unread_thread_messages,
     load_last_undelivered_messages,
 )
-from baytain.policies.actors import Actor
-from baytain.policies.chat_access import Participant, load_participants
-from baytain.realtime.publishing import emit_event
+from baytain.policies.actors import SocketActor
+from baytain.policies.chat_access import (
+    Participant,
+    build_participation_condition,
+    load_participants,
+)
+from baytain.realtime.publishing import emit_event, emit_session_event
 from baytain.schemas.chat import (
     MessageDeliveredEvent,
     MessageReadEvent,
@@ -37,10 +41,10 @@ class Receipt:
     sequence_number: int
 
 
-def mark_messages_delivered(actor: Actor, request: ReceiptRequest) -> None:
+def mark_messages_delivered(actor: SocketActor, request: ReceiptRequest) -> None:
     receipt = _lock_receipt(actor, request)
     if _store_receipt(receipt, Message.delivered_at):
-        emit_event(receipt.sender.reader_ids, _build_delivered_event(receipt))
+        emit_session_event(receipt.sender.reader_session_ids, _build_delivered_event(receipt))
 
 
 def emit_undelivered_messages(user: User) -> None:
@@ -57,26 +61,30 @@ def emit_undelivered_messages(user: User) -> None:
         emit_event([user.id], event)
 
 
-def mark_messages_read(actor: Actor, request: ReceiptRequest) -> None:
+def mark_messages_read(actor: SocketActor, request: ReceiptRequest) -> None:
     receipt = _lock_receipt(actor, request)
     is_changed = _store_receipt(receipt, Message.read_at)
-    conversation_id = receipt.conversation.id
     event = MessageReadEvent(
         **dict(_build_delivered_event(receipt)),
-        unread_count=count_unread_messages(actor, [conversation_id])[conversation_id],
+        unread_count=count_unread_thread_messages(actor.profile_id, receipt.conversation.id),
     )
-    # Each device of the reader clears its unread badges on this event.
-    emit_event([actor.user.id, *(receipt.sender.reader_ids if is_changed else [])], event)
+    # Each device of the recipient clears its unread badges on this event.
+    emit_event([actor.user_id], event)
+    if is_changed:
+        emit_session_event(receipt.sender.reader_session_ids, event)
 
 
-def _lock_receipt(actor: Actor, request: ReceiptRequest) -> Receipt:
-    conversations = lock_conversations(
-        [actor.profile], Conversation.interest_id == request.interest_id
+def _lock_receipt(actor: SocketActor, request: ReceiptRequest) -> Receipt:
+    conversation_id = db.session.scalar(
+        select(Conversation.id).where(
+            Conversation.interest_id == request.interest_id,
+            build_participation_condition(actor.profile_id),
+        )
     )
-    if not conversations:
+    if conversation_id is None:
         raise NotFoundError
-    [conversation] = conversations
-    sender_id = conversation.get_other_profile_id(actor.profile.id)
+    conversation = lock_row(Conversation, conversation_id)
+    sender_id = conversation.get_other_profile_id(actor.profile_id)
     return Receipt(
         conversation,
         sender=load_participants([sender_id])[sender_id],
@@ -95,7 +103,7 @@ def _store_receipt(receipt: Receipt, receipt_column: ReceiptColumn) -> bool:
         update(Message)
         .where(
             Message.conversation_id == receipt.conversation.id,
-            Message.sender_user_id == receipt.sender.user.id,
+            Message.sender_user_id == receipt.sender.user_id,
             Message.sequence_number <= receipt.sequence_number,
             Message.body.is_not(None),
             receipt_column.is_(None),
@@ -109,6 +117,6 @@ def _build_delivered_event(receipt: Receipt) -> MessageDeliveredEvent:
     return MessageDeliveredEvent(
         interest_id=receipt.conversation.interest_id,
         conversation_id=receipt.conversation.id,
-        sender_user_id=receipt.sender.user.id,
+        sender_user_id=receipt.sender.user_id,
         sequence_number=receipt.sequence_number,
     )

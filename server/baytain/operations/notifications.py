@@ -13,6 +13,7 @@ from baytain.operations.notification_preferences import get_disabled_categories
 from baytain.operations.push import send_push
 from baytain.pagination import Page, build_capped_count, fetch_page
 from baytain.policies.actors import list_acting_user_ids
+from baytain.policies.chat_access import Participant
 from baytain.policies.notification_delivery import (
     CATEGORY_BY_KIND,
     KINDS_SHARED_WITH_GUARDIANS,
@@ -53,11 +54,11 @@ def send_notification(
             send_push(db.session.get_one(User, user_id), category, notification.id)
 
 
-def send_message_push(user: User) -> None:
+def send_message_push(recipient: Participant) -> None:
     """Announce a chat message by push only: the Chats tab has its own unread badge."""
     category = NotificationCategory.MESSAGES
-    if user.push_token is not None and category not in get_disabled_categories(user.id):
-        send_push(user, category, notification_id=None)
+    if recipient.push_token and category not in get_disabled_categories(recipient.user_id):
+        send_push(recipient, category, notification_id=None)
 
 
 def delete_notifications(

@@ -11,6 +11,7 @@ from baytain.models.accounts import AuthSession, User
 from baytain.models.notifications import NotificationCategory
 from baytain.models.profiles import AccountStatus
 from baytain.operations.locks import acquire_advisory_lock, lock_row, lock_rows
+from baytain.policies.chat_access import Participant
 from baytain.translations import TranslatedText
 
 PUSH_TITLE = TranslatedText(en="Baytain", ar="بيتين", ur="بیتین")
@@ -44,7 +45,9 @@ PUSH_BODY_BY_CATEGORY = {
 }
 
 
-def send_push(user: User, category: NotificationCategory, notification_id: UUID | None) -> None:
+def send_push(
+    user: User | Participant, category: NotificationCategory, notification_id: UUID | None
+) -> None:
     """Send the text of category to the device of user, if any, after the commit."""
     push_sender = get_adapters().push_sender
     if push_sender is None or user.push_token is None or user.status is not AccountStatus.ACTIVE:

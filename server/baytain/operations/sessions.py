@@ -1,6 +1,6 @@
 """Session tokens. A token is a JWT that refers to a revocable AuthSession row."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
@@ -10,28 +10,29 @@ from sqlalchemy.orm import joinedload
 from baytain.clock import get_current_time
 from baytain.context import derive_key
 from baytain.database import commit_transaction, db
-from baytain.errors.common import AccountBlockedError, InvalidSessionError
+from baytain.errors.common import AccountBlockedError, InvalidSessionError, PermissionDeniedError
 from baytain.models.accounts import AuthSession, SocketConnection, User
 from baytain.models.profiles import AccountStatus, Profile
 from baytain.operations.due_rows import process_due_rows
+from baytain.policies.actors import SocketActor
 from baytain.realtime.publishing import disconnect_socket
 
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
 ACTIVITY_WRITE_INTERVAL = timedelta(minutes=15)
 JWT_ALGORITHM = "HS256"
 
-USER_LOADER = joinedload(AuthSession.user, innerjoin=True)
 SESSION_BY_ID_STATEMENT = (
     select(AuthSession)
     .where(AuthSession.id == bindparam("id"))
-    .options(USER_LOADER.joinedload(User.profile))
+    .options(joinedload(AuthSession.user, innerjoin=True).joinedload(User.profile))
 )
+# Every message executes this, so it loads no models.
 SESSION_BY_SOCKET_STATEMENT = (
-    select(AuthSession)
-    .join(SocketConnection)
+    select(AuthSession.id, AuthSession.last_used_at, User.id, User.status, Profile.id)
+    .join_from(SocketConnection, AuthSession)
+    .join(AuthSession.user)
+    .outerjoin(User.profile)
     .where(SocketConnection.socket_id == bindparam("socket_id"))
-    # Every message executes this. A handler that reads another column loads it on access.
-    .options(USER_LOADER.load_only(User.status).joinedload(User.profile).load_only(Profile.user_id))
 )
 
 
@@ -52,15 +53,29 @@ def authenticate_token(token: str) -> AuthSession:
         claims = jwt.decode(token, _load_signing_key(), [JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise InvalidSessionError from error
-    return _resume_session(db.session.scalar(SESSION_BY_ID_STATEMENT, {"id": UUID(claims["jti"])}))
+    auth_session = db.session.scalar(SESSION_BY_ID_STATEMENT, {"id": UUID(claims["jti"])})
+    if auth_session is None:
+        raise InvalidSessionError
+    _resume_session(auth_session.id, auth_session.last_used_at, auth_session.user.status)
+    return auth_session
 
 
-def authenticate_socket(socket_id: str) -> AuthSession:
-    return _resume_session(db.session.scalar(SESSION_BY_SOCKET_STATEMENT, {"socket_id": socket_id}))
+def authenticate_socket(socket_id: str) -> SocketActor:
+    """Require that socket_id belongs to an active candidate. Other sockets only receive."""
+    connection = db.session.connection()
+    row = connection.execute(SESSION_BY_SOCKET_STATEMENT, {"socket_id": socket_id}).first()
+    if row is None:
+        raise InvalidSessionError
+    session_id, last_used_at, user_id, status, profile_id = row
+    _resume_session(session_id, last_used_at, status)
+    require_active_account(status)
+    if profile_id is None:
+        raise PermissionDeniedError
+    return SocketActor(user_id, profile_id)
 
 
-def require_active_account(user: User) -> None:
-    if user.status is not AccountStatus.ACTIVE:
+def require_active_account(status: AccountStatus) -> None:
+    if status is not AccountStatus.ACTIVE:
         raise AccountBlockedError
 
 
@@ -100,24 +115,19 @@ def _revoke_sessions(condition: ColumnElement[bool]) -> None:
     db.session.execute(delete(AuthSession).where(condition))
 
 
-def _resume_session(auth_session: AuthSession | None) -> AuthSession:
-    if auth_session is None or auth_session.user.status is AccountStatus.DELETING:
-        raise InvalidSessionError
-    idle_duration = get_current_time() - auth_session.last_used_at
-    if idle_duration >= SESSION_IDLE_TIMEOUT:
+def _resume_session(session_id: UUID, last_used_at: datetime, status: AccountStatus) -> None:
+    idle_duration = get_current_time() - last_used_at
+    if status is AccountStatus.DELETING or idle_duration >= SESSION_IDLE_TIMEOUT:
         raise InvalidSessionError
     if idle_duration >= ACTIVITY_WRITE_INTERVAL:
-        _record_activity(auth_session)
-    return auth_session
+        _record_activity(session_id)
 
 
-def _record_activity(auth_session: AuthSession) -> None:
+def _record_activity(session_id: UUID) -> None:
     # Each row is committed alone, so that its lock cannot violate the operation's lock order.
     now = get_current_time()
-    db.session.execute(
-        update(AuthSession).where(AuthSession.id == auth_session.id).values(last_used_at=now)
-    )
+    db.session.execute(update(AuthSession).filter_by(id=session_id).values(last_used_at=now))
     commit_transaction()
-    if auth_session.user.profile is not None:
-        auth_session.user.profile.last_active_at = now
-        commit_transaction()
+    user_id = select(AuthSession.user_id).filter_by(id=session_id).scalar_subquery()
+    db.session.execute(update(Profile).filter_by(user_id=user_id).values(last_active_at=now))
+    commit_transaction()

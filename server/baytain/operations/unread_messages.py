@@ -51,6 +51,12 @@ def count_unread_messages(actor: Actor, conversation_ids: list[UUID]) -> dict[UU
     return dict(db.session.execute(_select_unread_counts(), parameters).all())
 
 
+def count_unread_thread_messages(profile_id: UUID, conversation_id: UUID) -> int:
+    parameters = {"profile_id": profile_id, "conversation_ids": [conversation_id]}
+    _, unread_count = db.session.execute(_select_unread_counts(), parameters).one()
+    return unread_count
+
+
 def get_receipts(pair: Pair, conversation: Conversation) -> ChatReceipts:
     own_user_id, other_user_id = pair.actor.profile.user_id, pair.target.user_id
     outgoing_delivered, outgoing_read, incoming_read = db.session.execute(

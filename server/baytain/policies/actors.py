@@ -26,6 +26,14 @@ class Actor:
         return self.user.id != self.profile.user_id
 
 
+@dataclass(frozen=True)
+class SocketActor:
+    """The candidate who emitted a socket event."""
+
+    user_id: UUID
+    profile_id: UUID
+
+
 def resolve_actor(user: User, acting_profile_id: UUID | None) -> Actor:
     """Resolve a candidate to their own profile, and a guardian to acting_profile_id."""
     if acting_profile_id is None:

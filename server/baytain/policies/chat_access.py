@@ -12,7 +12,6 @@ from sqlalchemy import (
     func,
     select,
 )
-from sqlalchemy.orm import load_only
 
 from baytain.database import db
 from baytain.errors.chat import (
@@ -21,7 +20,7 @@ from baytain.errors.chat import (
     GuardianChatAccessError,
 )
 from baytain.errors.common import NotFoundError
-from baytain.models.accounts import User
+from baytain.models.accounts import AuthSession, Language, User
 from baytain.models.chat import Conversation
 from baytain.models.interests import Interest
 from baytain.models.profiles import AccountStatus, Profile
@@ -44,23 +43,28 @@ class Participant:
     """One side of a conversation."""
 
     profile_id: UUID
-    user: User
+    user_id: UUID
+    status: AccountStatus
+    language: Language
+    push_token: str | None
     is_verified: bool
-    # Empty unless the candidate allows their guardians to read.
-    allowed_guardian_ids: list[UUID]
+    own_session_ids: list[UUID]
+    # False and empty unless the candidate allows their guardians to read.
+    has_allowed_guardian: bool
+    guardian_session_ids: list[UUID]
 
     @property
     def is_account_active(self) -> bool:
-        return self.user.status is AccountStatus.ACTIVE
+        return self.status is AccountStatus.ACTIVE
 
     @property
     def can_guardian_read(self) -> bool:
-        return self.is_account_active and bool(self.allowed_guardian_ids)
+        return self.is_account_active and self.has_allowed_guardian
 
     @property
-    def reader_ids(self) -> list[UUID]:
-        """The users on this side who may receive the conversation's events."""
-        return [self.user.id, *self.allowed_guardian_ids] if self.is_account_active else []
+    def reader_session_ids(self) -> list[UUID]:
+        """The sessions on this side that may receive the conversation's events."""
+        return self.own_session_ids + self.guardian_session_ids if self.is_account_active else []
 
 
 @dataclass(frozen=True)
@@ -72,33 +76,37 @@ class Thread:
     conversation: Conversation | None
 
 
-# Built once, because every message executes it.
+ALLOWED_GUARDIAN_IDS = (
+    select_guardian_ids(Profile.id).where(Profile.guardian_chat_access).correlate(Profile)
+)
+OWN_SESSION_IDS = select(AuthSession.id).where(AuthSession.user_id == Profile.user_id)
+GUARDIAN_SESSION_IDS = ALLOWED_GUARDIAN_IDS.with_only_columns(AuthSession.id).where(
+    AuthSession.user_id == User.id
+)
+# The fields of Participant, in order. Every message executes this, so it loads no models.
 PARTICIPANTS_STATEMENT = (
     select(
-        User,
         Profile.id,
-        Profile.verification,
-        func.array(
-            select_guardian_ids(Profile.id)
-            .where(Profile.guardian_chat_access)
-            .correlate(Profile)
-            .scalar_subquery()
-        ),
+        Profile.user_id,
+        User.status,
+        User.language,
+        User.push_token,
+        Profile.verification == VerificationStatus.VERIFIED,
+        func.array(OWN_SESSION_IDS.scalar_subquery()),
+        ALLOWED_GUARDIAN_IDS.exists(),
+        func.array(GUARDIAN_SESSION_IDS.scalar_subquery()),
     )
-    .join(User.profile)
-    .options(load_only(User.status, User.push_token, User.language))
+    .join(Profile.user)
     .where(Profile.id == any_(build_id_array_parameter("profile_ids")))
 )
 
 
 def load_participants(profile_ids: Iterable[UUID]) -> dict[UUID, Participant]:
-    rows = db.session.execute(PARTICIPANTS_STATEMENT, {"profile_ids": list(profile_ids)})
-    return {
-        profile_id: Participant(
-            profile_id, user, verification is VerificationStatus.VERIFIED, guardian_ids
-        )
-        for user, profile_id, verification, guardian_ids in rows
-    }
+    # The connection, unlike the session, does not flush pending changes.
+    db.session.flush()
+    parameters = {"profile_ids": list(profile_ids)}
+    rows = db.session.connection().execute(PARTICIPANTS_STATEMENT, parameters)
+    return {row.id: Participant(*row) for row in rows}
 
 
 def build_participation_condition(

@@ -14,7 +14,7 @@ from baytain.errors.common import ApiError, InvalidSessionError
 from baytain.errors.unhandled import convert_unhandled_exception
 from baytain.operations import sessions
 from baytain.operations.message_receipts import emit_undelivered_messages
-from baytain.policies.actors import Actor, resolve_actor
+from baytain.policies.actors import SocketActor
 from baytain.realtime.publishing import get_room_name, socketio
 from baytain.schemas.common import ClientEvent, EmptyResponse, Schema
 from baytain.serializers.errors import serialize_api_error, serialize_validation_error
@@ -35,18 +35,13 @@ def register_connection_handlers() -> None:
 
 
 def register_event_handler(
-    event_type: type[EventType], handler: Callable[[Actor, EventType], Schema | None]
+    event_type: type[EventType], handler: Callable[[SocketActor, EventType], Schema | None]
 ) -> None:
-    """Acknowledge each event_type with {"data": handler's result} or {"error": ErrorResponse}.
-
-    The actor is always a candidate: a guardian's socket only receives.
-    """
+    """Acknowledge each event_type with {"data": handler's result} or {"error": ErrorResponse}."""
 
     def handle_event(payload: object = None, *_extra_arguments: object) -> Acknowledgement:
         try:
-            user = sessions.authenticate_socket(_get_socket_id()).user
-            sessions.require_active_account(user)
-            actor = resolve_actor(user, acting_profile_id=None)
+            actor = sessions.authenticate_socket(_get_socket_id())
             result = handler(actor, event_type.model_validate(payload)) or EmptyResponse()
             commit_transaction()
             return {"data": result.model_dump(mode="json")}
@@ -86,7 +81,7 @@ def _register_socket(token: str) -> None:
     auth_session = sessions.authenticate_token(token)
     sessions.add_socket_connection(auth_session, _get_socket_id())
     commit_transaction()
-    join_room(get_room_name(auth_session.user_id))
+    join_room(get_room_name(auth_session.id))
     # After joining, so that each message is either found here or emitted live.
     emit_undelivered_messages(auth_session.user)
     commit_transaction()

@@ -2,9 +2,14 @@
 
 import pytest
 
+from baytain.database import commit_transaction, db
+from baytain.operations.sessions import authenticate_token
+from baytain.realtime.publishing import emit_event
+from baytain.schemas.me import AccountUpdateEvent
 from dev.factories.members import create_guardian, create_guardian_link, create_staff
 from dev.factories.pairs import create_conversation
 from tests.support.chat import list_stored_messages, send_message
+from tests.support.clients import create_token
 
 
 @pytest.fixture
@@ -65,6 +70,46 @@ def test_no_message_passes_between_open_sockets(
 
     assert list_stored_messages() == []
     assert [socket.list_payloads("message:new") for socket in sockets] == [[], []]
+
+
+def revoke_session_without_disconnect(token):
+    """Simulate a revocation on another worker while Redis is unreachable."""
+    db.session.delete(authenticate_token(token))
+    db.session.commit()
+
+
+@pytest.mark.parametrize("role", ["candidate", "guardian"])
+def test_message_skips_revoked_session(
+    test_client, female_candidate, male_candidate, conversation, role
+):
+    female_candidate.guardian_chat_access = True
+    reader = create_guardian(female_candidate) if role == "guardian" else female_candidate
+    tokens = [create_token(reader) for _ in range(2)]
+    sockets = [test_client.connect_socket(token=token) for token in tokens]
+    revoke_session_without_disconnect(tokens[0])
+
+    send_message(test_client.connect_socket(male_candidate), conversation)
+
+    assert [socket.list_event_names() for socket in sockets] == [[], ["message:new"]]
+
+
+def test_user_event_skips_revoked_session(test_client, female_candidate):
+    tokens = [create_token(female_candidate) for _ in range(2)]
+    sockets = [test_client.connect_socket(token=token) for token in tokens]
+    revoke_session_without_disconnect(tokens[0])
+
+    emit_event([female_candidate.user_id], AccountUpdateEvent())
+    commit_transaction()
+
+    assert [socket.list_event_names() for socket in sockets] == [[], ["account:update"]]
+
+
+def test_revoked_session_cannot_send_message(test_client, female_candidate, conversation):
+    token = create_token(female_candidate)
+    socket = test_client.connect_socket(token=token)
+    revoke_session_without_disconnect(token)
+
+    assert send_message(socket, conversation)["error"]["code"] == "invalid_session"
 
 
 def test_deletion_disconnects_every_socket_of_account(test_client, female_candidate):

@@ -2,10 +2,11 @@ from unittest.mock import Mock
 
 import pytest
 from psycopg import OperationalError, errors
-from sqlalchemy import exc, text
+from sqlalchemy import exc, select, text
 
 from baytain.database import db
 from baytain.errors.unhandled import convert_unhandled_exception
+from baytain.models.accounts import AuthSession
 from baytain.realtime.publishing import get_room_name, socketio
 from dev.factories.pairs import create_conversation
 from tests.support.chat import list_stored_messages, send_message
@@ -69,7 +70,7 @@ def test_socket_is_rejected_during_outage(test_client, monkeypatch, female_candi
 
 def test_socket_leaves_its_room_during_outage(test_client, monkeypatch, female_candidate):
     test_client.connect_socket(female_candidate)
-    room_name = get_room_name(female_candidate.user_id)
+    room_name = get_room_name(db.session.scalars(select(AuthSession.id)).one())
     [(socket_id, _)] = socketio.server.manager.get_participants("/", room_name)
     monkeypatch.setattr(
         "baytain.operations.sessions.remove_socket_connection", Mock(side_effect=exc.TimeoutError)

@@ -3,7 +3,9 @@ import pytest
 from baytain.database import commit_transaction, roll_back_transaction
 from baytain.models.accounts import Language
 from baytain.models.notifications import NotificationKind
-from baytain.operations.notifications import send_message_push, send_notification
+from baytain.operations.notifications import send_notification
+from dev.factories.pairs import create_conversation
+from tests.support.chat import send_message
 from tests.support.clients import run_concurrently
 from tests.support.interests import send_interest
 from tests.support.notifications import list_notification_kinds, set_preference
@@ -94,12 +96,12 @@ def test_notification_is_stored_without_push_sender(
 
 @pytest.mark.parametrize(("is_enabled", "expected_count"), [(True, 1), (False, 0)])
 def test_message_push_follows_preference(
-    test_client, recipient, sent_messages, is_enabled, expected_count
+    test_client, recipient, male_candidate, sent_messages, is_enabled, expected_count
 ):
     set_preference(test_client, recipient, "messages", is_enabled=is_enabled)
+    conversation = create_conversation(male_candidate, recipient)
 
-    send_message_push(recipient.user)
-    commit_transaction()
+    send_message(test_client.connect_socket(male_candidate), conversation)
 
     assert len(sent_messages) == expected_count
 
