@@ -9,7 +9,14 @@ import {
 
 const VITE_CONFIG = '--config dev/preview/vite.config.mts';
 
-const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
+const REGULAR_PHONE = {
+  viewport: { width: 390, height: 844 },
+  safeAreaInsets: { top: 47, bottom: 34 },
+};
+const SMALL_PHONE = {
+  viewport: { width: 320, height: 568 },
+  safeAreaInsets: { top: 20, bottom: 0 },
+};
 const LARGE_TEXT = { ...SMALL_PHONE, fontScale: 2, isMobile: true };
 const GALLERY_VARIANTS = {
   en: { deviceScaleFactor: 1.5 },
@@ -32,12 +39,12 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
+    ...REGULAR_PHONE,
     actionTimeout: 20_000,
     baseURL: PREVIEW_URL,
     locale: 'en-GB',
     permissions: ['camera', 'clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    viewport: { width: 390, height: 844 },
     launchOptions: {
       executablePath: chromiumPath,
       args: ['--use-fake-device-for-media-stream'],

@@ -12,6 +12,8 @@ export { expect };
 export const test = baseTest.extend({
   fontScale: [1, { option: true }],
 
+  safeAreaInsets: [{}, { option: true }],
+
   language: ({ locale }, provide) => provide(locale.split('-')[0]),
 
   t: ({ language }, provide) => provide(createI18n(language).t),
@@ -19,7 +21,10 @@ export const test = baseTest.extend({
   api: ({ request }, provide) => provide(createApiClient(request)),
 
   /** `openApp(member, path, preparePage)` opens a separate phone; `member` is null when signed out. */
-  openApp: async ({ browser, fontScale, language }, provide) => {
+  openApp: async (
+    { browser, fontScale, language, safeAreaInsets },
+    provide,
+  ) => {
     const contexts = [];
     const uncaughtErrors = [];
 
@@ -40,6 +45,10 @@ export const test = baseTest.extend({
       });
       contexts.push(context);
       const page = await context.newPage();
+      const cdpSession = await context.newCDPSession(page);
+      await cdpSession.send('Emulation.setSafeAreaInsetsOverride', {
+        insets: safeAreaInsets,
+      });
       page.on('pageerror', error => uncaughtErrors.push(error.stack));
       trackPendingRequests(page);
       await preparePage(page);
