@@ -40,8 +40,8 @@ test.each([
 test.each([
   ['2027-01-08T00:00', 'Today'],
   ['2027-01-07T23:59', 'Yesterday'],
-  ['2027-01-06T23:59', 'January 6'],
-  ['2026-12-12T09:00', 'December 12, 2026'],
+  ['2027-01-06T23:59', 'Jan 6'],
+  ['2026-12-12T09:00', 'Dec 12, 2026'],
 ])('the day label of %s is %s', (timestamp, expectedLabel) => {
   expect(formatDayLabel(timestamp, 'en', i18n.t)).toBe(expectedLabel);
 });

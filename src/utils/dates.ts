@@ -12,7 +12,8 @@ const HOURS_PER_DAY = 24;
 const formatOptions = {
   time: { hour: 'numeric', minute: '2-digit' },
   date: { day: 'numeric', month: 'long', year: 'numeric' },
-  dayAndMonth: { day: 'numeric', month: 'long' },
+  shortDate: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 /** Constructing a formatter is slow, and each chat bubble formats a time. */
@@ -66,14 +67,14 @@ export function formatDate(isoDate: string, language: Language): string {
   return formatIsoDate(isoDate, language, 'date');
 }
 
-/** Like formatDate, without the year when it is the current one. */
+/** Abbreviates the month, and omits the year when it is the current one. */
 export function formatShortDate(isoDate: string, language: Language): string {
   const isCurrentYear =
     parseISO(isoDate).getFullYear() === new Date().getFullYear();
   return formatIsoDate(
     isoDate,
     language,
-    isCurrentYear ? 'dayAndMonth' : 'date',
+    isCurrentYear ? 'dayAndMonth' : 'shortDate',
   );
 }
 
