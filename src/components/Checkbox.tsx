@@ -24,32 +24,27 @@ export default function Checkbox({
   const isLargeText = useIsLargeText();
 
   return (
-    <View>
-      <Touchable
-        role="checkbox"
-        aria-checked={isChecked}
-        onPress={() => onChange(!isChecked)}
-        style={[styles.row, isLargeText && styles.topAlignedRow]}
-      >
-        <View style={isLargeText && styles.firstLine}>
-          <SelectionIndicator type="checkbox" isSelected={isChecked} />
-        </View>
-        <View style={styles.text}>
-          <AppText
-            variant="label"
-            weight={description ? 'semiBold' : 'regular'}
-          >
-            {label}
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      style={[styles.row, isLargeText && styles.topAlignedRow]}
+    >
+      <View style={isLargeText && styles.firstLine}>
+        <SelectionIndicator type="checkbox" isSelected={isChecked} />
+      </View>
+      <View style={styles.text}>
+        <AppText variant="label" weight={description ? 'semiBold' : 'regular'}>
+          {label}
+        </AppText>
+        {description ? (
+          <AppText variant="secondary" color="textMuted">
+            {description}
           </AppText>
-          {description ? (
-            <AppText variant="secondary" color="textMuted">
-              {description}
-            </AppText>
-          ) : null}
-        </View>
-      </Touchable>
-      <FieldError message={error} />
-    </View>
+        ) : null}
+        <FieldError message={error} />
+      </View>
+    </Touchable>
   );
 }
 
@@ -64,5 +59,5 @@ const styles = StyleSheet.create({
   // Centered beside text that is taller than the screen, the box would be out of view.
   topAlignedRow: { alignItems: 'flex-start' },
   firstLine: { paddingTop: spacing.md },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
 });

@@ -31,5 +31,5 @@ export default function FieldError({ message }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });

@@ -61,11 +61,14 @@ export default function MenuSheet({ items, ...sheetProps }: Props) {
           </Touchable>
         ))}
       </View>
-      <Button
-        label={t('common.cancel')}
-        variant="neutral"
-        onPress={sheetProps.onClose}
-      />
+      {/* A sheet with a title has a close button. */}
+      {!sheetProps.title && (
+        <Button
+          label={t('common.cancel')}
+          variant="neutral"
+          onPress={sheetProps.onClose}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../constants/theme';
+import { colors, spacing } from '../constants/theme';
 import TabBarItem from './TabBarItem';
 
 /** The navigator calls `tabBar` as a plain function, so this component must not use hooks. */
@@ -10,8 +10,10 @@ export default function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps) {
+  const paddingBottom = Math.max(insets.bottom, spacing.xs);
+
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" style={[styles.bar, { paddingBottom }]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
 

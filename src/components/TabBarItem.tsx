@@ -63,8 +63,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    minHeight: 63,
-    paddingTop: spacing.xs,
+    minHeight: 56,
+    paddingTop: spacing.sm,
   },
   label: { alignSelf: 'stretch' },
   // Wider than the icon, so that a three-character count does not wrap.

@@ -3,6 +3,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '../../components/ConfirmDialog';
@@ -31,6 +32,7 @@ export default function LeaveConfirmation({
   return (
     <ConfirmDialog
       isOpen={blockedAction !== undefined}
+      icon={TriangleAlert}
       title={title}
       message={message}
       confirmLabel={t('profile.leave.confirm')}
