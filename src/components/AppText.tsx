@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { colors, type ColorName } from '../constants/theme';
 import {
+  getLineHeight,
   headingMaxFontScales,
   textVariants,
   typefaces,
@@ -36,13 +37,13 @@ export default function AppText({
 }: AppTextProps) {
   const interfaceLanguage = useLanguage();
   const textLanguage = language ?? interfaceLanguage;
-  const { fontFamilies, lineHeightScale, overhang } = typefaces[textLanguage];
-  const { fontSize, lineHeight } = textVariants[variant];
+  const { fontFamilies, overhang } = typefaces[textLanguage];
+  const { fontSize } = textVariants[variant];
   const textStyle = {
     color: colors[color],
     fontFamily: fontFamilies[weight],
     fontSize,
-    lineHeight: Math.round(lineHeight * lineHeightScale),
+    lineHeight: getLineHeight(variant, textLanguage),
     textAlign: isCentered ? 'center' : 'auto',
     writingDirection: getLanguageDirection(textLanguage),
   } as const;

@@ -1,7 +1,11 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { colors } from '../constants/theme';
-import { textVariants, typefaces } from '../constants/typography';
+import {
+  getLineHeight,
+  textVariants,
+  typefaces,
+} from '../constants/typography';
 import { useLanguage } from '../hooks/useLanguage';
 import {
   detectTextLanguage,
@@ -27,15 +31,13 @@ export default function AppTextInput({
     ? 'en'
     : detectTextLanguage(value, interfaceLanguage);
   const direction = getLanguageDirection(language);
-  const { fontFamilies, lineHeightScale } = typefaces[language];
-  const { fontSize, lineHeight } = textVariants.bodyLarge;
   const textStyle = {
     color: colors.textPrimary,
-    fontFamily: fontFamilies.regular,
-    fontSize,
+    fontFamily: typefaces[language].fontFamilies.regular,
+    fontSize: textVariants.bodyLarge.fontSize,
     // A line height moves single-line text off center on iOS.
     lineHeight: inputProps.multiline
-      ? Math.round(lineHeight * lineHeightScale)
+      ? getLineHeight('bodyLarge', language)
       : undefined,
     // Unlike Text, TextInput does not swap left and right in an RTL layout.
     textAlign: direction === 'rtl' ? 'right' : 'left',

@@ -1,14 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../constants/theme';
+import { getLineHeight } from '../constants/typography';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsRtl } from '../hooks/useIsRtl';
+import { useLanguage } from '../hooks/useLanguage';
 import AppTextInput, { type AppTextInputProps } from './AppTextInput';
 import CharacterCounter from './CharacterCounter';
 import { fieldStyles } from './fieldStyles';
 import FormField, { type FormFieldProps } from './FormField';
 import Icon from './Icon';
+
+const MIN_INPUT_HEIGHT = 46;
 
 type Props = FormFieldProps &
   Omit<AppTextInputProps, 'style' | 'maxLength'> & {
@@ -35,6 +39,9 @@ export default function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const isLargeText = useIsLargeText();
   const isRowReversed = useIsRtl() && inputProps.isLeftToRight;
+  // The typeface follows the typed text, but the height must not.
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = getLineHeight('bodyLarge', useLanguage()) * fontScale;
 
   return (
     <FormField
@@ -78,7 +85,11 @@ export default function TextField({
               setIsFocused(false);
               onBlur?.(event);
             }}
-            style={[styles.input, inputProps.multiline && styles.multiline]}
+            style={[
+              styles.input,
+              { minHeight: Math.max(MIN_INPUT_HEIGHT, lineHeight) },
+              inputProps.multiline && styles.multiline,
+            ]}
             {...inputProps}
           />
         </View>
@@ -96,7 +107,6 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 46,
     paddingHorizontal: 0,
     paddingVertical: 0,
   },

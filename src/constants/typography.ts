@@ -76,3 +76,12 @@ export const typefaces: Record<Language, Typeface> = {
     overhang: 0.5,
   },
 };
+
+export function getLineHeight(
+  variant: TextVariant,
+  language: Language,
+): number {
+  return Math.round(
+    textVariants[variant].lineHeight * typefaces[language].lineHeightScale,
+  );
+}
