@@ -21,10 +21,11 @@ export function getCardName(card: ProfileCard): string {
 
 /** Returns the name, with the age if `card` has one. */
 export function getCardTitle(card: ProfileCard): string {
-  const name = getCardName(card);
-  return card.access === 'unavailable'
-    ? name
-    : i18n.t('common.nameAndAge', { name, age: card.age });
+  if (card.access === 'unavailable') {
+    return getCardName(card);
+  }
+  const name = card.access === 'locked' ? card.initial : card.displayName;
+  return i18n.t('common.nameAndAge', { name, age: card.age });
 }
 
 export function getCardSubtitle(card: ProfileCard, language: Language): string {
