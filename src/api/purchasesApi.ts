@@ -1,4 +1,5 @@
 import { baseApi } from './baseApi';
+import { hasErrorCode, type QueryError } from './errors';
 import { meApi } from './meApi';
 import type {
   PaymentFailureRequest,
@@ -35,6 +36,15 @@ export const purchasesApi = baseApi.injectEndpoints({
     }),
   }),
 });
+
+/** Returns whether `error` is final; after any other error, the receipt can be submitted again. */
+export function isReceiptRejection(error?: QueryError): boolean {
+  return (
+    hasErrorCode(error, 'receipt_rejected') ||
+    hasErrorCode(error, 'receipt_of_another_account') ||
+    hasErrorCode(error, 'invalid_input')
+  );
+}
 
 export const {
   useGetPremiumSummaryQuery,

@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice } from '@reduxjs/toolkit';
 import type { PersistConfig } from 'redux-persist';
-import { hasErrorCode } from '../api/errors';
-import { purchasesApi } from '../api/purchasesApi';
+import { isReceiptRejection, purchasesApi } from '../api/purchasesApi';
 import type { StoreReceipt } from '../services/types';
 
 type PurchaseState = { unconfirmedReceipt: StoreReceipt | null };
@@ -22,11 +21,7 @@ export const purchaseSlice = createSlice({
       })
       .addMatcher(submitReceipt.matchFulfilled, () => initialState)
       .addMatcher(submitReceipt.matchRejected, (state, { payload }) => {
-        if (
-          hasErrorCode(payload, 'receipt_rejected') ||
-          hasErrorCode(payload, 'receipt_of_another_account') ||
-          hasErrorCode(payload, 'invalid_input')
-        ) {
+        if (isReceiptRejection(payload)) {
           state.unconfirmedReceipt = null;
         }
       }),

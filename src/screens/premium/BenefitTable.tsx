@@ -31,7 +31,7 @@ export default function BenefitTable({ summary }: Props) {
   }
 
   return (
-    <Card isPadded={false} style={styles.table}>
+    <Card isPadded={false}>
       <View style={styles.row}>
         <AppText role="heading" variant="section" style={styles.benefit}>
           {t('premium.benefits.title')}
@@ -70,8 +70,7 @@ export default function BenefitTable({ summary }: Props) {
 }
 
 const styles = StyleSheet.create({
-  table: { flexGrow: 1 },
-  row: { flexGrow: 1, flexDirection: 'row', minHeight: 42 },
+  row: { flexDirection: 'row', minHeight: 48 },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.borderCard },
   benefit: {
     flex: 1,

@@ -6,6 +6,7 @@ import {
   buildErrorResult,
   NETWORK_ERROR_RESULT,
 } from '../../../test-support/fakeTransports';
+import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
 import PremiumScreen from './PremiumScreen';
 
@@ -48,11 +49,9 @@ async function renderPremium({
     },
     ...options,
   });
+  // Runs after the immediate that getPlan queued, so the price has settled.
+  await act(() => setImmediate());
   return { ...result, billing };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function querySubscribeButton() {
@@ -67,15 +66,36 @@ test('compares the daily limits that the server reports', async () => {
   ).toBeVisible();
 });
 
+test('a purchase passes the user id to the store', async () => {
+  const { billing } = await renderPremium();
+
+  await pressButton(SUBSCRIBE_LABEL);
+
+  expect(billing.purchase).toHaveBeenCalledWith('user-maryam');
+});
+
+test.each(['completed', 'pending'])(
+  'the receipt of a %s payment is submitted',
+  async status => {
+    const { server } = await renderPremium({
+      billing: { purchase: async () => ({ status, storeReceipt: RECEIPT }) },
+    });
+
+    await pressButton(SUBSCRIBE_LABEL);
+
+    expect(server.listRequests('POST /purchases')).toMatchObject([
+      { data: RECEIPT },
+    ]);
+  },
+);
+
 test('a purchase is active before GET /me is refetched', async () => {
-  const { billing, server } = await renderPremium();
+  const { server } = await renderPremium();
   server.routes['GET /me'] = stallRequest;
 
   await pressButton(SUBSCRIBE_LABEL);
 
   expect(await screen.findByText(/^Active until .*2030/)).toBeVisible();
-  expect(billing.purchase).toHaveBeenCalledWith('user-maryam');
-  expect(server.listRequests('POST /purchases')[0].data).toEqual(RECEIPT);
   expect(querySubscribeButton()).toBeNull();
 });
 
@@ -110,8 +130,8 @@ test.each([
   },
 );
 
-test('the receipt of a pending payment is submitted', async () => {
-  const { server } = await renderPremium({
+test('a receipt that the server finds pending shows the waiting notice', async () => {
+  await renderPremium({
     billing: {
       purchase: async () => ({ status: 'pending', storeReceipt: RECEIPT }),
     },
@@ -127,8 +147,25 @@ test('the receipt of a pending payment is submitted', async () => {
   await pressButton(SUBSCRIBE_LABEL);
 
   expect(await screen.findByText('Waiting for your payment')).toBeVisible();
-  expect(server.listRequests('POST /purchases')).toHaveLength(1);
 });
+
+test.each([
+  ['Waiting for your payment', async () => null],
+  ['We could not reach the store', () => Promise.reject(new Error('offline'))],
+])(
+  'a payment check that results in "%s" does not offer Subscribe again',
+  async (title, restore) => {
+    await renderPremium({
+      billing: { purchase: async () => ({ status: 'pending' }), restore },
+    });
+    await pressButton(SUBSCRIBE_LABEL);
+
+    await pressButton('Check my payment');
+
+    expect(await screen.findByText(title)).toBeVisible();
+    expect(querySubscribeButton()).toBeNull();
+  },
+);
 
 test('a payment that is pending on the server replaces Subscribe', async () => {
   await renderPremium({
@@ -230,10 +267,13 @@ test('an active member manages the subscription in the store', async () => {
   );
 });
 
-test('the renewal paragraph opens the terms', async () => {
+test.each([
+  ['Terms', 'terms'],
+  ['Privacy policy', 'privacy'],
+])('the link %s opens its document', async (name, slug) => {
   const { onNavigate } = await renderPremium();
 
-  await userEvent.press(await screen.findByRole('link', { name: /Terms$/ }));
+  await userEvent.press(await screen.findByRole('link', { name }));
 
-  expect(onNavigate).toHaveBeenCalledWith('Document', { slug: 'terms' });
+  expect(onNavigate).toHaveBeenCalledWith('Document', { slug });
 });

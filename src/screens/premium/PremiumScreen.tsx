@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useGetPremiumSummaryQuery } from '../../api/purchasesApi';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
@@ -9,8 +9,8 @@ import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../navigation/types';
 import QueryView from '../shared/QueryView';
 import BenefitTable from './BenefitTable';
+import BenefitTableSkeleton from './BenefitTableSkeleton';
 import PremiumPlanCard from './PremiumPlanCard';
-import PremiumSkeleton from './PremiumSkeleton';
 import PurchaseActions from './PurchaseActions';
 import PurchaseNotice from './PurchaseNotice';
 import { useAvailableBilling, useBillingPlan } from './useBillingPlan';
@@ -35,10 +35,17 @@ export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
       <PurchaseActions
         billing={billing}
         planQuery={planQuery}
-        isPaymentPending={summary.isPaymentPending}
+        isPendingOnServer={summary.isPaymentPending}
       />
     );
   }
+
+  const skeleton = (
+    <View style={[styles.content, styles.gutter]}>
+      <PremiumPlanCard planQuery={planQuery} />
+      <BenefitTableSkeleton />
+    </View>
+  );
 
   return (
     <Screen
@@ -48,13 +55,10 @@ export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
       footer={isShortScreen ? null : renderActions()}
       contentStyle={styles.content}
     >
-      <QueryView query={summaryQuery} skeleton={<PremiumSkeleton />}>
+      <QueryView query={summaryQuery} skeleton={skeleton}>
         {data => (
           <>
-            <PremiumPlanCard
-              activeUntil={user.isPremium ? user.premiumUntil : null}
-              planQuery={planQuery}
-            />
+            <PremiumPlanCard planQuery={planQuery} />
             {/* As a footer, the actions would cover half of a short screen. */}
             {isShortScreen && renderActions()}
             <BenefitTable summary={data} />
@@ -67,4 +71,5 @@ export default function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingBottom: spacing.sm },
+  gutter: { paddingHorizontal: spacing.lg },
 });

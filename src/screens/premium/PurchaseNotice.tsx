@@ -8,6 +8,7 @@ const bannerProps = {
   activated: { tone: 'success' },
   pending: { tone: 'warning', icon: Clock },
   failed: { tone: 'error' },
+  rejected: { tone: 'error' },
   cancelled: { tone: 'neutral' },
   nothingToRestore: { tone: 'info' },
   ended: { tone: 'info' },
@@ -18,9 +19,9 @@ const bannerProps = {
 
 export type NoticeName = keyof typeof bannerProps;
 
-type Props = { name: NoticeName };
+type Props = { name: NoticeName; reason?: string };
 
-export default function PurchaseNotice({ name }: Props) {
+export default function PurchaseNotice({ name, reason }: Props) {
   const { t } = useTranslation();
   const title = t(`premium.notices.${name}.title`);
   // Banner announces only errors.
@@ -30,7 +31,7 @@ export default function PurchaseNotice({ name }: Props) {
     <Banner
       {...bannerProps[name]}
       title={title}
-      message={t(`premium.notices.${name}.message`)}
+      message={t(`premium.notices.${name}.message`, { reason })}
     />
   );
 }

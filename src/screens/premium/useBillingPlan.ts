@@ -8,6 +8,7 @@ import type { BillingPlan, BillingService } from '../../services/types';
 export type BillingPlanQuery = {
   plan: BillingPlan | null;
   isLoading: boolean;
+  hasFailed: boolean;
   reloadPlan(): void;
 };
 
@@ -38,5 +39,6 @@ export function useBillingPlan(
   const reloadPlan = () => setHasFailed(false);
   useRefetchOnReconnect(reloadPlan);
 
-  return { plan, isLoading, reloadPlan };
+  // A plan can still arrive after the timeout.
+  return { plan, isLoading, hasFailed: hasFailed && plan === null, reloadPlan };
 }

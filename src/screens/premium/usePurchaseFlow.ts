@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { getErrorMessage } from '../../api/errors';
 import {
+  isReceiptRejection,
   useReportPaymentFailureMutation,
   useSubmitReceiptMutation,
 } from '../../api/purchasesApi';
@@ -12,13 +14,26 @@ import type { NoticeName } from './PurchaseNotice';
 
 type ActionName = 'purchase' | 'restore' | 'resubmit';
 
-const NOTICE_WITHOUT_PREMIUM: Record<PurchaseStatus, NoticeName> = {
+export type PurchaseFlow = {
+  runningAction: ActionName | null;
+  outcome: NoticeName | null;
+  /** The server's message for the outcome `rejected`. */
+  rejectionReason?: string;
+  isPaymentPending: boolean;
+  hasUnconfirmedReceipt: boolean;
+  purchasePlan(): void;
+  restorePurchase(): void;
+  resubmitReceipt(): void;
+};
+
+/** The outcome of an accepted receipt that grants no Premium. */
+const INACTIVE_OUTCOMES: Record<PurchaseStatus, NoticeName> = {
   pending: 'pending',
   paid: 'ended',
   failed: 'failed',
 };
 
-export function usePurchaseFlow(billing: BillingService) {
+export function usePurchaseFlow(billing: BillingService): PurchaseFlow {
   const { user } = useMe();
   const unconfirmedReceipt = useAppSelector(
     state => state.purchase.unconfirmedReceipt,
@@ -27,54 +42,47 @@ export function usePurchaseFlow(billing: BillingService) {
   const [reportPaymentFailure] = useReportPaymentFailureMutation();
   const [runningAction, setRunningAction] = useState<ActionName | null>(null);
   const [outcome, setOutcome] = useState<NoticeName | null>(null);
+  // The App Store issues no receipt for a pending payment, so the server cannot report it.
+  const [isPaymentPending, setIsPaymentPending] = useState(false);
 
   async function runAction(
     name: ActionName,
-    action: () => Promise<NoticeName | null>,
+    action: () => Promise<NoticeName>,
   ) {
     setRunningAction(name);
-    submission.reset();
+    setOutcome(null);
     // Only the billing service rejects; a mutation resolves with its error.
     setOutcome(await action().catch((): NoticeName => 'storeUnreachable'));
     setRunningAction(null);
   }
 
-  async function confirmReceipt(
-    storeReceipt: StoreReceipt,
-  ): Promise<NoticeName | null> {
-    const { data } = await submitReceipt(storeReceipt);
+  async function confirmReceipt(receipt: StoreReceipt): Promise<NoticeName> {
+    const { data, error } = await submitReceipt(receipt);
     if (data === undefined) {
-      return null;
+      return isReceiptRejection(error) ? 'rejected' : 'unconfirmed';
     }
-    return data.isPremium ? 'activated' : NOTICE_WITHOUT_PREMIUM[data.status];
+    setIsPaymentPending(data.status === 'pending');
+    return data.isPremium ? 'activated' : INACTIVE_OUTCOMES[data.status];
   }
 
-  function purchasePlan() {
-    setOutcome(null);
-    runAction('purchase', async () => {
-      const result = await billing.purchase(user.id);
-      if (result.status === 'completed') {
-        return confirmReceipt(result.storeReceipt);
-      }
-      if (result.status === 'pending' && result.storeReceipt) {
-        return confirmReceipt(result.storeReceipt);
-      }
-      if (result.status === 'failed') {
-        reportPaymentFailure({ store: billing.store });
-      }
-      return result.status;
-    });
+  async function purchasePlan(): Promise<NoticeName> {
+    const result = await billing.purchase(user.id);
+    if (result.status === 'completed') {
+      return confirmReceipt(result.storeReceipt);
+    }
+    if (result.status === 'pending' && result.storeReceipt) {
+      return confirmReceipt(result.storeReceipt);
+    }
+    if (result.status === 'failed') {
+      reportPaymentFailure({ store: billing.store });
+    }
+    setIsPaymentPending(result.status === 'pending');
+    return result.status;
   }
 
-  function restorePurchase() {
-    runAction('restore', async () => {
-      const storeReceipt = await billing.restore();
-      if (storeReceipt !== null) {
-        return confirmReceipt(storeReceipt);
-      }
-      // The App Store issues no receipt until a pending payment completes.
-      return outcome === 'pending' ? 'pending' : 'nothingToRestore';
-    });
+  async function restorePurchase(): Promise<NoticeName> {
+    const receipt = await billing.restore();
+    return receipt === null ? 'nothingToRestore' : confirmReceipt(receipt);
   }
 
   function resubmitReceipt() {
@@ -93,10 +101,11 @@ export function usePurchaseFlow(billing: BillingService) {
   return {
     runningAction,
     outcome,
+    rejectionReason: submission.error && getErrorMessage(submission.error),
+    isPaymentPending,
     hasUnconfirmedReceipt: unconfirmedReceipt !== null && !isFirstSubmission,
-    rejection: unconfirmedReceipt === null ? submission.error : undefined,
-    purchasePlan,
-    restorePurchase,
+    purchasePlan: () => runAction('purchase', purchasePlan),
+    restorePurchase: () => runAction('restore', restorePurchase),
     resubmitReceipt,
   };
 }
