@@ -18,19 +18,21 @@ for (const login of ['maryam', 'premium', 'pending', 'rejected']) {
   });
 }
 
-test('Profile tab scrolled', async ({ api, captureScreen, openApp, t }) => {
-  const member = await api.createSession('maryam@example.com');
+test('Profile tab after sent interests, at its end', async ({
+  api,
+  captureScreen,
+  openApp,
+  t,
+}) => {
+  const member = await api.createCandidate('male', 'Yusuf');
+  for (const name of ['Hana', 'Safiya']) {
+    await api.sendInterest(member, await api.createCandidate('female', name));
+  }
   const page = await openApp(member, '/profile');
 
-  await page
-    .getByRole('button', { name: t('profile.plan.free.title') })
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'profile-tab-plan');
+  await page.getByText(t('profile.guardianLink')).scrollIntoViewIfNeeded();
 
-  await page
-    .getByRole('button', { name: t('common.tabs.settings') })
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'profile-tab-rows');
+  await captureScreen(page, 'profile-tab-quota-and-rows');
 });
 
 test('Profile tab offline, locked, with a long name', async ({

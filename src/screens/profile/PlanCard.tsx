@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
+import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import crownImage from '../../assets/images/illustrations/premium-crown.webp';
 import AppText from '../../components/AppText';
-import LatticeBackground from '../../components/LatticeBackground';
+import Card from '../../components/Card';
+import IconCircle from '../../components/IconCircle';
 import QuotaBar from '../../components/QuotaBar';
 import StatusPill from '../../components/StatusPill';
 import Touchable from '../../components/Touchable';
-import { colors, radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMe } from '../../hooks/useMe';
@@ -19,27 +21,27 @@ export default function PlanCard() {
   const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { isGuardian, interestQuota, profile } = useActor();
-  const plan = useMe().user.isPremium ? 'premium' : 'free';
+  const { isPremium } = useMe().user;
+  const plan = isPremium ? 'premium' : 'free';
   const { remainingInterestCount, dailyInterestLimit } = interestQuota;
 
   const card = (
-    <View style={styles.card}>
-      <LatticeBackground />
+    <Card isTinted>
       <View style={isLargeText ? styles.column : styles.row}>
-        <View aria-hidden>
-          <Image
-            source={crownImage}
-            contentFit="contain"
-            style={styles.crown}
-          />
-        </View>
+        {isPremium ? (
+          <View aria-hidden>
+            <Image source={crownImage} style={styles.crown} />
+          </View>
+        ) : (
+          <IconCircle icon={Send} tone="surface" size={40} />
+        )}
         <View style={!isLargeText && styles.text}>
-          <AppText variant="section" color="onPrimary">
+          <AppText variant="section">
             {isGuardian
               ? t('profile.plan.guardianTitle', { name: profile.displayName })
               : t(`profile.plan.${plan}.title`)}
           </AppText>
-          <AppText variant="secondary" color="onPrimary">
+          <AppText variant="secondary" color="textMuted">
             {t('profile.plan.quota', {
               remaining: remainingInterestCount,
               count: dailyInterestLimit,
@@ -48,7 +50,7 @@ export default function PlanCard() {
         </View>
         {!isGuardian && (
           <StatusPill
-            tone="surface"
+            tone={isPremium ? 'surface' : 'solid'}
             label={t(`profile.plan.${plan}.action`)}
             style={styles.action}
           />
@@ -57,10 +59,9 @@ export default function PlanCard() {
       <QuotaBar
         filledCount={remainingInterestCount}
         totalCount={dailyInterestLimit}
-        isOnPrimary
         style={styles.quotaBar}
       />
-    </View>
+    </Card>
   );
 
   return isGuardian ? (
@@ -71,17 +72,10 @@ export default function PlanCard() {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: spacing.md,
-    overflow: 'hidden',
-    padding: spacing.lg,
-    borderRadius: radii.section,
-    backgroundColor: colors.primary,
-  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   column: { alignItems: 'flex-start', gap: spacing.sm },
-  crown: { width: 44, height: 40 },
+  crown: { width: 42, height: 35 },
   text: { flex: 1 },
   action: { minHeight: 32, paddingHorizontal: spacing.md },
-  quotaBar: { width: '100%' },
+  quotaBar: { width: '100%', height: 5 },
 });

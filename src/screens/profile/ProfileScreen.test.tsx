@@ -44,6 +44,17 @@ test('a changed name asks for a new ID instead of claiming a review', async () =
   expect(screen.getByText('New ID needed')).toBeOnTheScreen();
 });
 
+test('an unverified profile shows no interest quota', async () => {
+  const profile = buildOwnProfile({
+    verification: 'pending',
+    verificationStage: 'in_review',
+  });
+
+  await renderScreen(ProfileScreen, { me: buildMe({ profile }) });
+
+  expect(screen.queryByText(/interests left/)).toBeNull();
+});
+
 test('a guardian sees no action that is reserved for the candidate', async () => {
   const profile = buildOwnProfile({
     verification: 'rejected',

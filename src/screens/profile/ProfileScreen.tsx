@@ -1,24 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Eye from 'lucide-react-native/icons/eye';
 import Images from 'lucide-react-native/icons/images';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Settings from 'lucide-react-native/icons/settings';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import SettingsGroup from '../../components/SettingsGroup';
 import SettingsRow from '../../components/SettingsRow';
 import TabHeader from '../../components/TabHeader';
 import { limits } from '../../constants/limits.generated';
-import { spacing } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
 import { useOwnProfileQuery } from '../../hooks/useOwnProfileQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import NotificationBell from '../notifications/NotificationBell';
+import SettingsButton from '../shared/SettingsButton';
 import StaleDataNote from '../shared/StaleDataNote';
 import PlanCard from './PlanCard';
 import ProfileSummary from './ProfileSummary';
@@ -39,7 +36,12 @@ export default function ProfileScreen() {
       header={
         <TabHeader
           title={t('common.tabs.profile')}
-          trailing={<NotificationBell />}
+          trailing={
+            <>
+              <NotificationBell />
+              {!isGuardian && <SettingsButton />}
+            </>
+          }
         />
       }
       refreshControl={refreshControl}
@@ -48,14 +50,7 @@ export default function ProfileScreen() {
       <StaleDataNote query={profileQuery} />
       <ProfileSummary profile={profile} />
       <VerificationPrompt />
-      <Button
-        variant="outline"
-        size="compact"
-        icon={Eye}
-        label={t('profile.preview', wording)}
-        onPress={() => navigate('ProfilePreview')}
-      />
-      <PlanCard />
+      {profile.verification === 'verified' && <PlanCard />}
       <SettingsGroup title={t('profile.groups.profile', wording)}>
         <SettingsRow
           icon={Pencil}
@@ -80,22 +75,17 @@ export default function ProfileScreen() {
         )}
       </SettingsGroup>
       {!isGuardian && (
-        <SettingsGroup title={t('profile.groups.account')}>
+        <SettingsGroup title={t('profile.groups.privacy')}>
           <SettingsRow
             icon={Lock}
-            label={t('profile.rows.privacy')}
+            label={t('privacy.title')}
             badgeCount={badgeCounts.pendingPhotoRequestCount}
             onPress={() => navigate('Privacy')}
           />
           <SettingsRow
             icon={UsersRound}
-            label={t('profile.rows.guardianLink')}
+            label={t('profile.guardianLink')}
             onPress={() => navigate('GuardianLink')}
-          />
-          <SettingsRow
-            icon={Settings}
-            label={t('common.tabs.settings')}
-            onPress={() => navigate('Settings')}
           />
         </SettingsGroup>
       )}
@@ -104,5 +94,5 @@ export default function ProfileScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
+  content: { gap: 20 },
 });

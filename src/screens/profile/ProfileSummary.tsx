@@ -3,19 +3,24 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OwnProfile } from '../../api/schema.generated';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Divider from '../../components/Divider';
 import IconCircle from '../../components/IconCircle';
+import LatticeBackground from '../../components/LatticeBackground';
 import StatusPill from '../../components/StatusPill';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguage } from '../../hooks/useLanguage';
 import { getCountryName } from '../../utils/countries';
+import { useOwnerWording } from './useOwnerWording';
 
 const pillsByStage = {
   not_started: {
@@ -49,67 +54,97 @@ type Props = { profile: OwnProfile };
 
 export default function ProfileSummary({ profile }: Props) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
+  const wording = useOwnerWording();
   const country = getCountryName(profile.country, useLanguage());
   const { labelKey, ...pillProps } = pillsByStage[profile.verificationStage];
 
   return (
-    <View style={isLargeText ? styles.column : styles.row}>
-      <Touchable
-        aria-label={t('profile.changePhotos')}
-        onPress={() => navigation.navigate('Photos')}
-        style={styles.ring}
-      >
-        <Avatar
-          photo={profile.photos[0]}
-          gender={profile.gender}
-          profileId={profile.id}
-          size={88}
-        />
-        <View style={styles.cameraBadge}>
-          <IconCircle icon={Camera} tone="solid" size={28} />
-        </View>
-      </Touchable>
-      <View style={[styles.text, !isLargeText && styles.rowText]}>
-        <AppText role="heading" variant="sheetTitle">
-          {t('common.nameAndAge', {
-            name: profile.displayName,
-            age: profile.age,
-          })}
-        </AppText>
-        <AppText color="textMuted">
-          {t('profile.location', { city: profile.city, country })}
-        </AppText>
-        <View style={styles.pills}>
+    <Card isPadded={false}>
+      <View style={styles.cover}>
+        <LatticeBackground />
+      </View>
+      <View style={styles.identity}>
+        <Touchable
+          aria-label={t('profile.changePhotos')}
+          onPress={() => navigate('Photos')}
+          style={styles.outline}
+        >
+          <View style={styles.ring}>
+            <Avatar
+              photo={profile.photos[0]}
+              gender={profile.gender}
+              profileId={profile.id}
+              size={88}
+            />
+          </View>
+          <View style={[styles.outline, styles.cameraBadge]}>
+            <IconCircle icon={Camera} tone="solid" size={28} />
+          </View>
+        </Touchable>
+        <View style={styles.titleRow}>
+          <AppText
+            role="heading"
+            variant="sheetTitle"
+            isCentered
+            style={styles.name}
+          >
+            {t('common.nameAndAge', {
+              name: profile.displayName,
+              age: profile.age,
+            })}
+          </AppText>
           <StatusPill {...pillProps} label={t(labelKey)} />
           {profile.locked && (
             <StatusPill icon={Lock} label={t('profile.locked')} />
           )}
         </View>
+        <AppText color="textMuted" isCentered>
+          {t('profile.location', { city: profile.city, country })}
+        </AppText>
       </View>
-    </View>
+      <Divider />
+      <Button
+        variant="text"
+        icon={Eye}
+        label={t('profile.preview', wording)}
+        onPress={() => navigate('ProfilePreview')}
+        style={styles.action}
+      />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { alignItems: 'flex-start', gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  ring: {
-    padding: 3,
-    borderWidth: 2.5,
-    borderColor: colors.primary,
-    borderRadius: radii.pill,
+  cover: { position: 'absolute', width: '100%', height: 76 },
+  identity: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
   },
-  cameraBadge: {
-    position: 'absolute',
-    bottom: -spacing.xs,
-    end: -spacing.xs,
+  outline: {
     padding: 3,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  text: { gap: 2, maxWidth: '100%' },
-  rowText: { flex: 1 },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  ring: {
+    padding: 2,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    borderRadius: radii.pill,
+  },
+  cameraBadge: { position: 'absolute', bottom: 0, end: -spacing.xs },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
+  },
+  name: { maxWidth: '100%' },
+  action: { minHeight: 48, paddingHorizontal: spacing.lg },
 });
