@@ -29,6 +29,23 @@ test('help and a document', async ({
   await captureScreen(page, 'help-safety-advice');
 });
 
+test('privacy policy', async ({ api, captureScreen, openApp, t }) => {
+  const member = await api.createSession('maryam@example.com');
+  const page = await openApp(member, '/settings');
+  const link = page.getByRole('link', { name: t('auth.documents.privacy') });
+
+  await stallRequests(page, '/documents');
+  await link.click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'help-privacy-policy-loading');
+
+  await page.unrouteAll();
+  await page.goto('/settings');
+  await link.click();
+  await expect(page.getByText(t('legal.contact.title'))).toBeVisible();
+  await captureScreen(page, 'help-privacy-policy');
+});
+
 for (const [state, interceptRequests] of Object.entries({
   loading: stallRequests,
   offline: abortRequests,

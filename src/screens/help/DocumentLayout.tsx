@@ -30,7 +30,10 @@ export default function DocumentLayout({ slug, headerTitle, children }: Props) {
       gutter="none"
       header={<Header title={headerTitle} onBack={navigation.goBack} />}
     >
-      <QueryView query={query} skeleton={<DocumentSkeleton />}>
+      <QueryView
+        query={query}
+        skeleton={<DocumentSkeleton isCollapsed={slug === 'help'} />}
+      >
         {document => (
           <ScrollView contentContainerStyle={styles.content}>
             {children(document)}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/types';
 import DocumentCover from './DocumentCover';
 import DocumentLayout from './DocumentLayout';
@@ -16,8 +16,11 @@ export default function DocumentScreen({ route }: ScreenProps<'Document'>) {
       {({ title, summary, sections }) => (
         <>
           <DocumentCover slug={slug} title={title} summary={summary} />
-          {sections.map(section => (
-            <View key={section.heading} style={styles.section}>
+          {sections.map((section, index) => (
+            <View
+              key={section.heading}
+              style={[styles.section, index > 0 && styles.dividedSection]}
+            >
               <AppText role="heading" variant="header">
                 {section.heading}
               </AppText>
@@ -32,4 +35,9 @@ export default function DocumentScreen({ route }: ScreenProps<'Document'>) {
 
 const styles = StyleSheet.create({
   section: { gap: 6, paddingHorizontal: spacing.xs },
+  dividedSection: {
+    paddingTop: spacing.xl,
+    borderTopWidth: 1,
+    borderTopColor: colors.borderCard,
+  },
 });

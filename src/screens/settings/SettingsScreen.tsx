@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Crown from 'lucide-react-native/icons/crown';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Lock from 'lucide-react-native/icons/lock';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,8 +17,10 @@ import { spacing } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
 import { useUnsentItemCount } from '../../hooks/useUnsentItemCount';
 import AccountActions from '../account/AccountActions';
+import { DOCUMENT_ICONS } from '../help/documentIcons';
 import LanguageRow from '../shared/LanguageRow';
 import AccountCard from './AccountCard';
+import SettingsFooter from './SettingsFooter';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
@@ -65,7 +66,7 @@ export default function SettingsScreen() {
         )}
         {hasCompleteProfile && (
           <SettingsRow
-            icon={ShieldCheck}
+            icon={Lock}
             label={t('settings.privacy')}
             onPress={() => navigation.navigate('Privacy')}
           />
@@ -81,16 +82,17 @@ export default function SettingsScreen() {
       </SettingsGroup>
       <SettingsGroup title={t('settings.groups.support')}>
         <SettingsRow
-          icon={LifeBuoy}
+          icon={DOCUMENT_ICONS.help}
           label={t('settings.help')}
           onPress={() => navigation.navigate('Help')}
         />
       </SettingsGroup>
       <AccountActions title={t('settings.groups.account')} />
+      <SettingsFooter />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 20, paddingTop: spacing.xs },
+  content: { gap: 20, paddingBottom: spacing.sm },
 });
