@@ -33,6 +33,7 @@ test('deletion with Premium', async ({ api, captureScreen, openApp, t }) => {
   const page = await openApp(member, '/settings');
 
   await pressButton(page, t('settings.deleteAccount'));
+  await page.getByText(t('common.continue')).scrollIntoViewIfNeeded();
 
   await captureScreen(page, 'delete-account-premium');
 });

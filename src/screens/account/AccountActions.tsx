@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -7,7 +8,7 @@ import SettingsGroup from '../../components/SettingsGroup';
 import SettingsRow from '../../components/SettingsRow';
 import { useMe } from '../../hooks/useMe';
 import SignOutDialog from '../shared/SignOutDialog';
-import DownloadDataRow from './DownloadDataRow';
+import DataExportDialog from './DataExportDialog';
 
 type Props = { title?: string };
 
@@ -15,13 +16,20 @@ export default function AccountActions({ title }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useMe();
+  const [isExportOpen, setIsExportOpen] = useState(false);
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const isMember = user.role !== 'staff';
 
   return (
     <>
       <SettingsGroup title={title}>
-        {isMember && user.status === 'active' && <DownloadDataRow />}
+        {isMember && user.status === 'active' && (
+          <SettingsRow
+            icon={Download}
+            label={t('account.export.title')}
+            onPress={() => setIsExportOpen(true)}
+          />
+        )}
         <SettingsRow
           icon={LogOut}
           label={t('settings.signOut')}
@@ -36,6 +44,10 @@ export default function AccountActions({ title }: Props) {
           />
         )}
       </SettingsGroup>
+      <DataExportDialog
+        isOpen={isExportOpen}
+        onClose={() => setIsExportOpen(false)}
+      />
       <SignOutDialog
         isOpen={isSignOutOpen}
         onClose={() => setIsSignOutOpen(false)}

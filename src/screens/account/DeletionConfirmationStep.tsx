@@ -39,17 +39,17 @@ export default function DeletionConfirmationStep({ onBack, onCancel }: Props) {
       header={<DeletionHeader stepNumber={2} onBack={goBack} />}
     >
       <View style={styles.question}>
-        {!isShortScreen && (
-          <Illustration source={closedIllustration} maxHeight={240} />
-        )}
+        {!isShortScreen && <Illustration source={closedIllustration} />}
         <View style={styles.group}>
           <TwoColorHeading i18nKey="account.deletion.confirmTitle" isCentered />
+          <AppText language="en" variant="label" isCentered>
+            {formatWrappableIdentifier(user.phoneOrEmail)}
+          </AppText>
           <AppText variant="bodyLarge" color="textMuted" isCentered>
             {t(
               user.status === 'blocked'
                 ? 'account.deletion.identifierReserved'
                 : 'account.deletion.identifierReleased',
-              { identifier: formatWrappableIdentifier(user.phoneOrEmail) },
             )}
           </AppText>
         </View>
@@ -86,8 +86,8 @@ export default function DeletionConfirmationStep({ onBack, onCancel }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.sm },
-  question: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  content: { gap: spacing.lg, paddingTop: spacing.md },
+  question: { flexGrow: 1, gap: spacing.lg },
   acknowledgement: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

@@ -1,12 +1,14 @@
-import Crown from 'lucide-react-native/icons/crown';
+import Download from 'lucide-react-native/icons/download';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import Trash from 'lucide-react-native/icons/trash';
 import Unlink from 'lucide-react-native/icons/unlink';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { MeResponse } from '../../api/schema.generated';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Screen from '../../components/Screen';
@@ -14,11 +16,10 @@ import SettingsGroup from '../../components/SettingsGroup';
 import TwoColorHeading from '../../components/TwoColorHeading';
 import { spacing } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
-import { useServices } from '../../services/ServicesContext';
-import ManageSubscriptionButton from '../premium/ManageSubscriptionButton';
-import DeletionEffectRow from './DeletionEffectRow';
+import DataExportDialog from './DataExportDialog';
 import DeletionHeader from './DeletionHeader';
-import DownloadDataRow from './DownloadDataRow';
+import DeletionRow from './DeletionRow';
+import SubscriptionWarning from './SubscriptionWarning';
 
 const EFFECT_ICONS = {
   profile: EyeOff,
@@ -29,20 +30,24 @@ const EFFECT_ICONS = {
   records: Trash,
 };
 
-const EFFECTS_BY_ACCOUNT_TYPE = {
-  withProfile: ['profile', 'chats', 'photos', 'records'],
-  withoutProfile: ['sessions', 'records'],
-  guardian: ['links', 'sessions', 'records'],
-} as const;
+function listEffects({
+  user,
+  profile,
+}: MeResponse): (keyof typeof EFFECT_ICONS)[] {
+  if (user.role === 'guardian') {
+    return ['links', 'sessions', 'records'];
+  }
+  return profile
+    ? ['profile', 'chats', 'photos', 'records']
+    : ['sessions', 'records'];
+}
 
 type Props = { onBack: () => void; onContinue: () => void };
 
 export default function DeletionEffectsStep({ onBack, onContinue }: Props) {
   const { t } = useTranslation();
-  const { user, profile } = useMe();
-  const { billing } = useServices();
-  const profileState = profile ? 'withProfile' : 'withoutProfile';
-  const accountType = user.role === 'guardian' ? 'guardian' : profileState;
+  const me = useMe();
+  const [isExportOpen, setIsExportOpen] = useState(false);
 
   return (
     <Screen
@@ -52,8 +57,8 @@ export default function DeletionEffectsStep({ onBack, onContinue }: Props) {
     >
       <TwoColorHeading i18nKey="account.deletion.reviewTitle" />
       <SettingsGroup>
-        {EFFECTS_BY_ACCOUNT_TYPE[accountType].map(effect => (
-          <DeletionEffectRow
+        {listEffects(me).map(effect => (
+          <DeletionRow
             key={effect}
             icon={EFFECT_ICONS[effect]}
             title={t(`account.deletion.effects.${effect}.title`)}
@@ -61,33 +66,21 @@ export default function DeletionEffectsStep({ onBack, onContinue }: Props) {
           />
         ))}
       </SettingsGroup>
-      {/* Shown without Premium too, because a store keeps retrying a failed renewal. */}
-      {profile && (
-        <Card isTinted={user.isPremium} isPadded={false}>
-          <DeletionEffectRow
-            icon={Crown}
-            tone={user.isPremium ? 'solid' : 'neutral'}
-            title={
-              user.isPremium
-                ? t('account.deletion.subscription.activeTitle')
-                : t('account.deletion.subscription.title')
-            }
-            description={t('account.deletion.subscription.description')}
+      {me.profile && <SubscriptionWarning />}
+      {me.user.status === 'active' && (
+        <Card isPadded={false}>
+          <DeletionRow
+            icon={Download}
+            tone="neutral"
+            title={t('account.export.title')}
+            description={t('account.deletion.exportHint')}
+            onPress={() => setIsExportOpen(true)}
           />
-          {user.isPremium && billing && (
-            <View style={styles.subscriptionAction}>
-              <ManageSubscriptionButton
-                store={billing.store}
-                variant="outline"
-              />
-            </View>
-          )}
+          <DataExportDialog
+            isOpen={isExportOpen}
+            onClose={() => setIsExportOpen(false)}
+          />
         </Card>
-      )}
-      {user.status === 'active' && (
-        <SettingsGroup>
-          <DownloadDataRow />
-        </SettingsGroup>
       )}
       {/* Not a fixed footer, so that the member scrolls past every effect first. */}
       <Button
@@ -102,8 +95,4 @@ export default function DeletionEffectsStep({ onBack, onContinue }: Props) {
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingTop: spacing.md },
   action: { marginTop: 'auto' },
-  subscriptionAction: {
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
-  },
 });

@@ -20,7 +20,13 @@ const REVOCATION_LISTENER = {
     reportUnconfirmedDeletion(payload.error),
 };
 
-export function useAccountDeletion() {
+type AccountDeletion = {
+  deleteAccount(): Promise<void>;
+  isDeleting: boolean;
+  errorMessage?: string;
+};
+
+export function useAccountDeletion(): AccountDeletion {
   const dispatch = useAppDispatch();
   const { signOut } = useSession();
   const setIsClosed = use(AccountClosureContext);

@@ -1,17 +1,17 @@
 import Download from 'lucide-react-native/icons/download';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useCreateExportLinkMutation } from '../../api/accountApi';
 import { getErrorMessage } from '../../api/errors';
 import Banner from '../../components/Banner';
 import ConfirmDialog from '../../components/ConfirmDialog';
-import SettingsRow from '../../components/SettingsRow';
 import { showErrorToast } from '../../utils/toast';
 
-export default function DownloadDataRow() {
+type Props = { isOpen: boolean; onClose: () => void };
+
+export default function DataExportDialog({ isOpen, onClose }: Props) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const [createExportLink, { error, isLoading, reset }] =
     useCreateExportLinkMutation();
   const requestRef = useRef<ReturnType<typeof createExportLink>>(null);
@@ -20,7 +20,7 @@ export default function DownloadDataRow() {
     requestRef.current = createExportLink();
     const { data } = await requestRef.current;
     if (data !== undefined) {
-      setIsOpen(false);
+      onClose();
       Linking.openURL(data.url).catch(() =>
         showErrorToast(t('account.export.browserUnavailable')),
       );
@@ -30,29 +30,22 @@ export default function DownloadDataRow() {
   function cancelDownload() {
     requestRef.current?.abort();
     reset();
-    setIsOpen(false);
+    onClose();
   }
 
   return (
-    <>
-      <SettingsRow
-        icon={Download}
-        label={t('account.export.title')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ConfirmDialog
-        isOpen={isOpen}
-        icon={Download}
-        title={t('account.export.title')}
-        message={t('account.export.message')}
-        confirmLabel={t(error ? 'common.retry' : 'account.export.confirm')}
-        error={error && getErrorMessage(error)}
-        isBusy={isLoading}
-        onConfirm={startDownload}
-        onClose={cancelDownload}
-      >
-        <Banner tone="warning" message={t('account.export.warning')} />
-      </ConfirmDialog>
-    </>
+    <ConfirmDialog
+      isOpen={isOpen}
+      icon={Download}
+      title={t('account.export.title')}
+      message={t('account.export.message')}
+      confirmLabel={t(error ? 'common.retry' : 'account.export.confirm')}
+      error={error && getErrorMessage(error)}
+      isBusy={isLoading}
+      onConfirm={startDownload}
+      onClose={cancelDownload}
+    >
+      <Banner tone="warning" message={t('account.export.warning')} />
+    </ConfirmDialog>
   );
 }

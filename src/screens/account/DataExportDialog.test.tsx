@@ -3,12 +3,12 @@ import { Linking } from 'react-native';
 import { buildErrorResult } from '../../../test-support/fakeTransports';
 import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
-import DownloadDataRow from './DownloadDataRow';
+import AccountActions from './AccountActions';
 
 const EXPORT_LINK = { url: 'https://api.baytain.example/files/exports/token' };
 
 async function requestDownload(response) {
-  await renderScreen(DownloadDataRow, {
+  await renderScreen(AccountActions, {
     routes: { 'POST /me/exports': response },
   });
   await pressButton('Download my data');
