@@ -9,7 +9,6 @@ const staffAccountsApi = baseApi.injectEndpoints({
     findAccount: build.query<AccountLookupResponse, Identifier>({
       query: data => ({ method: 'POST', url: '/staff/accounts/lookup', data }),
       keepUnusedDataFor: 0,
-      providesTags: ['StaffAccount'],
     }),
     changeAccountStatus: build.mutation<
       StaffAccount,
@@ -28,7 +27,7 @@ const staffAccountsApi = baseApi.injectEndpoints({
 export function replaceLookupResult(
   identifier: Identifier,
   account: StaffAccount,
-) {
+): ReturnType<typeof staffAccountsApi.util.updateQueryData> {
   return staffAccountsApi.util.updateQueryData(
     'findAccount',
     identifier,

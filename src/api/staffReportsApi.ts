@@ -36,7 +36,7 @@ const staffReportsApi = baseApi.injectEndpoints({
         data,
       }),
       invalidatesTags: result =>
-        result ? ['StaffAccount', 'StaffReports', 'StaffVerifications'] : [],
+        result ? ['StaffReports', 'StaffVerifications'] : [],
     }),
   }),
 });

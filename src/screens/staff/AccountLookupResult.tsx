@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import type { StaffAccount } from '../../api/schema.generated';
-import notFoundImage from '../../assets/images/illustrations/empty-discover.webp';
+import notFoundImage from '../../assets/images/illustrations/empty-shortlist.webp';
 import AppText from '../../components/AppText';
 import StatusView from '../../components/StatusView';
-import AccountStatusButton from './AccountStatusButton';
+import AccountStatusRow from './AccountStatusRow';
 import AccountSummaryCard from './AccountSummaryCard';
 import ProfileEvidenceCard from './ProfileEvidenceCard';
-import ReviewLayout from './ReviewLayout';
+import { staffStyles } from './staffStyles';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 type Props = {
   account: StaffAccount | null;
@@ -20,6 +22,7 @@ export default function AccountLookupResult({
   onOutdated,
 }: Props) {
   const { t } = useTranslation();
+  useRefetchOnFocus(onOutdated);
 
   if (account === null) {
     return (
@@ -31,14 +34,12 @@ export default function AccountLookupResult({
     );
   }
   return (
-    <ReviewLayout
-      actions={
-        account.canChangeStatus && (
-          <AccountStatusButton account={account} onChanged={onChanged} />
-        )
-      }
-    >
-      <AccountSummaryCard account={account} />
+    <ScrollView tabIndex={0} contentContainerStyle={staffStyles.sections}>
+      <AccountSummaryCard account={account}>
+        {account.canChangeStatus && (
+          <AccountStatusRow account={account} onChanged={onChanged} />
+        )}
+      </AccountSummaryCard>
       {account.profile && (
         <ProfileEvidenceCard
           profile={account.profile}
@@ -48,6 +49,6 @@ export default function AccountLookupResult({
       <AppText variant="secondary" color="textMuted" isCentered>
         {t('staff.auditNote')}
       </AppText>
-    </ReviewLayout>
+    </ScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Crown from 'lucide-react-native/icons/crown';
 import Flag from 'lucide-react-native/icons/flag';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type {
@@ -8,8 +9,8 @@ import type {
   StaffAccount,
   VerificationStatus,
 } from '../../api/schema.generated';
+import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
-import MemberRow from '../../components/MemberRow';
 import SettingsGroup from '../../components/SettingsGroup';
 import SettingsRow from '../../components/SettingsRow';
 import StatusPill from '../../components/StatusPill';
@@ -19,6 +20,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getSignInMethod } from '../../utils/identifiers';
 import { formatWrappableIdentifier } from '../account/formatWrappableIdentifier';
 import { signInMethodIcons } from '../auth/signInMethodIcons';
+import { staffStyles } from './staffStyles';
 
 const toneByStatus: Record<AccountStatus | VerificationStatus, Tone> = {
   active: 'info',
@@ -30,9 +32,14 @@ const toneByStatus: Record<AccountStatus | VerificationStatus, Tone> = {
   rejected: 'error',
 };
 
-type Props = { account: StaffAccount; title?: string };
+type Props = PropsWithChildren<{ account: StaffAccount; title?: string }>;
 
-export default function AccountSummaryCard({ account, title }: Props) {
+/** `children` are its last rows. */
+export default function AccountSummaryCard({
+  account,
+  title,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { formatDate } = useDateFormat();
@@ -43,27 +50,27 @@ export default function AccountSummaryCard({ account, title }: Props) {
 
   return (
     <SettingsGroup title={title}>
-      <MemberRow
-        avatar={
-          !isLargeText && (
-            <Avatar
-              photo={profile?.photos[0]}
-              gender={null}
-              profileId={account.id}
-              size={72}
-              shape="square"
-            />
-          )
-        }
-        title={
-          profile
-            ? t('common.nameAndAge', { name, age: profile.age })
-            : t('staff.name', { name })
-        }
-        subtitle={t(`staff.account.roles.${account.role ?? 'none'}`, {
-          context: profile?.gender,
-        })}
-      >
+      <View style={styles.header}>
+        {!isLargeText && (
+          <Avatar
+            photo={profile?.photos[0]}
+            gender={null}
+            profileId={account.id}
+            size={56}
+          />
+        )}
+        <View style={staffStyles.rowText}>
+          <AppText variant="header">
+            {profile
+              ? t('common.nameAndAge', { name, age: profile.age })
+              : t('staff.name', { name })}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            {t(`staff.account.roles.${account.role ?? 'none'}`, {
+              context: profile?.gender,
+            })}
+          </AppText>
+        </View>
         <View style={styles.pills}>
           <StatusPill
             label={t(`staff.account.statuses.${status}`)}
@@ -83,7 +90,7 @@ export default function AccountSummaryCard({ account, title }: Props) {
             />
           )}
         </View>
-      </MemberRow>
+      </View>
       {phoneOrEmail !== null && (
         <SettingsRow
           icon={signInMethodIcons[getSignInMethod({ phoneOrEmail })]}
@@ -103,15 +110,18 @@ export default function AccountSummaryCard({ account, title }: Props) {
           value={String(account.reportCount)}
         />
       )}
+      {children}
     </SettingsGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  pills: {
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 6,
-    marginTop: spacing.xs,
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
   },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, width: '100%' },
 });

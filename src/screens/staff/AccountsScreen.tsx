@@ -8,7 +8,7 @@ import {
   replaceLookupResult,
   useFindAccountQuery,
 } from '../../api/staffAccountsApi';
-import introImage from '../../assets/images/illustrations/verification-intro.webp';
+import introImage from '../../assets/images/illustrations/empty-discover.webp';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import StatusView from '../../components/StatusView';
@@ -25,9 +25,7 @@ import {
 import CallingCodePicker from '../auth/CallingCodePicker';
 import QueryView from '../shared/QueryView';
 import AccountLookupResult from './AccountLookupResult';
-import BlocksSkeleton from './BlocksSkeleton';
-
-const SKELETON_HEIGHTS = [250, 200];
+import StaffSkeleton from './StaffSkeleton';
 
 export default function AccountsScreen() {
   const { t } = useTranslation();
@@ -101,10 +99,7 @@ export default function AccountsScreen() {
         />
       </View>
       {isSubmitted && !fieldError ? (
-        <QueryView
-          query={query}
-          skeleton={<BlocksSkeleton heights={SKELETON_HEIGHTS} />}
-        >
+        <QueryView query={query} skeleton={<StaffSkeleton layout="details" />}>
           {({ account }) => (
             <AccountLookupResult
               account={account}

@@ -1,18 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { AttachedMessage } from '../../api/schema.generated';
+import type { ReportDetails } from '../../api/schema.generated';
 import AppText from '../../components/AppText';
 import SettingsGroup from '../../components/SettingsGroup';
 import UserText from '../../components/UserText';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 
-type Props = { messages: AttachedMessage[]; targetName: string };
+type Props = { report: ReportDetails };
 
 /** The thread as the reporting side saw it. Its text cannot be selected or copied. */
-export default function AttachedMessages({ messages, targetName }: Props) {
+export default function AttachedMessages({
+  report: { messages, reporter, target },
+}: Props) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useDateFormat();
+  const targetName = target?.displayName ?? t('staff.deletedMember');
+  // A guardian can report a chat, but only their candidate writes in it.
+  const otherName =
+    reporter && !reporter.isGuardian
+      ? reporter.displayName
+      : t('staff.report.otherMember');
 
   return (
     <SettingsGroup title={t('staff.report.messages')}>
@@ -33,9 +41,9 @@ export default function AttachedMessages({ messages, targetName }: Props) {
                 weight="bold"
                 color={isFromTarget ? 'primaryDark' : 'textBody'}
               >
-                {isFromTarget
-                  ? t('staff.name', { name: targetName })
-                  : t('staff.report.otherMember')}
+                {t('staff.name', {
+                  name: isFromTarget ? targetName : otherName,
+                })}
               </AppText>
               <AppText variant="caption" color="textMuted">
                 {formatDayAndTime(sentAt)}

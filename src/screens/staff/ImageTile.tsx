@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,7 +80,11 @@ export default function ImageTile({
         )}
       </View>
       <View style={styles.caption}>
-        <Icon icon={ZoomIn} size={iconSizes.sm} color={captionColor} />
+        <Icon
+          icon={hasFailed ? RefreshCw : ZoomIn}
+          size={iconSizes.sm}
+          color={captionColor}
+        />
         <AppText
           variant="caption"
           weight="semiBold"

@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CursorPage } from '../../api/pagination';
 import type { QueueSize } from '../../api/schema.generated';
@@ -12,10 +10,9 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useRefetchOnReconnect } from '../../hooks/useRefetchOnReconnect';
 import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtection';
 import PagedList, { type InfiniteQueryResult } from '../shared/PagedList';
-import BlocksSkeleton from './BlocksSkeleton';
 import QueueSummary from './QueueSummary';
-
-const SKELETON_HEIGHTS = [96, 70, 70, 70, 70];
+import StaffSkeleton from './StaffSkeleton';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 type QueuePage<Item> = CursorPage<Item> & { queueSize: QueueSize };
 
@@ -41,22 +38,13 @@ export default function QueueScreen<Item extends { id: string }>({
 }: Props<Item>) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(state => state.connection.isOffline);
-  const isFocused = useIsFocused();
-  const wasFocused = useRef(isFocused);
   const { refetch } = query;
   const firstPage = query.currentData?.pages[0];
   const oldestItem = firstPage?.items[0];
   useScreenCaptureProtection();
+  useRefetchOnFocus(refetch);
   // PagedList does the same, but it is unmounted while offline.
   useRefetchOnReconnect(refetch);
-
-  // Not on mount: the parent starts the query after this effect has run.
-  useEffect(() => {
-    if (isFocused && !wasFocused.current) {
-      refetch();
-    }
-    wasFocused.current = isFocused;
-  }, [isFocused, refetch]);
 
   return (
     <Screen header={<TabHeader title={title} />} gutter="none">
@@ -65,7 +53,7 @@ export default function QueueScreen<Item extends { id: string }>({
       ) : (
         <PagedList<Item>
           query={query}
-          skeleton={<BlocksSkeleton heights={SKELETON_HEIGHTS} />}
+          skeleton={<StaffSkeleton layout="queue" />}
           emptyState={{
             illustration: emptyQueueImage,
             title: emptyTitle,

@@ -25,11 +25,13 @@ export default function QueueSummary({ size, oldestArrivalTime }: Props) {
               ? t('staff.queue.cappedSize', { total: size.count })
               : t('staff.queue.size', { count: size.count })}
           </AppText>
-          <AppText color="onPrimary">
-            {t('staff.queue.oldest', {
-              time: formatRelativeTime(oldestArrivalTime),
-            })}
-          </AppText>
+          {!isLargeText && (
+            <AppText color="onPrimary">
+              {t('staff.queue.oldest', {
+                time: formatRelativeTime(oldestArrivalTime),
+              })}
+            </AppText>
+          )}
         </View>
         {!isLargeText && <LogoMark size={44} variant="onPrimary" />}
       </View>

@@ -1,20 +1,17 @@
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SignedPhoto } from '../../api/schema.generated';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import IconCircle from '../../components/IconCircle';
 import MemberPhoto from '../../components/MemberPhoto';
+import SelectionIndicator from '../../components/SelectionIndicator';
 import Sheet from '../../components/Sheet';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
 import { toggleItem } from '../../utils/arrays';
 import { staffStyles } from './staffStyles';
 import type { SheetStateProps } from './useSheet';
-
-const INDICATOR_SIZE = 26;
 
 type Props = SheetStateProps & {
   photos: SignedPhoto[];
@@ -80,13 +77,7 @@ export default function RemovePhotosSheet({
               >
                 <MemberPhoto photo={photo} />
                 <View style={styles.indicator}>
-                  {isSelected && (
-                    <IconCircle
-                      icon={Check}
-                      tone="solid"
-                      size={INDICATOR_SIZE}
-                    />
-                  )}
+                  <SelectionIndicator type="checkbox" isSelected={isSelected} />
                 </View>
               </Touchable>
             </View>
@@ -106,16 +97,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   selectedPhoto: { borderColor: colors.primary },
-  indicator: {
-    alignItems: 'center',
-    alignSelf: 'flex-end',
-    justifyContent: 'center',
-    width: INDICATOR_SIZE,
-    height: INDICATOR_SIZE,
-    margin: spacing.xs,
-    borderWidth: 1,
-    borderColor: colors.borderControl,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
+  indicator: { alignSelf: 'flex-end', margin: 6 },
 });

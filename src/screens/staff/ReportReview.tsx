@@ -1,26 +1,16 @@
-import FlagOff from 'lucide-react-native/icons/flag-off';
-import ImageMinus from 'lucide-react-native/icons/image-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage, isResponseError } from '../../api/errors';
+import { getErrorMessage, isTransportError } from '../../api/errors';
 import type { ReportDetails } from '../../api/schema.generated';
 import {
   useResolveReportMutation,
   type Resolution,
 } from '../../api/staffReportsApi';
-import accountClosedImage from '../../assets/images/illustrations/account-closed.webp';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
-import ConfirmDialog from '../../components/ConfirmDialog';
-import Illustration from '../../components/Illustration';
-import AccountStatusDialog from './AccountStatusDialog';
-import AccountSummaryCard from './AccountSummaryCard';
-import AttachedMessages from './AttachedMessages';
-import OtherReports from './OtherReports';
-import ProfileEvidenceCard from './ProfileEvidenceCard';
+import DecisionDialog from './DecisionDialog';
 import RemovePhotosSheet from './RemovePhotosSheet';
-import ReportReasonCard from './ReportReasonCard';
+import ReportEvidence from './ReportEvidence';
 import ReviewLayout from './ReviewLayout';
 import { useSheet } from './useSheet';
 
@@ -38,7 +28,8 @@ export default function ReportReview({
     useResolveReportMutation();
   const { openSheet, closeSheet, sheetProps } = useSheet();
   const [dialogName, setDialogName] = useState<DialogName>();
-  const { target, messages, otherReports } = report;
+  const { target } = report;
+  const blockDecision = target?.status === 'blocked' ? 'keepBlocked' : 'block';
   const requestProps = {
     isBusy: isLoading,
     error: error && getErrorMessage(error),
@@ -60,7 +51,8 @@ export default function ReportReview({
 
   async function sendResolution(resolution: Resolution) {
     const result = await resolveReport({ reportId: report.id, ...resolution });
-    if (result.error && !isResponseError(result.error)) {
+    // The dialog or sheet stays open for a retry.
+    if (isTransportError(result.error)) {
       return;
     }
     closeDialog();
@@ -75,17 +67,13 @@ export default function ReportReview({
   const actions = (
     <ButtonRow>
       <Button
-        label={t('staff.report.dismiss')}
-        variant="neutral"
+        label={t('staff.dismiss.confirm')}
+        variant={target?.canChangeStatus ? 'neutral' : 'primary'}
         onPress={() => openDialog('dismiss')}
       />
       {target?.canChangeStatus && (
         <Button
-          label={
-            target.status === 'blocked'
-              ? t('staff.report.keepBlocked')
-              : t('staff.block.open')
-          }
+          label={t(`staff.${blockDecision}.open`)}
           variant="destructive"
           onPress={() => openDialog('block')}
         />
@@ -99,53 +87,22 @@ export default function ReportReview({
         actions={actions}
         error={dialogName || sheetProps.isOpen ? undefined : error}
       >
-        <ReportReasonCard report={report} />
-        {messages.length > 0 && (
-          <AttachedMessages
-            messages={messages}
-            targetName={target?.displayName ?? t('staff.deletedMember')}
-          />
-        )}
-        {target ? (
-          <AccountSummaryCard
-            title={t('staff.report.target')}
-            account={target}
-          />
-        ) : (
-          <>
-            <Banner tone="neutral" message={t('staff.report.targetDeleted')} />
-            <Illustration source={accountClosedImage} />
-          </>
-        )}
-        {target?.profile && (
-          <ProfileEvidenceCard
-            profile={target.profile}
-            onRetryPhoto={onOutdated}
-          >
-            <Button
-              label={t('staff.removePhotos.title')}
-              icon={ImageMinus}
-              variant="outline"
-              size="compact"
-              onPress={openRemovePhotosSheet}
-            />
-          </ProfileEvidenceCard>
-        )}
-        {otherReports.length > 0 && <OtherReports reports={otherReports} />}
+        <ReportEvidence
+          report={report}
+          onRemovePhotos={openRemovePhotosSheet}
+          onRetryPhoto={onOutdated}
+        />
       </ReviewLayout>
-      <ConfirmDialog
+      <DecisionDialog
         {...requestProps}
+        decision="dismiss"
         isOpen={dialogName === 'dismiss'}
-        icon={FlagOff}
-        title={t('staff.report.dismissTitle')}
-        message={t('staff.report.dismissMessage')}
-        confirmLabel={t('staff.report.dismiss')}
         onConfirm={() => sendResolution({ action: 'dismiss' })}
         onClose={closeDialog}
       />
-      <AccountStatusDialog
+      <DecisionDialog
         {...requestProps}
-        action="block"
+        decision={blockDecision}
         isOpen={dialogName === 'block'}
         onConfirm={() => sendResolution({ action: 'block' })}
         onClose={closeDialog}

@@ -1,5 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildReportDetails } from '../../../test-support/factories/staff';
+import {
+  buildReportDetails,
+  buildStaffAccount,
+} from '../../../test-support/factories/staff';
 import {
   buildErrorResult,
   NETWORK_ERROR_RESULT,
@@ -44,6 +47,24 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each([
+  ['Maryam', { displayName: 'Maryam', isGuardian: false }],
+  ['Other member', { displayName: 'Imran', isGuardian: true }],
+  ['Other member', null],
+])(
+  'a reply is attributed to "%s" when the reporter is %j',
+  async (expectedName, reporter) => {
+    const [message] = buildReportDetails().messages;
+
+    await renderReport({
+      reporter,
+      messages: [{ ...message, isFromTarget: false }],
+    });
+
+    expect(await screen.findByText(expectedName)).toBeOnTheScreen();
+  },
+);
+
 test('a report about a purged member offers no block', async () => {
   await renderReport({
     reason: null,
@@ -57,12 +78,15 @@ test('a report about a purged member offers no block', async () => {
 });
 
 test.each([
-  ['Dismiss', 'Dismiss', DISMISS_ROUTE],
-  ['Block account', 'Block', BLOCK_ROUTE],
+  ['Dismiss', 'Dismiss', 'active', DISMISS_ROUTE],
+  ['Block account', 'Block', 'active', BLOCK_ROUTE],
+  ['Keep blocked', 'Close report', 'blocked', BLOCK_ROUTE],
 ])(
   '%s resolves the report after confirmation',
-  async (label, confirmLabel, route) => {
-    const { server, onNavigate } = await renderReport();
+  async (label, confirmLabel, status, route) => {
+    const { server, onNavigate } = await renderReport({
+      target: buildStaffAccount({ status }),
+    });
     await pressButton(label);
     const confirmButton = screen
       .getAllByRole('button', { name: confirmLabel })

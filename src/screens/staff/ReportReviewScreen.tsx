@@ -9,10 +9,8 @@ import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtecti
 import type { ScreenProps } from '../../navigation/types';
 import { showSuccessToast } from '../../utils/toast';
 import QueryView from '../shared/QueryView';
-import BlocksSkeleton from './BlocksSkeleton';
 import ReportReview from './ReportReview';
-
-const SKELETON_HEIGHTS = [130, 220, 250];
+import StaffSkeleton from './StaffSkeleton';
 
 export default function ReportReviewScreen({
   navigation,
@@ -44,10 +42,7 @@ export default function ReportReviewScreen({
           action={{ label: t('staff.backToQueue'), onPress: navigation.goBack }}
         />
       ) : (
-        <QueryView
-          query={query}
-          skeleton={<BlocksSkeleton heights={SKELETON_HEIGHTS} />}
-        >
+        <QueryView query={query} skeleton={<StaffSkeleton layout="details" />}>
           {report => (
             <ReportReview
               report={report}

@@ -4,23 +4,24 @@ import { getErrorMessage, type QueryError } from '../../api/errors';
 import Banner from '../../components/Banner';
 import { colors, spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { staffStyles } from './staffStyles';
 
-type Props = PropsWithChildren<{ actions?: ReactNode; error?: QueryError }>;
+type Props = PropsWithChildren<{ actions: ReactNode; error?: QueryError }>;
 
 /** Scrolling evidence above `actions`, which are fixed unless the text is large. */
 export default function ReviewLayout({ actions, error, children }: Props) {
   const isLargeText = useIsLargeText();
-  const footer = actions ? (
+  const footer = (
     <View style={styles.footer}>
       {error && <Banner tone="error" message={getErrorMessage(error)} />}
       {actions}
     </View>
-  ) : null;
+  );
 
   return (
     <>
-      <ScrollView tabIndex={0}>
-        <View style={styles.content}>{children}</View>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <View style={staffStyles.sections}>{children}</View>
         {isLargeText && footer}
       </ScrollView>
       {!isLargeText && footer}
@@ -29,11 +30,7 @@ export default function ReviewLayout({ actions, error, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
-  },
+  content: { flexGrow: 1 },
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

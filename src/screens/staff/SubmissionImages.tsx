@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { VerificationReview } from '../../api/schema.generated';
 import ImageViewer from '../../components/ImageViewer';
 import { getPhotoImage, type CachedImage } from '../../components/MemberPhoto';
+import { spacing } from '../../constants/theme';
 import ImageTile from './ImageTile';
 import PhotoTiles from './PhotoTiles';
 import { staffStyles } from './staffStyles';
@@ -37,7 +38,7 @@ export default function SubmissionImages({
   ];
 
   return (
-    <>
+    <View style={styles.column}>
       <ImageTile
         key={idImageUrl}
         kind="idImage"
@@ -75,10 +76,11 @@ export default function SubmissionImages({
           onClose={() => setViewerIndex(undefined)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { gap: spacing.sm },
   halfCell: { width: '49.9%' },
 });

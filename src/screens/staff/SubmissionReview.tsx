@@ -42,6 +42,11 @@ export default function SubmissionReview({
   const [isSelfieLoaded, setIsSelfieLoaded] = useState(false);
   const isBusy = decision.isLoading || decision.isSuccess;
 
+  function openRejectSheet() {
+    decision.reset();
+    openSheet();
+  }
+
   async function sendDecision(rejection?: Rejection) {
     const { data, error } = await decideSubmission({ review, rejection });
     if (data) {
@@ -65,7 +70,7 @@ export default function SubmissionReview({
         icon={X}
         variant="neutral"
         isDisabled={isBusy}
-        onPress={openSheet}
+        onPress={openRejectSheet}
       />
       {/* Disabled until both documents are visible, so that a second tap cannot approve the next member unseen. */}
       <Button

@@ -14,11 +14,9 @@ import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtecti
 import type { ScreenProps } from '../../navigation/types';
 import { showErrorToast } from '../../utils/toast';
 import QueryView from '../shared/QueryView';
-import BlocksSkeleton from './BlocksSkeleton';
+import StaffSkeleton from './StaffSkeleton';
 import SubmissionReview from './SubmissionReview';
 import { useReviewSequence } from './useReviewSequence';
-
-const SKELETON_HEIGHTS = [148, 226, 142];
 
 function getClosureReason(error?: QueryError) {
   if (hasErrorCode(error, 'submission_already_decided')) {
@@ -75,7 +73,7 @@ export default function VerificationReviewScreen({
       ) : (
         <QueryView
           query={query}
-          skeleton={<BlocksSkeleton heights={SKELETON_HEIGHTS} />}
+          skeleton={<StaffSkeleton layout="submission" />}
         >
           {review => (
             <SubmissionReview

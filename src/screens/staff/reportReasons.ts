@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Flag from 'lucide-react-native/icons/flag';
 import HeartOff from 'lucide-react-native/icons/heart-off';
@@ -14,7 +15,10 @@ const iconByReason = {
 };
 
 /** `reason` is null after the reporter or the reported member was purged. */
-export function describeReason(reason: ReportReason | null, t: TFunction) {
+export function describeReason(
+  reason: ReportReason | null,
+  t: TFunction,
+): { icon: LucideIcon; label: string } {
   return reason
     ? { icon: iconByReason[reason], label: t(`options.reportReason.${reason}`) }
     : { icon: Eraser, label: t('staff.reports.erasedReason') };

@@ -2,7 +2,13 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 
 export const staffStyles = StyleSheet.create({
-  rowText: { flex: 1, gap: 2 },
+  sections: {
+    flexGrow: 1,
+    gap: 20,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  rowText: { flex: 1 },
   // A title and a pill, which moves to its own line when both do not fit.
   titleRow: {
     flexDirection: 'row',

@@ -3,8 +3,13 @@ import type { VerificationReview } from '../../api/schema.generated';
 import { useGetReviewQuery } from '../../api/staffVerificationsApi';
 import type { QueryResult } from '../shared/QueryView';
 
+type ReviewSequence = {
+  query: QueryResult<VerificationReview>;
+  showReview(review: VerificationReview): void;
+};
+
 /** Fetches the first review. Each later one arrives with a decision, and is fetched only by `refetch`. */
-export function useReviewSequence(firstSubmissionId: string) {
+export function useReviewSequence(firstSubmissionId: string): ReviewSequence {
   const [receivedReview, setReceivedReview] = useState<VerificationReview>();
   const [isSkipped, setIsSkipped] = useState(false);
   const result = useGetReviewQuery(receivedReview?.id ?? firstSubmissionId, {

@@ -1,7 +1,19 @@
 import { useRef, useState } from 'react';
+import type { SheetProps } from '../../components/Sheet';
 
-/** The state of a Sheet. `closeSheet` resolves once it has closed, when navigating is safe. */
-export function useSheet() {
+export type SheetStateProps = Pick<
+  SheetProps,
+  'isOpen' | 'onClose' | 'onClosed'
+>;
+
+type SheetState = {
+  openSheet(): void;
+  /** Resolves once the sheet has closed, when navigating is safe. */
+  closeSheet(): Promise<void>;
+  sheetProps: SheetStateProps;
+};
+
+export function useSheet(): SheetState {
   const [isOpen, setIsOpen] = useState(false);
   const closedPromise = useRef(Promise.resolve());
   const resolveClosed = useRef<() => void>(undefined);
@@ -28,5 +40,3 @@ export function useSheet() {
     },
   };
 }
-
-export type SheetStateProps = ReturnType<typeof useSheet>['sheetProps'];

@@ -6,13 +6,12 @@ import {
   useChangeAccountStatusMutation,
   type StatusAction,
 } from '../../api/staffAccountsApi';
-import Button from '../../components/Button';
-import { showSuccessToast } from '../../utils/toast';
-import AccountStatusDialog from './AccountStatusDialog';
+import SettingsRow from '../../components/SettingsRow';
+import DecisionDialog, { DECISION_ICONS } from './DecisionDialog';
 
 type Props = { account: StaffAccount; onChanged(account: StaffAccount): void };
 
-export default function AccountStatusButton({ account, onChanged }: Props) {
+export default function AccountStatusRow({ account, onChanged }: Props) {
   const { t } = useTranslation();
   const [changeAccountStatus, change] = useChangeAccountStatusMutation();
   const [isOpen, setIsOpen] = useState(false);
@@ -30,20 +29,20 @@ export default function AccountStatusButton({ account, onChanged }: Props) {
     const { data } = await changeAccountStatus({ userId: account.id, action });
     if (data) {
       setIsOpen(false);
-      showSuccessToast(t(`staff.${action}.done`));
       onChanged(data);
     }
   }
 
   return (
     <>
-      <Button
+      <SettingsRow
+        icon={DECISION_ICONS[availableAction]}
         label={t(`staff.${availableAction}.open`)}
-        variant={availableAction === 'block' ? 'destructive' : 'success'}
+        isDestructive={availableAction === 'block'}
         onPress={openDialog}
       />
-      <AccountStatusDialog
-        action={action}
+      <DecisionDialog
+        decision={action}
         isOpen={isOpen}
         isBusy={change.isLoading}
         error={change.error && getErrorMessage(change.error)}
