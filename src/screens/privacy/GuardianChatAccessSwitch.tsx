@@ -8,6 +8,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import SwitchRow from '../../components/SwitchRow';
 import { spacing } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
+import EmptyRow from '../shared/EmptyRow';
 import WriteStatusNote from '../shared/WriteStatusNote';
 import { usePrivacySetting } from './usePrivacySetting';
 
@@ -35,25 +36,28 @@ export default function GuardianChatAccessSwitch() {
 
   return (
     <>
-      <SwitchRow
-        icon={UsersRound}
-        title={t('privacy.guardianChatAccess.title')}
-        description={t(
-          isUnavailable
-            ? 'privacy.guardianChatAccess.withoutGuardian'
-            : 'privacy.guardianChatAccess.description',
-        )}
-        value={value}
-        isDisabled={isUnavailable}
-        onChange={changeAccess}
-      />
-      {isUnavailable && (
-        <Button
-          label={t('privacy.guardianChatAccess.linkGuardian')}
-          variant="outline"
-          size="compact"
-          onPress={() => navigation.navigate('GuardianLink')}
-          style={styles.linkButton}
+      {isUnavailable ? (
+        <>
+          <EmptyRow
+            icon={UsersRound}
+            title={t('privacy.guardianChatAccess.withoutGuardianTitle')}
+            message={t('privacy.guardianChatAccess.withoutGuardianMessage')}
+          />
+          <Button
+            label={t('privacy.guardianChatAccess.linkGuardian')}
+            variant="outline"
+            size="compact"
+            onPress={() => navigation.navigate('GuardianLink')}
+            style={styles.linkButton}
+          />
+        </>
+      ) : (
+        <SwitchRow
+          icon={UsersRound}
+          title={t('privacy.guardianChatAccess.title')}
+          description={t('privacy.guardianChatAccess.description')}
+          value={value}
+          onChange={changeAccess}
         />
       )}
       <WriteStatusNote write={write} />

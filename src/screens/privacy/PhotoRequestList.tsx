@@ -2,15 +2,13 @@ import Images from 'lucide-react-native/icons/images';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
 import { useListPhotoRequestsInfiniteQuery } from '../../api/photoRequestsApi';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Divider from '../../components/Divider';
-import SkeletonRows from '../../components/SkeletonRows';
 import { spacing } from '../../constants/theme';
 import { useRefetchOnReconnect } from '../../hooks/useRefetchOnReconnect';
 import EmptyRow from '../shared/EmptyRow';
+import RowsPlaceholder from '../shared/RowsPlaceholder';
 import StaleDataNote from '../shared/StaleDataNote';
 import PhotoRequestRow from './PhotoRequestRow';
 import { usePrivacySetting } from './usePrivacySetting';
@@ -29,16 +27,7 @@ function ReceivedRequests() {
   useRefetchOnReconnect(query.refetch);
 
   if (photoRequests === undefined) {
-    return query.error === undefined || query.isFetching ? (
-      <SkeletonRows rowCount={1} />
-    ) : (
-      <Banner
-        tone="warning"
-        isFullBleed
-        message={getErrorMessage(query.error)}
-        action={{ label: t('common.retry'), onPress: query.refetch }}
-      />
-    );
+    return <RowsPlaceholder query={query} rowCount={1} />;
   }
   return (
     <>

@@ -16,7 +16,7 @@ import { getCardName } from '../../utils/profileCards';
 import ProfileRow from '../shared/ProfileRow';
 import WriteStatusNote from '../shared/WriteStatusNote';
 
-const STATUS_BY_ACTION = { grant: 'granted', deny: 'denied' } as const;
+const statusesByAction = { grant: 'granted', deny: 'denied' } as const;
 
 type Props = { photoRequest: ReceivedPhotoRequest };
 
@@ -25,14 +25,14 @@ export default function PhotoRequestRow({ photoRequest }: Props) {
   const navigation = useNavigation();
   const { formatRelativeTime } = useDateFormat();
   const { discardWrite, enqueueWrite } = useOutboxActions();
-  const [isRevokeOpen, setIsRevokeOpen] = useState(false);
+  const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   const write = useOutboxItems('answerPhotoRequest').find(
     item => item.args.photoRequestId === photoRequest.id,
   );
   const status =
     write === undefined || write.status === 'failed'
       ? photoRequest.status
-      : STATUS_BY_ACTION[write.args.action];
+      : statusesByAction[write.args.action];
   const { requester } = photoRequest;
   const name = getCardName(requester);
 
@@ -60,7 +60,7 @@ export default function PhotoRequestRow({ photoRequest }: Props) {
       args: { photoRequestId: photoRequest.id, action },
       memberName: name,
     });
-    setIsRevokeOpen(false);
+    setIsConfirmationOpen(false);
   }
 
   const trailingByStatus = {
@@ -72,7 +72,7 @@ export default function PhotoRequestRow({ photoRequest }: Props) {
         label={t('privacy.photoRequests.revoke')}
         accessibilityLabel={t('privacy.photoRequests.revokeLabel', { name })}
         variant="text"
-        onPress={() => setIsRevokeOpen(true)}
+        onPress={() => setIsConfirmationOpen(true)}
       />
     ),
     denied: null,
@@ -108,14 +108,14 @@ export default function PhotoRequestRow({ photoRequest }: Props) {
       )}
       <WriteStatusNote write={write} />
       <ConfirmDialog
-        isOpen={isRevokeOpen}
+        isOpen={isConfirmationOpen}
         icon={EyeOff}
         title={t('privacy.photoRequests.revokeTitle', { name })}
         message={t('privacy.photoRequests.revokeMessage')}
         confirmLabel={t('privacy.photoRequests.revoke')}
         isDestructive
         onConfirm={() => answerRequest('deny')}
-        onClose={() => setIsRevokeOpen(false)}
+        onClose={() => setIsConfirmationOpen(false)}
       />
     </>
   );

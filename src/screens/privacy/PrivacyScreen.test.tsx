@@ -120,12 +120,19 @@ describe('switches', () => {
     expect(listQueuedArguments(store)).toEqual([{ guardianChatAccess: false }]);
   });
 
+  test('a member without a guardian has no chat access switch', async () => {
+    await renderPrivacy({ hasGuardian: false });
+
+    expect(
+      screen.queryByRole('switch', { name: 'Guardian can read chats' }),
+    ).toBeNull();
+  });
+
   test('a member without a guardian can open Guardian Link', async () => {
     const { onNavigate } = await renderPrivacy({ hasGuardian: false });
 
     await pressButton('Link a guardian');
 
-    expect(getChatAccessSwitch()).toBeDisabled();
     expect(onNavigate).toHaveBeenCalledWith('GuardianLink', undefined);
   });
 });
