@@ -1,11 +1,10 @@
 import { API_URL } from '../support/addresses';
+import { getButton, pressButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
-import { stallRequests } from '../support/network';
+import { abortRequests, failRequests, stallRequests } from '../support/network';
 
 async function openSettings(page, t) {
-  await page
-    .getByRole('button', { name: t('notifications.settings.title') })
-    .click();
+  await pressButton(page, t('notifications.settings.title'));
   await expect(page.getByRole('switch').first()).toBeVisible();
 }
 
@@ -57,18 +56,28 @@ test('empty list and push message', async ({
   await captureScreen(page, 'notifications-push-message');
 });
 
-test('loading', async ({ api, captureScreen, openApp, t }) => {
-  const member = await api.createCandidate('female', 'Maryam');
+for (const [stateName, interceptRequests, getStateLocator] of [
+  ['loading', stallRequests, page => page.getByRole('progressbar')],
+  ['error', failRequests, (page, t) => getButton(page, t('common.retry'))],
+  ['offline', abortRequests, (page, t) => getButton(page, t('common.retry'))],
+]) {
+  test(stateName, async ({ api, captureScreen, openApp, t }) => {
+    const member = await api.createCandidate('female', 'Maryam');
+    // The prefix also matches /notification-preferences.
+    const page = await openApp(member, '/notifications', newPage =>
+      interceptRequests(newPage, '/notification'),
+    );
+    const settingsButton = getButton(page, t('notifications.settings.title'));
+    await expect(settingsButton).toBeVisible();
+    await expect(getStateLocator(page, t)).toBeVisible();
+    await captureScreen(page, `notifications-${stateName}`);
 
-  const page = await openApp(member, '/notifications', newPage =>
-    stallRequests(newPage, '/notifications'),
-  );
-
-  await expect(
-    page.getByRole('heading', { name: t('common.tabs.notifications') }),
-  ).toBeVisible();
-  await captureScreen(page, 'notifications-loading');
-});
+    await settingsButton.click();
+    await expect(settingsButton).toBeHidden();
+    await expect(getStateLocator(page, t)).toBeVisible();
+    await captureScreen(page, `notifications-settings-${stateName}`);
+  });
+}
 
 test('guardian', async ({ api, captureScreen, openApp, t }) => {
   const candidate = await api.createCandidate('female', 'Maryam');
@@ -85,11 +94,14 @@ test('guardian', async ({ api, captureScreen, openApp, t }) => {
   await expect(notification).toBeVisible();
   await captureScreen(page, 'notifications-guardian');
 
-  await notification.click();
-  await page
-    .getByRole('button', { name: t('interests.actions.accept'), exact: true })
-    .click();
-  await captureScreen(page, 'interests-guardian-accept-dialog');
+  await pressButton(page, t('notifications.markAllRead'));
+  await expect(
+    page.getByRole('img', { name: t('notifications.unread') }),
+  ).toHaveCount(0);
+  await captureScreen(page, 'notifications-guardian-read');
+
+  await openSettings(page, t);
+  await captureScreen(page, 'notifications-guardian-settings');
 });
 
 test('push permission denied', async ({ api, captureScreen, openApp, t }) => {

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Handshake from 'lucide-react-native/icons/handshake';
 import IdCard from 'lucide-react-native/icons/id-card';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -18,13 +19,21 @@ import type {
   NotificationResponse,
 } from '../../api/schema.generated';
 import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
 import IconCircle from '../../components/IconCircle';
 import RichText from '../../components/RichText';
 import Touchable from '../../components/Touchable';
-import { colors, radii, spacing, type Tone } from '../../constants/theme';
+import {
+  colors,
+  iconSizes,
+  radii,
+  spacing,
+  type Tone,
+} from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMe } from '../../hooks/useMe';
+import { getPeriod } from './periods';
 
 const iconsByKind: Record<NotificationKind, { icon: LucideIcon; tone: Tone }> =
   {
@@ -49,10 +58,10 @@ type Props = {
 
 export default function NotificationRow({ notification, onPress }: Props) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useDateFormat();
+  const { formatRelativeTime, formatShortDate } = useDateFormat();
   const isGuardian = useMe().user.role === 'guardian';
   const isLargeText = useIsLargeText();
-  const { isRead, kind } = notification;
+  const { createdAt, isRead, kind } = notification;
   const { icon, tone } = iconsByKind[kind];
 
   return (
@@ -79,10 +88,14 @@ export default function NotificationRow({ notification, onPress }: Props) {
           boldColor="textPrimary"
         />
         <AppText variant="caption" color="textMuted">
-          {formatDayAndTime(notification.createdAt)}
+          {getPeriod(createdAt) === 'earlier'
+            ? formatShortDate(createdAt)
+            : formatRelativeTime(createdAt)}
         </AppText>
       </View>
-      {!isRead && (
+      {isRead ? (
+        <Icon icon={ChevronRight} color="borderControl" />
+      ) : (
         <View
           role="img"
           aria-label={t('notifications.unread')}
@@ -122,6 +135,8 @@ const styles = StyleSheet.create({
   unreadDot: {
     width: spacing.sm,
     height: spacing.sm,
+    // As wide as the chevron, so that the text does not wrap differently once read.
+    margin: (iconSizes.md - spacing.sm) / 2,
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },

@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { buildMe } from '../../../test-support/factories/members';
 import { buildErrorResult } from '../../../test-support/fakeTransports';
 import { renderScreen } from '../../../test-support/renderScreen';
@@ -18,6 +19,20 @@ function renderSettings({ saveResponse = {}, push, canSendPush = true } = {}) {
     },
   });
 }
+
+async function setAppState(appState) {
+  AppState.currentState = appState;
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener(appState),
+    ),
+  );
+}
+
+beforeEach(() => {
+  AppState.addEventListener.mockClear();
+  AppState.currentState = 'active';
+});
 
 test('a switch saves its category', async () => {
   const { server } = await renderSettings();
@@ -68,4 +83,16 @@ test('a denied permission leads to the system settings', async () => {
   );
 
   expect(services.permissions.openSettings).toHaveBeenCalled();
+});
+
+test('a permission granted in the system settings removes the warning', async () => {
+  const register = jest.fn().mockResolvedValue(null);
+  await renderSettings({ push: { register } });
+  await screen.findByText('Alerts are off on this phone');
+
+  await setAppState('background');
+  register.mockResolvedValue('device-1');
+  await setAppState('active');
+
+  expect(screen.queryByText('Alerts are off on this phone')).toBeNull();
 });

@@ -2,15 +2,17 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import {
   useListNotificationPreferencesQuery,
   useSetNotificationPreferenceMutation,
 } from '../../api/notificationsApi';
 import type { CategoryPreference } from '../../api/schema.generated';
+import Banner from '../../components/Banner';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import SettingsGroup from '../../components/SettingsGroup';
@@ -49,7 +51,8 @@ export default function NotificationSettingsScreen({
 
   return (
     <Screen
-      gutter="none"
+      isScrollable
+      contentStyle={styles.content}
       header={
         <Header
           title={t('notifications.settings.title')}
@@ -59,10 +62,14 @@ export default function NotificationSettingsScreen({
     >
       <QueryView
         query={query}
-        skeleton={<SkeletonRows rowCount={5} avatarSize={38} />}
+        skeleton={
+          <SettingsGroup title={t('notifications.settings.groupTitle')}>
+            <SkeletonRows rowCount={isCandidate ? 5 : 2} avatarSize={42} />
+          </SettingsGroup>
+        }
       >
         {({ items }) => (
-          <ScrollView contentContainerStyle={styles.content}>
+          <>
             <StaleDataNote query={query} />
             <PushStatusBanner />
             <SettingsGroup
@@ -88,7 +95,12 @@ export default function NotificationSettingsScreen({
                 />
               ))}
             </SettingsGroup>
-          </ScrollView>
+            <Banner
+              icon={ShieldCheck}
+              title={t('notifications.settings.privacy.title')}
+              message={t('notifications.settings.privacy.message')}
+            />
+          </>
         )}
       </QueryView>
     </Screen>
@@ -96,5 +108,5 @@ export default function NotificationSettingsScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
+  content: { gap: 20, paddingTop: spacing.xs },
 });

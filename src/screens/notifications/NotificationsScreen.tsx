@@ -1,26 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import Settings2 from 'lucide-react-native/icons/settings-2';
+import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
-import {
-  useListNotificationsInfiniteQuery,
-  useMarkAllNotificationsReadMutation,
-} from '../../api/notificationsApi';
-import emptyNotificationsImage from '../../assets/images/illustrations/empty-notifications.webp';
-import AppText from '../../components/AppText';
-import Button from '../../components/Button';
+import { useListNotificationsInfiniteQuery } from '../../api/notificationsApi';
+import emptyIllustration from '../../assets/images/illustrations/empty-notifications.webp';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
-import SkeletonRows from '../../components/SkeletonRows';
 import TabHeader from '../../components/TabHeader';
-import { spacing } from '../../constants/theme';
 import { useMe } from '../../hooks/useMe';
-import { formatBadgeCount } from '../../utils/counts';
-import { showErrorToast } from '../../utils/toast';
 import PagedList from '../shared/PagedList';
+import MarkAllReadButton from './MarkAllReadButton';
 import NotificationRow from './NotificationRow';
+import NotificationsSkeleton from './NotificationsSkeleton';
+import PeriodHeading from './PeriodHeading';
+import { findPeriodStarts } from './periods';
 import { useOpenNotification } from './useOpenNotification';
 
 export default function NotificationsScreen() {
@@ -28,24 +21,17 @@ export default function NotificationsScreen() {
   const navigation = useNavigation();
   const { badgeCounts, user } = useMe();
   const query = useListNotificationsInfiniteQuery();
-  const [markAllRead, { isLoading: isMarkingRead }] =
-    useMarkAllNotificationsReadMutation();
   const openNotification = useOpenNotification();
   const isGuardian = user.role === 'guardian';
-  const unreadCount = badgeCounts.unreadNotificationCount;
-
-  async function handleMarkAllRead() {
-    const { error } = await markAllRead();
-    if (error) {
-      showErrorToast(getErrorMessage(error));
-    }
-  }
-
+  const hasUnread = badgeCounts.unreadNotificationCount > 0;
+  const periodStarts = findPeriodStarts(
+    query.currentData?.pages.flatMap(page => page.items) ?? [],
+  );
   const headerProps = {
     title: t('common.tabs.notifications'),
     trailing: (
       <IconButton
-        icon={Settings2}
+        icon={Settings}
         label={t('notifications.settings.title')}
         onPress={() => navigation.navigate('NotificationSettings')}
       />
@@ -65,47 +51,29 @@ export default function NotificationsScreen() {
     >
       <PagedList
         query={query}
-        skeleton={<SkeletonRows avatarSize={44} />}
+        skeleton={<NotificationsSkeleton />}
         emptyState={{
-          illustration: emptyNotificationsImage,
+          illustration: emptyIllustration,
           title: t('notifications.empty.title'),
           message: t(
             `notifications.empty.${isGuardian ? 'guardian' : 'candidate'}`,
           ),
         }}
-        ListHeaderComponent={
-          unreadCount > 0 ? (
-            <View style={styles.toolbar}>
-              <AppText variant="label" color="textMuted">
-                {t('notifications.unreadCount', {
-                  count: unreadCount,
-                  replace: { count: formatBadgeCount(unreadCount) },
-                })}
-              </AppText>
-              <Button
-                label={t('notifications.markAllRead')}
-                variant="text"
-                size="compact"
-                isBusy={isMarkingRead}
-                onPress={handleMarkAllRead}
-              />
-            </View>
-          ) : null
-        }
-        renderItem={({ item }) => (
-          <NotificationRow notification={item} onPress={openNotification} />
-        )}
+        renderItem={({ item, index }) => {
+          const period = periodStarts.get(item.id);
+          return (
+            <>
+              {period && (
+                <PeriodHeading
+                  period={period}
+                  trailing={index === 0 && hasUnread && <MarkAllReadButton />}
+                />
+              )}
+              <NotificationRow notification={item} onPress={openNotification} />
+            </>
+          );
+        }}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginBottom: spacing.xs,
-  },
-});

@@ -1,27 +1,25 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { usePushService } from '../../hooks/usePushService';
-import { useRefetchOnReconnect } from '../../hooks/useRefetchOnReconnect';
 import { useServices } from '../../services/ServicesContext';
 
+/** Renders nothing while push messages can arrive. */
 export default function PushStatusBanner() {
   const { t } = useTranslation();
   const { permissions } = useServices();
   const push = usePushService();
+  const isAppActive = useIsAppActive();
   const [isDenied, setIsDenied] = useState(false);
 
-  const checkPermission = useCallback(
-    async () => setIsDenied((await push?.register()) === null),
-    [push],
-  );
+  // The member can change the permission in the system settings while the app is in the background.
   useEffect(() => {
-    checkPermission();
-  }, [checkPermission]);
-  // Returning from the system settings counts as a reconnection.
-  useRefetchOnReconnect(checkPermission);
+    if (isAppActive) {
+      push?.register().then(pushToken => setIsDenied(pushToken === null));
+    }
+  }, [isAppActive, push]);
 
   if (push === undefined) {
     return (
@@ -47,11 +45,5 @@ export default function PushStatusBanner() {
       />
     );
   }
-  return (
-    <Banner
-      icon={ShieldCheck}
-      title={t('notifications.settings.privacy.title')}
-      message={t('notifications.settings.privacy.message')}
-    />
-  );
+  return null;
 }

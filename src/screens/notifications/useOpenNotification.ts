@@ -14,7 +14,7 @@ type ScreenName =
   | 'Privacy'
   | 'Verification';
 
-const SCREEN_BY_KIND: Partial<Record<NotificationKind, ScreenName>> = {
+const screensByKind: Partial<Record<NotificationKind, ScreenName>> = {
   photo_request_received: 'Privacy',
   verification_rejected: 'Verification',
   photo_removed_by_staff: 'Photos',
@@ -38,7 +38,9 @@ function createTabParams(kind: NotificationKind): StackParamList['Tabs'] {
 }
 
 /** Returns a function that marks a notification as read and opens its screen. */
-export function useOpenNotification() {
+export function useOpenNotification(): (
+  notification: NotificationResponse,
+) => void {
   const navigation = useNavigation();
   const isGuardian = useMe().user.role === 'guardian';
   const [markNotificationRead] = useMarkNotificationReadMutation();
@@ -52,8 +54,8 @@ export function useOpenNotification() {
       navigation.navigate('Chat', { interestId });
     } else if (kind === 'photo_request_granted' && otherProfileId !== null) {
       navigation.navigate('ProfileDetail', { profileId: otherProfileId });
-    } else if (SCREEN_BY_KIND[kind]) {
-      navigation.navigate(SCREEN_BY_KIND[kind]);
+    } else if (screensByKind[kind]) {
+      navigation.navigate(screensByKind[kind]);
     } else {
       navigation.navigate('Tabs', createTabParams(kind), { pop: true });
     }
