@@ -53,7 +53,11 @@ export async function submitInviteCode(page, t, code) {
 /** Opens the shortcut `labelKey` on the Guardian Home card of the candidate `name`. */
 export function openShortcut(page, t, labelKey, name = 'Maryam') {
   const label = t(labelKey);
-  return pressButton(page, t('guardian.home.shortcutLabel', { label, name }));
+  return page
+    .getByRole('button', {
+      name: t('guardian.home.shortcutLabel', { label, name }),
+    })
+    .click();
 }
 
 export function returnToFamily(page, t) {

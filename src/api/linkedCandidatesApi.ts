@@ -8,6 +8,11 @@ import type {
   RedeemInviteRequest,
 } from './schema.generated';
 
+/** A suspended link also counts toward `maxCandidateCount`. */
+export function countLinks(response: LinkedCandidatesResponse): number {
+  return response.candidates.length + response.suspendedLinks.length;
+}
+
 function listProfileIds(response?: LinkedCandidatesResponse): string[] {
   return response?.candidates.map(candidate => candidate.profileId) ?? [];
 }

@@ -6,9 +6,9 @@ import type { LinkedCandidate } from '../../api/schema.generated';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Icon from '../../components/Icon';
-import RichText from '../../components/RichText';
 import ScreenStatusBar from '../../components/ScreenStatusBar';
 import Touchable from '../../components/Touchable';
+import UserText from '../../components/UserText';
 import {
   colors,
   COMPACT_MAX_FONT_SCALE,
@@ -56,15 +56,25 @@ export default function ActingForBar({
             {t('common.tabs.family')}
           </AppText>
         </Touchable>
-        <RichText
-          i18nKey="guardian.area.actingFor"
-          values={{ name }}
-          color="onPrimary"
-          boldColor="goldOnPrimary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          style={styles.title}
-        />
+        {/* The name has its own text, so that it is truncated at its own end in either direction. */}
+        <View accessible style={styles.title}>
+          <AppText
+            color="onPrimary"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.label}
+          >
+            {t('guardian.area.actingFor')}
+          </AppText>
+          <UserText
+            weight="bold"
+            color="goldOnPrimary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.name}
+          >
+            {name}
+          </UserText>
+        </View>
         {candidate && !isLargeText && (
           <Avatar
             photo={candidate.mainPhoto}
@@ -94,5 +104,7 @@ const styles = StyleSheet.create({
     marginEnd: 'auto',
     paddingHorizontal: spacing.md,
   },
-  title: { flexShrink: 1 },
+  title: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 5 },
+  label: { flexShrink: 0 },
+  name: { flexShrink: 1 },
 });

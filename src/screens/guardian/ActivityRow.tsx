@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkMinus from 'lucide-react-native/icons/bookmark-minus';
 import Check from 'lucide-react-native/icons/check';
@@ -10,63 +9,70 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type {
   GuardianAction,
   GuardianActivityResponse,
 } from '../../api/schema.generated';
 import AppText from '../../components/AppText';
 import IconCircle from '../../components/IconCircle';
-import { rowStyles } from '../../components/rowStyles';
+import RichText from '../../components/RichText';
 import StatusPill from '../../components/StatusPill';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 
-const ICON_BY_ACTION: Record<GuardianAction, LucideIcon> = {
-  profile_edited: Pencil,
-  photo_added: ImagePlus,
-  photo_removed: ImageMinus,
-  main_photo_changed: Images,
-  interest_sent: Send,
-  interest_accepted: Check,
-  interest_declined: X,
-  interest_withdrawn: Undo2,
-  shortlist_entry_added: Bookmark,
-  shortlist_entry_removed: BookmarkMinus,
-  chat_viewed: Eye,
-  chat_list_viewed: Eye,
+const iconPropsByAction: Record<
+  GuardianAction,
+  ComponentProps<typeof IconCircle>
+> = {
+  profile_edited: { icon: Pencil, tone: 'warning' },
+  photo_added: { icon: ImagePlus, tone: 'warning' },
+  photo_removed: { icon: ImageMinus, tone: 'warning' },
+  main_photo_changed: { icon: Images, tone: 'warning' },
+  interest_sent: { icon: Send, tone: 'primary' },
+  interest_accepted: { icon: Check, tone: 'success' },
+  interest_declined: { icon: X, tone: 'neutral' },
+  interest_withdrawn: { icon: Undo2, tone: 'neutral' },
+  shortlist_entry_added: { icon: Bookmark, tone: 'primary' },
+  shortlist_entry_removed: { icon: BookmarkMinus, tone: 'neutral' },
+  chat_viewed: { icon: Eye, tone: 'info' },
+  chat_list_viewed: { icon: Eye, tone: 'info' },
 };
 
-type Props = {
-  activity: GuardianActivityResponse;
-  style?: StyleProp<ViewStyle>;
-};
+type Props = { activity: GuardianActivityResponse; isLast: boolean };
 
-export default function ActivityRow({ activity, style }: Props) {
+/** One entry of a timeline. With large text, a divider replaces its icon and connector. */
+export default function ActivityRow({ activity, isLast }: Props) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { formatDayAndTime } = useDateFormat();
 
   return (
-    <View accessible style={[rowStyles.row, style]}>
+    <View
+      accessible
+      style={[styles.row, isLargeText && !isLast && styles.divided]}
+    >
       {!isLargeText && (
-        <IconCircle
-          icon={ICON_BY_ACTION[activity.action]}
-          tone="neutral"
-          size={36}
-        />
+        <View style={styles.marker}>
+          <IconCircle {...iconPropsByAction[activity.action]} />
+          {!isLast && <View style={styles.connector} />}
+        </View>
       )}
-      <View style={styles.text}>
-        <AppText weight="medium">
-          {t(`guardian.activity.actions.${activity.action}`, {
+      <View style={[styles.text, !isLast && styles.spaced]}>
+        <RichText
+          i18nKey={`guardian.activity.actions.${activity.action}`}
+          values={{
             guardian:
               activity.guardianName ?? t('guardian.activity.formerGuardian'),
             name:
               activity.otherMemberName ?? t('guardian.activity.hiddenMember'),
-          })}
-        </AppText>
+          }}
+          color="textBody"
+          boldColor="textPrimary"
+        />
         <AppText variant="caption" color="textMuted">
           {formatDayAndTime(activity.createdAt)}
         </AppText>
@@ -75,7 +81,6 @@ export default function ActivityRow({ activity, style }: Props) {
             {activity.changedFields.map(field => (
               <StatusPill
                 key={field}
-                tone="primary"
                 label={t(`guardian.activity.fields.${field}`)}
               />
             ))}
@@ -87,7 +92,21 @@ export default function ActivityRow({ activity, style }: Props) {
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, gap: 1 },
+  row: { flexDirection: 'row', gap: spacing.md },
+  divided: {
+    marginBottom: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.borderInput,
+  },
+  marker: { alignItems: 'center' },
+  connector: {
+    flex: 1,
+    width: 2,
+    marginVertical: spacing.xs,
+    backgroundColor: colors.borderInput,
+  },
+  text: { flex: 1, gap: 2 },
+  spaced: { paddingBottom: spacing.xl },
   fields: {
     flexDirection: 'row',
     flexWrap: 'wrap',

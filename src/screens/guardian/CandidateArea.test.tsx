@@ -10,11 +10,13 @@ import {
   buildErrorResult,
   NETWORK_ERROR_RESULT,
 } from '../../../test-support/fakeTransports';
+import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
 import Screen from '../../components/Screen';
 import { useActor } from '../../hooks/useActor';
 import { writeQueued } from '../../store/outbox/outboxSlice';
 import CandidateArea from './CandidateArea';
+import CandidateLinkGroup from './CandidateLinkGroup';
 
 const PROFILE_ID = 'profile-maryam';
 const OTHER_CANDIDATE = buildLinkedCandidate({
@@ -24,10 +26,11 @@ const OTHER_CANDIDATE = buildLinkedCandidate({
   city: 'Leeds',
 });
 
-function CityScreen() {
+function NestedScreen() {
   return (
     <Screen>
       <Text>{useActor().profile.city}</Text>
+      <CandidateLinkGroup />
     </Screen>
   );
 }
@@ -35,7 +38,7 @@ function CityScreen() {
 function AreaScreen() {
   return (
     <CandidateArea profileId={PROFILE_ID} onClose={jest.fn()}>
-      <CityScreen />
+      <NestedScreen />
     </CandidateArea>
   );
 }
@@ -90,6 +93,11 @@ function endLinkBeforeRequest({ server, store }) {
   store.dispatch(createEdit(PROFILE_ID));
 }
 
+async function leaveSearch() {
+  await pressButton('Leave Maryam’s search');
+  await pressButton('Leave');
+}
+
 beforeEach(() => {
   jest.spyOn(Image, 'clearDiskCache').mockReset().mockResolvedValue(true);
   jest.spyOn(Image, 'clearMemoryCache').mockReset().mockResolvedValue(true);
@@ -129,10 +137,29 @@ test('an ended link discards only the queued writes of its candidate', async () 
   ]);
 });
 
+test('leaving the search closes the area', async () => {
+  const { server } = await renderArea();
+  server.routes['DELETE /guardian-links/link-1'] = {};
+  server.routes['GET /linked-candidates'] = buildLinkedCandidates();
+
+  await leaveSearch();
+
+  expect(await screen.findByText('You no longer act for Maryam')).toBeVisible();
+});
+
+test('leaving the search offline is shown as not applied', async () => {
+  const { server } = await renderArea();
+  server.routes['DELETE /guardian-links/link-1'] = NETWORK_ERROR_RESULT;
+
+  await leaveSearch();
+
+  expect(await screen.findByText('Not applied yet')).toBeVisible();
+});
+
 test('a nested screen adds the bar height to its keyboard offset', async () => {
   await renderArea();
 
-  fireEvent(screen.getByText('Acting for Maryam'), 'layout', {
+  fireEvent(screen.getByText('Acting for'), 'layout', {
     nativeEvent: { layout: { height: 44 } },
   });
 

@@ -9,6 +9,7 @@ import { TopBarHeightContext } from '../../components/TopBarHeightContext';
 import { ActorQueryContext } from '../../hooks/useActor';
 import QueryView from '../shared/QueryView';
 import ActingForBar from './ActingForBar';
+import { LinkedCandidateContext } from './LinkedCandidateContext';
 import LinkEndedView from './LinkEndedView';
 
 type Props = PropsWithChildren<{ profileId: string; onClose: () => void }>;
@@ -56,7 +57,9 @@ export default function CandidateArea({ profileId, onClose, children }: Props) {
           {() => (
             <TopBarHeightContext value={barHeight}>
               <ActorQueryContext value={actorQuery}>
-                {children}
+                <LinkedCandidateContext value={candidate}>
+                  {children}
+                </LinkedCandidateContext>
               </ActorQueryContext>
             </TopBarHeightContext>
           )}

@@ -8,19 +8,18 @@ import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Icon from '../../components/Icon';
-import StatusPill from '../../components/StatusPill';
 import Touchable from '../../components/Touchable';
-import VerifiedPill from '../../components/VerifiedPill';
+import UserText from '../../components/UserText';
 import { iconSizes, spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SearchScreenParams } from '../../navigation/types';
-import { formatBadgeCount } from '../../utils/counts';
 import WriteStatusNote from '../shared/WriteStatusNote';
+import CandidatePills from './CandidatePills';
 import CandidateShortcuts from './CandidateShortcuts';
 import { useLinkRevocation } from './useLinkRevocation';
 
-/** Maps what the guardian is to the candidate to what the candidate is to the guardian. */
-const INVERSE_RELATIONSHIPS = {
+/** The candidate's relation to the guardian, by the guardian's relationship. */
+const inverseRelationships = {
   father: 'child',
   mother: 'child',
   brother: 'sibling',
@@ -39,9 +38,9 @@ export default function CandidateCard({ candidate }: Props) {
   const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { write } = useLinkRevocation(candidate);
-  const { gender, pendingInterestCount, profileId, verification } = candidate;
+  const { gender, profileId } = candidate;
   const relation = t(
-    `guardian.relations.${INVERSE_RELATIONSHIPS[candidate.relationship]}`,
+    `guardian.relations.${inverseRelationships[candidate.relationship]}`,
     { context: gender },
   );
   const avatar = (
@@ -69,20 +68,22 @@ export default function CandidateCard({ candidate }: Props) {
         {!isLargeText && avatar}
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            {isLargeText && avatar}
-            <AppText
-              variant={isLargeText ? 'label' : 'header'}
-              weight="bold"
-              style={styles.title}
-            >
-              {t('common.nameAndAge', {
-                name: candidate.displayName,
-                age: candidate.age,
-              })}
-            </AppText>
-            {!isLargeText && (
-              <Icon icon={ChevronRight} size={iconSizes.lg} color="textMuted" />
+            {isLargeText ? (
+              <>
+                {avatar}
+                <UserText variant="label" weight="bold" style={styles.title}>
+                  {candidate.displayName}
+                </UserText>
+              </>
+            ) : (
+              <AppText variant="header" style={styles.title}>
+                {t('common.nameAndAge', {
+                  name: candidate.displayName,
+                  age: candidate.age,
+                })}
+              </AppText>
             )}
+            <Icon icon={ChevronRight} size={iconSizes.lg} color="textMuted" />
           </View>
           <AppText variant="secondary" color="textMuted">
             {t('guardian.home.relationAndCity', {
@@ -90,27 +91,7 @@ export default function CandidateCard({ candidate }: Props) {
               city: candidate.city,
             })}
           </AppText>
-          <View style={styles.pills}>
-            {verification === 'verified' ? (
-              <VerifiedPill />
-            ) : (
-              <StatusPill
-                tone="warning"
-                label={t('options.verification.none')}
-              />
-            )}
-            {pendingInterestCount > 0 ? (
-              <StatusPill
-                tone="solid"
-                label={t('guardian.home.pendingInterests', {
-                  count: pendingInterestCount,
-                  replace: { count: formatBadgeCount(pendingInterestCount) },
-                })}
-              />
-            ) : (
-              <StatusPill label={t('guardian.home.noPendingInterests')} />
-            )}
-          </View>
+          <CandidatePills candidate={candidate} />
         </View>
       </Touchable>
       <Divider />
@@ -124,6 +105,5 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.md, padding: 14 },
   text: { flex: 1, gap: 2, paddingTop: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  title: { flexShrink: 1, marginEnd: 'auto' },
 });

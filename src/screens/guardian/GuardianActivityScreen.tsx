@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useListGuardianActivityInfiniteQuery } from '../../api/guardianLinksApi';
 import guardianIllustration from '../../assets/images/illustrations/role-guardian.webp';
-import Divider from '../../components/Divider';
+import AppText from '../../components/AppText';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import SkeletonRows from '../../components/SkeletonRows';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/types';
 import PagedList from '../shared/PagedList';
 import ActivityRow from './ActivityRow';
@@ -15,6 +16,7 @@ export default function GuardianActivityScreen({
 }: ScreenProps<'GuardianActivity'>) {
   const { t } = useTranslation();
   const activityQuery = useListGuardianActivityInfiniteQuery();
+  const lastActivity = activityQuery.currentData?.pages.at(-1)?.items.at(-1);
 
   return (
     <Screen
@@ -28,15 +30,23 @@ export default function GuardianActivityScreen({
     >
       <PagedList
         query={activityQuery}
-        skeleton={<SkeletonRows avatarSize={36} />}
+        skeleton={<SkeletonRows avatarSize={38} />}
         emptyState={{
           illustration: guardianIllustration,
           title: t('guardian.activity.emptyTitle'),
           message: t('guardian.activity.emptyMessage'),
         }}
-        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={
+          <AppText
+            color="textMuted"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.introduction}
+          >
+            {t('guardian.activity.introduction')}
+          </AppText>
+        }
         renderItem={({ item }) => (
-          <ActivityRow activity={item} style={styles.row} />
+          <ActivityRow activity={item} isLast={item === lastActivity} />
         )}
       />
     </Screen>
@@ -44,5 +54,5 @@ export default function GuardianActivityScreen({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 0 },
+  introduction: { marginTop: spacing.xs, marginBottom: 20 },
 });

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { countLinks } from '../../api/linkedCandidatesApi';
 import type { LinkedCandidatesResponse } from '../../api/schema.generated';
 import AppText from '../../components/AppText';
 import LatticeBackground from '../../components/LatticeBackground';
 import LogoMark from '../../components/LogoMark';
 import QuotaBar from '../../components/QuotaBar';
+import Skeleton from '../../components/Skeleton';
 import UserText from '../../components/UserText';
 import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -21,17 +23,13 @@ export default function GuardianHomeHeader({ links, isAboveCard }: Props) {
   const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const { user } = useMe();
-  const linkCount = links
-    ? links.candidates.length + links.suspendedLinks.length
-    : 0;
 
   return (
     <View
       style={[
         styles.header,
-        isLargeText && styles.condensed,
         isAboveCard && styles.overlapped,
-        { paddingTop: insets.top + 20 },
+        { paddingTop: insets.top + (isLargeText ? spacing.sm : 20) },
       ]}
     >
       <LatticeBackground />
@@ -45,7 +43,7 @@ export default function GuardianHomeHeader({ links, isAboveCard }: Props) {
             {t('guardian.home.greeting')}
           </AppText>
           <UserText
-            variant="title"
+            variant={isLargeText ? 'sheetTitle' : 'title'}
             color="onPrimary"
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
@@ -54,30 +52,34 @@ export default function GuardianHomeHeader({ links, isAboveCard }: Props) {
         </View>
         <LogoMark size={44} variant="onPrimary" />
       </View>
-      {isAboveCard && (
-        <View style={styles.row}>
-          {links && (
-            <>
-              <AppText
-                variant="label"
-                color="onPrimary"
-                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-                style={styles.count}
-              >
-                {t('guardian.home.candidateCount', {
-                  current: linkCount,
-                  maximum: links.maxCandidateCount,
-                })}
-              </AppText>
-              <QuotaBar
-                filledCount={linkCount}
-                totalCount={links.maxCandidateCount}
-                isOnPrimary
-              />
-            </>
-          )}
-        </View>
-      )}
+      {isAboveCard && !isLargeText && <LinkQuota links={links} />}
+    </View>
+  );
+}
+
+function LinkQuota({ links }: Pick<Props, 'links'>) {
+  const { t } = useTranslation();
+
+  if (links === undefined) {
+    return <Skeleton width={116} height={21} color="trackOnPrimary" />;
+  }
+  const linkCount = countLinks(links);
+  if (linkCount === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <AppText variant="label" color="onPrimary" style={styles.count}>
+        {t('guardian.home.candidateCount', {
+          current: linkCount,
+          maximum: links.maxCandidateCount,
+        })}
+      </AppText>
+      <QuotaBar
+        filledCount={linkCount}
+        totalCount={links.maxCandidateCount}
+        isOnPrimary
+      />
     </View>
   );
 }
@@ -90,14 +92,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
     backgroundColor: colors.primary,
   },
-  condensed: { gap: spacing.xs },
   overlapped: { paddingBottom: CARD_OVERLAP + spacing.lg },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 21,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   greeting: { flex: 1, alignItems: 'flex-start' },
   count: { flex: 1 },
 });

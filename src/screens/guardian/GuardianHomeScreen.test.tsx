@@ -4,7 +4,6 @@ import {
   buildLinkedCandidate,
   buildLinkedCandidates,
 } from '../../../test-support/factories/guardians';
-import { NETWORK_ERROR_RESULT } from '../../../test-support/fakeTransports';
 import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
 import GuardianHomeScreen from './GuardianHomeScreen';
@@ -20,12 +19,6 @@ function renderHome(candidates, suspendedLinks) {
       'DELETE /guardian-links/link-1': {},
     },
   });
-}
-
-async function leaveCandidate() {
-  await pressButton('Leave a candidate’s search');
-  await pressButton('Maryam');
-  await pressButton('Leave');
 }
 
 test('explains how to get a code when no candidate is linked', async () => {
@@ -64,26 +57,29 @@ test('a shortcut opens the area of its own candidate', async () => {
   });
 });
 
-describe.each([
-  ['an active', [buildLinkedCandidate()], []],
-  ['a suspended', [], [buildLinkedCandidate()]],
-])('leaving %s link', (_name, candidates, suspendedLinks) => {
-  test('removes it', async () => {
-    const { server } = await renderHome(candidates, suspendedLinks);
-    await screen.findByText('1 of 5 candidates');
-    server.routes['GET /linked-candidates'] = buildLinkedCandidates();
+test('the label of the Interests shortcut includes its count', async () => {
+  await renderHome([buildLinkedCandidate({ pendingInterestCount: 2 })]);
 
-    await leaveCandidate();
+  expect(await screen.findByLabelText('Interests for Maryam, 2')).toBeVisible();
+});
 
-    expect(await screen.findByText('0 of 5 candidates')).toBeVisible();
-  });
+test('offers no code entry when active and suspended links reach the limit', async () => {
+  const [suspendedLink, ...candidates] = [1, 2, 3, 4, 5].map(number =>
+    buildLinkedCandidate({ linkId: `link-${number}` }),
+  );
 
-  test('is shown as not applied while offline', async () => {
-    const { server } = await renderHome(candidates, suspendedLinks);
-    server.routes['DELETE /guardian-links/link-1'] = NETWORK_ERROR_RESULT;
+  await renderHome(candidates, [suspendedLink]);
 
-    await leaveCandidate();
+  expect(await screen.findByText(/^Your list is full/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Enter a code' })).toBeNull();
+});
 
-    expect(await screen.findByText('Not applied yet')).toBeVisible();
-  });
+test('leaving a suspended link removes its card', async () => {
+  const { server } = await renderHome([], [buildLinkedCandidate()]);
+  await pressButton('Leave Maryam’s search');
+  server.routes['GET /linked-candidates'] = buildLinkedCandidates();
+
+  await pressButton('Leave');
+
+  expect(await screen.findByText('Link to your first candidate')).toBeVisible();
 });

@@ -1,13 +1,16 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useListLinkedCandidatesQuery } from '../../api/linkedCandidatesApi';
+import {
+  countLinks,
+  useListLinkedCandidatesQuery,
+} from '../../api/linkedCandidatesApi';
 import Screen from '../../components/Screen';
 import { colors, spacing } from '../../constants/theme';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import QueryView from '../shared/QueryView';
 import StaleDataNote from '../shared/StaleDataNote';
-import CardsSkeleton from './CardsSkeleton';
+import CandidateCardsSkeleton from './CandidateCardsSkeleton';
 import GuardianHomeHeader, { CARD_OVERLAP } from './GuardianHomeHeader';
 import LinkedCandidateList from './LinkedCandidateList';
 
@@ -15,10 +18,17 @@ export default function GuardianHomeScreen() {
   const insets = useSafeAreaInsets();
   const linksQuery = useListLinkedCandidatesQuery();
   const refreshControl = useRefreshControl(linksQuery.refetch);
+  const scrollRef = useRef<ScrollView>(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const { currentData, error, isFetching } = linksQuery;
   const hasLoadFailed =
     currentData === undefined && error !== undefined && !isFetching;
+  const hasNoLinks = currentData !== undefined && countLinks(currentData) === 0;
+
+  // The first candidate's card must not inherit the scroll offset of FirstRunCard.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [hasNoLinks]);
 
   return (
     <Screen
@@ -28,6 +38,7 @@ export default function GuardianHomeScreen() {
       statusBarStyle="light"
     >
       <ScrollView
+        ref={scrollRef}
         tabIndex={0}
         refreshControl={refreshControl}
         scrollEventThrottle={16}
@@ -41,13 +52,13 @@ export default function GuardianHomeScreen() {
           query={linksQuery}
           skeleton={
             <View style={styles.cards}>
-              <CardsSkeleton cardCount={2} avatarSize={84} />
+              <CandidateCardsSkeleton />
             </View>
           }
         >
           {links => (
             <View style={styles.cards}>
-              <StaleDataNote query={linksQuery} />
+              <StaleDataNote query={linksQuery} isPinned />
               <LinkedCandidateList links={links} />
             </View>
           )}

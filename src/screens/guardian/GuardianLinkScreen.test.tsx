@@ -48,8 +48,20 @@ test('shows a created code', async () => {
   expect(
     await screen.findByLabelText('Invite code: 7 K M 4 Q X 9 B'),
   ).toBeVisible();
-  expect(screen.getByText('47 h 12 min left')).toBeVisible();
 });
+
+test.each([
+  [172_800, '48 h left'],
+  [169_920, '47 h 12 min left'],
+  [3540, '59 min left'],
+])(
+  'shows %i remaining seconds as %s',
+  async (remainingSeconds, expectedText) => {
+    await renderLinkScreen({ invite: { ...INVITE, remainingSeconds } });
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  },
+);
 
 test('shares the code', async () => {
   const { services } = await renderLinkScreen({ invite: INVITE });
@@ -84,7 +96,7 @@ test('a failed replacement keeps the code and states the cause', async () => {
   expect(screen.getByLabelText(/^Invite code/)).toBeVisible();
 });
 
-test('a link appears on its event', async () => {
+test('guardian:update adds the linked guardian', async () => {
   const { server } = await renderLinkScreen({ invite: INVITE });
   await screen.findByText('No guardian yet');
   server.routes['GET /guardian-links'] = {
@@ -110,6 +122,26 @@ test('an offline revocation is shown as not applied', async () => {
   expect(await screen.findByText('Not applied yet')).toBeVisible();
   expect(screen.getByText('Imran')).toBeVisible();
 });
+
+test.each([
+  [3, 0],
+  [4, 1],
+])(
+  'with %i activities, %i buttons open the log',
+  async (activityCount, expectedCount) => {
+    const activities = Array.from({ length: activityCount }, (_, index) => ({
+      ...ACTIVITY,
+      id: `activity-${index}`,
+    }));
+
+    await renderLinkScreen({ activities });
+
+    await screen.findAllByText('Imran read your chat with Yusuf');
+    expect(screen.queryAllByText('See all activity')).toHaveLength(
+      expectedCount,
+    );
+  },
+);
 
 test.each([
   [{}, 'Imran read your chat with Yusuf'],

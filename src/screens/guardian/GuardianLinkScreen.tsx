@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../navigation/types';
 import EmptyRow from '../shared/EmptyRow';
 import QueryView from '../shared/QueryView';
 import StaleDataNote from '../shared/StaleDataNote';
-import CardsSkeleton from './CardsSkeleton';
+import GuardianLinkSkeleton from './GuardianLinkSkeleton';
 import GuardianPermissions from './GuardianPermissions';
 import InviteCard from './InviteCard';
 import LinkedGuardianRow from './LinkedGuardianRow';
@@ -38,10 +38,7 @@ export default function GuardianLinkScreen({
         <Header title={t('guardian.link.title')} onBack={navigation.goBack} />
       }
     >
-      <QueryView
-        query={linksQuery}
-        skeleton={<CardsSkeleton cardCount={3} avatarSize={44} />}
-      >
+      <QueryView query={linksQuery} skeleton={<GuardianLinkSkeleton />}>
         {({ invite, guardians }) => (
           <>
             <StaleDataNote query={linksQuery} />

@@ -8,10 +8,10 @@ import { useCreateGuardianInviteMutation } from '../../api/guardianLinksApi';
 import type { GuardianInvite } from '../../api/schema.generated';
 import inviteIllustration from '../../assets/images/illustrations/guardian-invite.webp';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import FieldError from '../../components/FieldError';
 import Illustration from '../../components/Illustration';
 import { spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -70,14 +70,7 @@ export default function InviteCard({ invite, receivedAt }: Props) {
           />
         </>
       )}
-      {error && (
-        <Banner
-          tone="error"
-          message={getErrorMessage(error)}
-          action={{ label: t('common.retry'), onPress: createInvite }}
-          style={styles.error}
-        />
-      )}
+      {error && <FieldError message={getErrorMessage(error)} />}
       <ConfirmDialog
         isOpen={isConfirmationOpen}
         icon={RefreshCw}
@@ -94,5 +87,4 @@ export default function InviteCard({ invite, receivedAt }: Props) {
 const styles = StyleSheet.create({
   introduction: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   text: { flex: 1, gap: spacing.xs },
-  error: { paddingHorizontal: 0 },
 });

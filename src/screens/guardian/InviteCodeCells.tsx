@@ -5,11 +5,15 @@ import {
   type ViewProps,
 } from 'react-native';
 import AppText from '../../components/AppText';
-import { colors, radii } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsRtl } from '../../hooks/useIsRtl';
-import { INVITE_CODE_GROUP_LENGTH, INVITE_CODE_LENGTH } from './inviteCode';
 
 const MIN_REGULAR_SCREEN_WIDTH = 360;
+const INDEX_GROUPS = [
+  [0, 1, 2, 3],
+  [4, 5, 6, 7],
+];
 
 type Props = ViewProps & {
   code: string;
@@ -17,38 +21,44 @@ type Props = ViewProps & {
   focusedIndex?: number;
 };
 
-/** One cell for each character of `code`, left to right in every language. */
+/** One cell for each character of `code`, left to right in every language. With large text, each group has its own row. */
 export default function InviteCodeCells({
   code,
   variant = 'valid',
   focusedIndex,
   ...viewProps
 }: Props) {
-  const isRtl = useIsRtl();
+  const isLargeText = useIsLargeText();
   const isNarrowScreen = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
+  const rowStyle = useIsRtl() ? styles.reversedRow : styles.row;
 
   return (
-    <View style={[styles.row, isRtl && styles.reversedRow]} {...viewProps}>
-      {Array.from({ length: INVITE_CODE_LENGTH }, (_, index) => (
+    <View style={[styles.groups, rowStyle]} {...viewProps}>
+      {INDEX_GROUPS.map((indexes, groupIndex) => (
         <View
-          key={index}
-          style={[
-            styles.cell,
-            styles[variant],
-            index === focusedIndex && styles.focused,
-            index === INVITE_CODE_GROUP_LENGTH &&
-              (isRtl ? styles.reversedGroupStart : styles.groupStart),
-          ]}
+          key={groupIndex}
+          style={[styles.group, rowStyle, isLargeText && styles.fullWidth]}
         >
-          <AppText
-            variant={isNarrowScreen ? 'sheetTitle' : 'title'}
-            language="en"
-            color={variant === 'expired' ? 'textMuted' : 'primaryDark'}
-            // Eight larger characters do not fit the width of a small phone.
-            allowFontScaling={false}
-          >
-            {code[index]}
-          </AppText>
+          {indexes.map(index => (
+            <View
+              key={index}
+              style={[
+                styles.cell,
+                styles[variant],
+                index === focusedIndex && styles.focused,
+              ]}
+            >
+              <AppText
+                variant={isNarrowScreen ? 'sheetTitle' : 'title'}
+                language="en"
+                color={variant === 'expired' ? 'textMuted' : 'primaryDark'}
+                // Eight larger characters do not fit in one row.
+                allowFontScaling={isLargeText}
+              >
+                {code[index]}
+              </AppText>
+            </View>
+          ))}
         </View>
       ))}
     </View>
@@ -56,8 +66,11 @@ export default function InviteCodeCells({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 5 },
+  row: { flexDirection: 'row' },
   reversedRow: { flexDirection: 'row-reverse' },
+  groups: { flexWrap: 'wrap', columnGap: 13, rowGap: spacing.sm },
+  group: { flexGrow: 1, flexBasis: 0, gap: 5 },
+  fullWidth: { flexBasis: '100%', gap: spacing.sm },
   cell: {
     flex: 1,
     alignItems: 'center',
@@ -74,6 +87,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   focused: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
-  groupStart: { marginStart: 8 },
-  reversedGroupStart: { marginEnd: 8 },
 });

@@ -1,31 +1,42 @@
 import { useState, type Ref } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import FormField from '../../components/FormField';
+import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
+import FormField, { type FormFieldProps } from '../../components/FormField';
 import { colors } from '../../constants/theme';
 import { INVITE_CODE_LENGTH, parseInviteCode } from './inviteCode';
 import InviteCodeCells from './InviteCodeCells';
 
-type Props = {
+/** Each type opens a Latin layout, also on a phone that is set to Arabic or Urdu. */
+const KEYBOARD_TYPE =
+  Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
+
+type Props = FormFieldProps & {
   ref?: Ref<TextInput>;
-  label: string;
   value: string;
-  error?: string;
   onChange: (code: string) => void;
 };
 
 /** OtpInput is unsuitable here: it discards pasted text that holds a hyphen or a space. */
 export default function InviteCodeField({
   ref,
-  label,
   value,
-  error,
   onChange,
+  ...fieldProps
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
   const caretIndex = Math.min(value.length, INVITE_CODE_LENGTH - 1);
+  const { label, hint, error } = fieldProps;
+
+  function changeText(text: string) {
+    const code = parseInviteCode(text);
+    onChange(code);
+    // The keyboard would cover the next field.
+    if (code.length === INVITE_CODE_LENGTH && code !== value) {
+      Keyboard.dismiss();
+    }
+  }
 
   return (
-    <FormField label={label} error={error}>
+    <FormField {...fieldProps}>
       <View>
         <InviteCodeCells
           aria-hidden
@@ -36,14 +47,14 @@ export default function InviteCodeField({
         <TextInput
           ref={ref}
           aria-label={label}
-          accessibilityHint={error}
+          accessibilityHint={error ?? hint}
           value={value}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
           caretHidden
-          keyboardType="ascii-capable"
-          onChangeText={text => onChange(parseInviteCode(text))}
+          keyboardType={KEYBOARD_TYPE}
+          onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={styles.input}

@@ -116,9 +116,12 @@ function formatRemainingTime(remainingSeconds: number, t: TFunction): string {
   const minuteCount = Math.ceil(remainingSeconds / 60);
   const hours = Math.floor(minuteCount / 60);
   const minutes = minuteCount % 60;
-  return hours > 0
-    ? t('guardian.invite.remainingHours', { hours, minutes })
-    : t('guardian.invite.remainingMinutes', { minutes });
+  if (hours === 0) {
+    return t('guardian.invite.remainingMinutes', { minutes });
+  }
+  return minutes === 0
+    ? t('guardian.invite.remainingHours', { hours })
+    : t('guardian.invite.remainingHoursAndMinutes', { hours, minutes });
 }
 
 const styles = StyleSheet.create({

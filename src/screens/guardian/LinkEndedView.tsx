@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import lockedProfileIllustration from '../../assets/images/illustrations/locked-profile.webp';
+import closedDoorIllustration from '../../assets/images/illustrations/account-closed.webp';
 import Screen from '../../components/Screen';
 import StatusView from '../../components/StatusView';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -14,7 +14,7 @@ export default function LinkEndedView({ name, onClose }: Props) {
   return (
     <Screen gutter="none">
       <StatusView
-        illustration={lockedProfileIllustration}
+        illustration={closedDoorIllustration}
         title={title}
         message={t('guardian.area.endedMessage')}
         action={{ label: t('guardian.area.backToFamily'), onPress: onClose }}

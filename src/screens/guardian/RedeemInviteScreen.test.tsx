@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   buildErrorResult,
   NETWORK_ERROR_RESULT,
@@ -15,7 +16,9 @@ function renderForm(response = LINK) {
 
 async function submitCode(code) {
   await userEvent.paste(screen.getByLabelText('Invite code'), code);
-  await userEvent.press(screen.getByRole('button', { name: 'You are their' }));
+  await userEvent.press(
+    screen.getByRole('button', { name: 'How are you related?' }),
+  );
   await userEvent.press(await screen.findByRole('radio', { name: 'Mother' }));
   await userEvent.press(
     await screen.findByRole('button', { name: 'Link to candidate' }),
@@ -41,6 +44,15 @@ test('does not send an incomplete code', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Enter all 8/);
   expect(server.listRequests(ROUTE)).toEqual([]);
+});
+
+test('closes the keyboard once, after the eighth character', async () => {
+  await renderForm();
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await userEvent.type(screen.getByLabelText('Invite code'), 'ABCD2345');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test.each([

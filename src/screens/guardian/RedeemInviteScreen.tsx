@@ -8,39 +8,35 @@ import {
   isTransportError,
 } from '../../api/errors';
 import { useRedeemInviteMutation } from '../../api/linkedCandidatesApi';
-import {
-  guardianRelationshipValues,
-  type RedeemInviteRequest,
-} from '../../api/schema.generated';
-import inviteIllustration from '../../assets/images/illustrations/guardian-invite.webp';
-import AppText from '../../components/AppText';
+import type { RedeemInviteRequest } from '../../api/schema.generated';
+import envelopeIllustration from '../../assets/images/illustrations/empty-interests.webp';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Header from '../../components/Header';
 import Illustration from '../../components/Illustration';
 import Screen from '../../components/Screen';
-import Select from '../../components/Select';
 import TwoColorHeading from '../../components/TwoColorHeading';
 import { spacing } from '../../constants/theme';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useScrollToField } from '../../hooks/useScrollToField';
 import type { ScreenProps } from '../../navigation/types';
 import { showSuccessToast } from '../../utils/toast';
 import { INVITE_CODE_LENGTH } from './inviteCode';
 import InviteCodeField from './InviteCodeField';
+import RelationshipField from './RelationshipField';
 
 export default function RedeemInviteScreen({
   navigation,
 }: ScreenProps<'RedeemInvite'>) {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isShortScreen = useIsShortScreen();
+  const { scrollRef, contentRef, scrollToField } = useScrollToField();
   const [redeemInvite, redemption] = useRedeemInviteMutation();
   const { control, formState, handleSubmit, setError } =
     useForm<RedeemInviteRequest>({ defaultValues: { code: '' } });
   const requestError = formState.errors.root?.message;
-  const relationshipOptions = guardianRelationshipValues.map(value => ({
-    value,
-    label: t(`options.guardianRelationship.${value}`),
-  }));
 
   async function linkCandidate(request: RedeemInviteRequest) {
     const { data, error } = await redeemInvite(request);
@@ -62,76 +58,64 @@ export default function RedeemInviteScreen({
     <Screen
       isScrollable
       gutter="wide"
-      contentStyle={styles.content}
+      scrollRef={scrollRef}
+      isFooterPinned={!isKeyboardVisible}
       header={<Header onBack={navigation.goBack} />}
       footer={
         <View style={styles.footer}>
-          {requestError ? <Banner tone="error" message={requestError} /> : null}
+          {requestError ? (
+            <Banner tone="error" message={requestError} isPinned />
+          ) : null}
           <Button
             label={t(
               isTransportError(redemption.error)
                 ? 'common.retry'
                 : 'guardian.redeem.submit',
             )}
+            isPinned
             isBusy={formState.isSubmitting}
             onPress={handleSubmit(linkCandidate)}
           />
         </View>
       }
     >
-      {!isShortScreen && (
-        <Illustration source={inviteIllustration} maxHeight={200} />
-      )}
-      <View style={styles.heading}>
+      <View ref={contentRef} collapsable={false} style={styles.form}>
+        {!isShortScreen && !isKeyboardVisible && (
+          <Illustration source={envelopeIllustration} maxHeight={230} />
+        )}
         <TwoColorHeading i18nKey="guardian.redeem.title" isCentered />
-        <AppText variant="bodyLarge" color="textMuted" isCentered>
-          {t('guardian.redeem.message')}
-        </AppText>
+        <Controller
+          control={control}
+          name="code"
+          rules={{
+            validate: code =>
+              code.length === INVITE_CODE_LENGTH ||
+              t('guardian.redeem.codeIncomplete'),
+          }}
+          render={({ field, fieldState }) => (
+            <InviteCodeField
+              ref={field.ref}
+              label={t('guardian.redeem.codeLabel')}
+              isLabelHidden
+              hint={t('guardian.redeem.codeHint')}
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <RelationshipField control={control} scrollToField={scrollToField} />
+        <Banner
+          tone="neutral"
+          icon={ShieldCheck}
+          message={t('guardian.redeem.note')}
+        />
       </View>
-      <Controller
-        control={control}
-        name="code"
-        rules={{
-          validate: code =>
-            code.length === INVITE_CODE_LENGTH ||
-            t('guardian.redeem.codeIncomplete'),
-        }}
-        render={({ field, fieldState }) => (
-          <InviteCodeField
-            ref={field.ref}
-            label={t('guardian.redeem.codeLabel')}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="relationship"
-        rules={{ required: t('guardian.redeem.relationshipRequired') }}
-        render={({ field, fieldState }) => (
-          <Select
-            label={t('guardian.redeem.relationshipLabel')}
-            placeholder={t('guardian.redeem.relationshipPlaceholder')}
-            options={relationshipOptions}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <Banner
-        tone="neutral"
-        icon={ShieldCheck}
-        message={t('guardian.redeem.note')}
-      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 20 },
-  heading: { gap: spacing.sm },
+  form: { gap: 20 },
   footer: { gap: spacing.md },
 });

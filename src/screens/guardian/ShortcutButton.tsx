@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import CountBadge from '../../components/CountBadge';
 import IconCircle from '../../components/IconCircle';
-import RowText from '../../components/RowText';
 import Touchable from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { formatLabelWithCount } from '../../utils/counts';
 
 export type Shortcut = {
   label: string;
@@ -19,7 +19,6 @@ export type Shortcut = {
 
 type Props = Shortcut & { candidateName: string; onPress: () => void };
 
-/** A tile, or a full-width row with large text. */
 export default function ShortcutButton({
   label,
   icon,
@@ -30,16 +29,15 @@ export default function ShortcutButton({
 }: Props) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const fullLabel = isLocked
+    ? t('guardian.home.lockedChatsLabel', { name: candidateName })
+    : t('guardian.home.shortcutLabel', { label, name: candidateName });
 
   return (
     <Touchable
-      aria-label={
-        isLocked
-          ? t('guardian.home.lockedChatsLabel', { name: candidateName })
-          : t('guardian.home.shortcutLabel', { label, name: candidateName })
-      }
+      aria-label={formatLabelWithCount(fullLabel, badgeCount)}
       onPress={onPress}
-      style={isLargeText ? styles.row : styles.tile}
+      style={[styles.tile, isLargeText && styles.wideTile]}
     >
       <View>
         <IconCircle
@@ -48,13 +46,9 @@ export default function ShortcutButton({
         />
         <CountBadge count={badgeCount} hasOutline style={styles.badge} />
       </View>
-      {isLargeText ? (
-        <RowText title={label} />
-      ) : (
-        <AppText variant="tab" weight="medium" color="textBody" isCentered>
-          {label}
-        </AppText>
-      )}
+      <AppText variant="tab" weight="medium" color="textBody" isCentered>
+        {label}
+      </AppText>
     </Touchable>
   );
 }
@@ -68,13 +62,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     paddingVertical: 13,
   },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    width: '100%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+  wideTile: {
+    minWidth: '33%',
+    paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.xs,
   },
   badge: { position: 'absolute', top: -5, end: -7 },
 });

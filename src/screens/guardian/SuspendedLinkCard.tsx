@@ -1,24 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import type { CandidateLink } from '../../api/schema.generated';
-import Banner from '../../components/Banner';
-import Card from '../../components/Card';
-import WriteStatusNote from '../shared/WriteStatusNote';
-import { useLinkRevocation } from './useLinkRevocation';
+import Avatar from '../../components/Avatar';
+import MemberRow from '../../components/MemberRow';
+import SettingsGroup from '../../components/SettingsGroup';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import LeaveSearchRow from './LeaveSearchRow';
 
 type Props = { link: CandidateLink };
 
 export default function SuspendedLinkCard({ link }: Props) {
   const { t } = useTranslation();
-  const { write } = useLinkRevocation(link);
+  const isLargeText = useIsLargeText();
 
   return (
-    <Card isPadded={false}>
-      <Banner
-        isFullBleed
-        tone="warning"
-        message={t('guardian.home.suspended', { name: link.displayName })}
+    <SettingsGroup>
+      <MemberRow
+        avatar={
+          !isLargeText && (
+            <Avatar
+              photo={null}
+              gender={null}
+              profileId={link.linkId}
+              size={64}
+              shape="square"
+            />
+          )
+        }
+        title={link.displayName}
+        subtitle={t('guardian.home.suspended')}
       />
-      <WriteStatusNote write={write} />
-    </Card>
+      <LeaveSearchRow link={link} />
+    </SettingsGroup>
   );
 }

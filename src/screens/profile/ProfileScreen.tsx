@@ -14,6 +14,7 @@ import { limits } from '../../constants/limits.generated';
 import { useActor } from '../../hooks/useActor';
 import { useOwnProfileQuery } from '../../hooks/useOwnProfileQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import CandidateLinkGroup from '../guardian/CandidateLinkGroup';
 import NotificationBell from '../notifications/NotificationBell';
 import SettingsButton from '../shared/SettingsButton';
 import StaleDataNote from '../shared/StaleDataNote';
@@ -89,6 +90,7 @@ export default function ProfileScreen() {
           />
         </SettingsGroup>
       )}
+      {isGuardian && <CandidateLinkGroup />}
     </Screen>
   );
 }
