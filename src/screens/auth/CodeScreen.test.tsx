@@ -3,6 +3,7 @@ import {
   buildErrorResult,
   NETWORK_ERROR_RESULT,
 } from '../../../test-support/fakeTransports';
+import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
 import CodeScreen from './CodeScreen';
 
@@ -15,13 +16,12 @@ const INCORRECT_CODE_RESULT = buildErrorResult(
   },
 );
 
-function renderCode(response = SESSION_RESPONSE) {
+function renderCode({
+  response = SESSION_RESPONSE,
+  resendDelaySeconds = 30,
+} = {}) {
   return renderScreen(CodeScreen, {
-    params: {
-      phoneOrEmail: '0501234567',
-      country: 'SA',
-      resendDelaySeconds: 30,
-    },
+    params: { phoneOrEmail: '0501234567', country: 'SA', resendDelaySeconds },
     routes: {
       'POST /auth/verify': response,
       'POST /auth/request': { resendDelaySeconds: 30 },
@@ -31,6 +31,11 @@ function renderCode(response = SESSION_RESPONSE) {
 
 function pasteCode(text) {
   return userEvent.paste(screen.getByLabelText('6-digit code'), text);
+}
+
+async function resendCode() {
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  await pressButton('Send a new code');
 }
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
@@ -77,7 +82,7 @@ test('shows an error when the token cannot be stored', async () => {
 });
 
 test('keeps an incorrect code beside its error', async () => {
-  await renderCode(INCORRECT_CODE_RESULT);
+  await renderCode({ response: INCORRECT_CODE_RESULT });
 
   await pasteCode('123456');
 
@@ -88,7 +93,7 @@ test('keeps an incorrect code beside its error', async () => {
 });
 
 test('prevents a second submission of an incorrect code', async () => {
-  await renderCode(INCORRECT_CODE_RESULT);
+  await renderCode({ response: INCORRECT_CODE_RESULT });
 
   await pasteCode('123456');
 
@@ -98,11 +103,13 @@ test('prevents a second submission of an incorrect code', async () => {
 });
 
 test('retries the same code after a network error', async () => {
-  const { server, session } = await renderCode(NETWORK_ERROR_RESULT);
+  const { server, session } = await renderCode({
+    response: NETWORK_ERROR_RESULT,
+  });
   await pasteCode('123456');
   server.routes['POST /auth/verify'] = SESSION_RESPONSE;
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   await waitFor(() => expect(session.signIn).toHaveBeenCalled());
 });
@@ -117,15 +124,19 @@ test('counts the time during which timers were paused', async () => {
   ).toBeVisible();
 });
 
-test('clears the code and restarts the countdown after a resend', async () => {
+test('clears the code after a resend', async () => {
   await renderCode();
   await pasteCode('123');
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
 
-  await userEvent.press(
-    screen.getByRole('button', { name: 'Send a new code' }),
-  );
+  await resendCode();
 
-  expect(await screen.findByText(/Send again in 0:/)).toBeVisible();
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+test('restarts the countdown from the delay that a resend returns', async () => {
+  await renderCode({ resendDelaySeconds: 12 });
+
+  await resendCode();
+
+  expect(screen.getByText('Send again in 0:30')).toBeVisible();
 });

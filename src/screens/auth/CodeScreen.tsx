@@ -8,6 +8,7 @@ import IconCircle from '../../components/IconCircle';
 import Screen from '../../components/Screen';
 import TwoColorHeading from '../../components/TwoColorHeading';
 import { colors, radii, spacing } from '../../constants/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { ScreenProps } from '../../navigation/types';
 import { formatIdentifier, getSignInMethod } from '../../utils/identifiers';
 import { isolateLeftToRight } from '../../utils/textDirection';
@@ -16,13 +17,12 @@ import CodeField from './CodeField';
 import ResendCodeRow from './ResendCodeRow';
 import { signInMethodIcons } from './signInMethodIcons';
 import { useCodeForm } from './useCodeForm';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 export default function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
   const { t } = useTranslation();
   const { resendDelaySeconds, ...identifier } = route.params;
   const method = getSignInMethod(identifier);
-  const form = useCodeForm(identifier);
+  const form = useCodeForm(identifier, resendDelaySeconds);
   const isShortScreen = useIsShortScreen();
 
   return (
@@ -73,7 +73,7 @@ export default function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
         <ResendCodeRow
           // Each resend restarts the countdown.
           key={form.resendCount}
-          delaySeconds={resendDelaySeconds}
+          delaySeconds={form.resendDelaySeconds}
           isBusy={form.isResending}
           onResend={form.resendCode}
         />

@@ -7,11 +7,11 @@ import TwoColorHeading from '../../components/TwoColorHeading';
 import Wordmark from '../../components/Wordmark';
 import { spacing } from '../../constants/theme';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import AuthBackdrop from './AuthBackdrop';
 import BrandHeader from './BrandHeader';
 import DocumentLinks from './DocumentLinks';
 import SignInForm from './SignInForm';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 export default function SignInScreen() {
   const { t } = useTranslation();

@@ -1,11 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { pressAndroidBackAfter } from '../../../test-support/androidBack';
+import { pressButton } from '../../../test-support/pressButton';
 import { renderScreen } from '../../../test-support/renderScreen';
 import WelcomeScreen from './WelcomeScreen';
-
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 test('exposes only the current page to screen readers', async () => {
   await renderScreen(WelcomeScreen);

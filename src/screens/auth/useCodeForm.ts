@@ -19,6 +19,7 @@ type CodeForm = {
   code: string;
   errorMessage?: string;
   resendCount: number;
+  resendDelaySeconds: number;
   canRetry: boolean;
   isRejected: boolean;
   isResending: boolean;
@@ -28,13 +29,18 @@ type CodeForm = {
   resendCode(): Promise<void>;
 };
 
-export function useCodeForm(identifier: Identifier): CodeForm {
+export function useCodeForm(
+  identifier: Identifier,
+  initialDelaySeconds: number,
+): CodeForm {
   const { t } = useTranslation();
   const { signIn } = useSession();
   const request = { ...identifier, language: useLanguage() };
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const [resendCount, setResendCount] = useState(0);
+  const [resendDelaySeconds, setResendDelaySeconds] =
+    useState(initialDelaySeconds);
   const [verifyCode, verification] = useVerifyCodeMutation();
   const [requestCode, codeRequest] = useRequestCodeMutation();
   // After a success the screen stays busy until the session replaces it.
@@ -73,13 +79,14 @@ export function useCodeForm(identifier: Identifier): CodeForm {
   }
 
   async function resendCode() {
-    const { error } = await requestCode(request);
+    const { data, error } = await requestCode(request);
     if (error) {
       setErrorMessage(getErrorMessage(error));
       return;
     }
     replaceCode('');
     setResendCount(resendCount + 1);
+    setResendDelaySeconds(data.resendDelaySeconds);
     showSuccessToast(t('auth.code.resent'));
   }
 
@@ -87,6 +94,7 @@ export function useCodeForm(identifier: Identifier): CodeForm {
     code,
     errorMessage,
     resendCount,
+    resendDelaySeconds,
     canRetry: isTransportError(verification.error),
     isRejected:
       isResponseError(verification.error) &&
