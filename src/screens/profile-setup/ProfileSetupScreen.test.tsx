@@ -95,6 +95,22 @@ test('keeps unsaved text after going back and forward', async () => {
   expect(await screen.findByDisplayValue('Midwife')).toBeOnTheScreen();
 });
 
+test('stays on the previous step when a save finishes after going back', async () => {
+  let finishSave;
+  await renderSetup(2, {
+    routes: {
+      'PUT /profile/steps/career': () =>
+        new Promise(resolve => (finishSave = resolve)),
+    },
+  });
+  await pressButton('Continue');
+  await pressButton('Back');
+
+  await act(async () => finishSave(buildDraftMe(3).profile));
+
+  expect(screen.getByText('Step 2 of 4')).toBeOnTheScreen();
+});
+
 test('asks about a beard after the gender is corrected', async () => {
   await renderSetup(1, {
     routes: {

@@ -17,9 +17,17 @@ export default function ProfileSetupScreen() {
   const stepIndex = PROFILE_STEPS.indexOf(step);
   const savedValues = createFormValues(profile ?? { country: getCountry() });
 
-  function leaveStep(targetIndex: number, valuesToKeep?: ProfileFormValues) {
-    setUnsavedValues({ ...unsavedValues, [step]: valuesToKeep });
-    setSelectedStep(PROFILE_STEPS[targetIndex]);
+  function showPreviousStep(values: ProfileFormValues) {
+    setUnsavedValues({ ...unsavedValues, [step]: values });
+    setSelectedStep(PROFILE_STEPS[stepIndex - 1]);
+  }
+
+  function showNextStep() {
+    setUnsavedValues(values => ({ ...values, [step]: undefined }));
+    // The member can go back while the request is pending, and then stays on that step.
+    setSelectedStep((currentStep = step) =>
+      currentStep === step ? PROFILE_STEPS[stepIndex + 1] : currentStep,
+    );
   }
 
   return (
@@ -32,10 +40,8 @@ export default function ProfileSetupScreen() {
         ...unsavedValues[step],
         gender: savedValues.gender,
       }}
-      onBack={
-        stepIndex > 0 ? values => leaveStep(stepIndex - 1, values) : undefined
-      }
-      onSaved={() => leaveStep(stepIndex + 1)}
+      onBack={stepIndex > 0 ? showPreviousStep : undefined}
+      onSaved={showNextStep}
     />
   );
 }
