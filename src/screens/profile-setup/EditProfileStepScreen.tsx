@@ -5,7 +5,6 @@ import type { ProfileChanges } from '../../api/schema.generated';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Header from '../../components/Header';
-import { useActor } from '../../hooks/useActor';
 import type { ScreenProps } from '../../navigation/types';
 import { useOwnerWording } from '../profile/useOwnerWording';
 import LeaveConfirmation from '../shared/LeaveConfirmation';
@@ -19,8 +18,8 @@ export default function EditProfileStepScreen({
   const { step } = route.params;
   const { t } = useTranslation();
   const wording = useOwnerWording();
-  const { profile } = useActor();
-  const { form, getChanges, enqueueChanges } = useStepEdit(step);
+  const { form, getChanges, requiresReverification, enqueueChanges } =
+    useStepEdit(step);
   const [unconfirmedChanges, setUnconfirmedChanges] =
     useState<ProfileChanges>();
   const [isSaved, setIsSaved] = useState(false);
@@ -34,10 +33,7 @@ export default function EditProfileStepScreen({
 
   function submitValues(values: ProfileChanges) {
     const changes = getChanges(values);
-    if (
-      profile.verification === 'verified' &&
-      (changes.displayName || changes.dob)
-    ) {
+    if (requiresReverification(changes)) {
       setUnconfirmedChanges(changes);
     } else {
       saveChanges(changes);

@@ -8,12 +8,22 @@ import {
   hasStepChanges,
   pickChangedFields,
   showRequestError,
+  type ProfileForm,
 } from './profileForm';
 import { applyEdits, useProfileEdits } from './useProfileEdits';
 import { useProfileForm } from './useProfileForm';
 
+type StepEdit = {
+  form: ProfileForm;
+  getChanges(values: ProfileChanges): ProfileChanges;
+  /** Whether saving `changes` hides the profile until a new ID photo and selfie are approved. */
+  requiresReverification(changes: ProfileChanges): boolean;
+  /** Replaces the failed edits with one write of `changes`. */
+  enqueueChanges(changes: ProfileChanges): void;
+};
+
 /** The edit form of `step`. It opens with the values and the error of any failed edit. */
-export function useStepEdit(step: ProfileStep) {
+export function useStepEdit(step: ProfileStep): StepEdit {
   const { actorQuery, profile } = useActor();
   const { enqueueWrite, discardWrite } = useOutboxActions();
   const { editedProfile, listEdits } = useProfileEdits();
@@ -36,7 +46,13 @@ export function useStepEdit(step: ProfileStep) {
     return pickChangedFields(step, values, initialProfile);
   }
 
-  /** Replaces the failed edits with one write of `changes`. */
+  function requiresReverification(changes: ProfileChanges): boolean {
+    return (
+      profile.verification === 'verified' &&
+      ('displayName' in changes || 'dob' in changes)
+    );
+  }
+
   function enqueueChanges(changes: ProfileChanges): void {
     failedEdits.forEach(edit => discardWrite(edit.id));
     if (hasStepChanges(step, changes)) {
@@ -48,5 +64,5 @@ export function useStepEdit(step: ProfileStep) {
     }
   }
 
-  return { form, getChanges, enqueueChanges };
+  return { form, getChanges, requiresReverification, enqueueChanges };
 }
