@@ -39,3 +39,29 @@ test('reopening renders the content again', async () => {
 
   expect(await screen.findByText('Content')).toBeVisible();
 });
+
+describe('sign-out', () => {
+  async function signOut() {
+    const { services } = await renderScreen(GuardedContent, {
+      services: { push: { unregister: jest.fn() } },
+    });
+    await services.tokenStorage.setToken('session-token');
+    await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+    await userEvent.press(
+      screen.getAllByRole('button', { name: 'Sign out' }).at(-1),
+    );
+    return services;
+  }
+
+  test('deletes the session token', async () => {
+    const { tokenStorage } = await signOut();
+
+    expect(await tokenStorage.getToken()).toBeNull();
+  });
+
+  test('invalidates the push token', async () => {
+    const { push } = await signOut();
+
+    expect(push.unregister).toHaveBeenCalled();
+  });
+});

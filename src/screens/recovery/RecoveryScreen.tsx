@@ -14,7 +14,7 @@ type Props = { onRestart: () => void };
 
 export default function RecoveryScreen({ onRestart }: Props) {
   const { t } = useTranslation();
-  const { tokenStorage } = useServices();
+  const { push, tokenStorage } = useServices();
   const [isSignOutDialogOpen, setIsSignOutDialogOpen] = useState(false);
 
   // A cached response can be the cause of the error. The outbox is kept.
@@ -23,6 +23,7 @@ export default function RecoveryScreen({ onRestart }: Props) {
   }
 
   function restartSignedOut() {
+    push?.unregister();
     tokenStorage.deleteToken().finally(onRestart);
   }
 
