@@ -1,4 +1,5 @@
 import { API_URL } from '../support/addresses';
+import { getButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import { abortRequests, stallRequests } from '../support/network';
 import {
@@ -50,8 +51,9 @@ test('sign-in errors', async ({ captureScreen, openApp, t }) => {
   await captureScreen(page, 'auth-sign-in-invalid');
 
   await abortRequests(page, '/auth/request');
-  await submitIdentifier(page, t, 'email', createEmailAddress());
+  await submitIdentifier(page, t, 'email', 'maryam@example.com');
   await expect(page.getByText(t('errors.network'))).toBeVisible();
+  await expect(getButton(page, t('common.retry'))).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'auth-sign-in-offline');
 
   await stallRequests(page, '/auth/request');
@@ -87,6 +89,25 @@ test('code', async ({ api, captureScreen, openApp, t }) => {
   await captureScreen(page, 'auth-code-incorrect');
 });
 
+test('code by e-mail', async ({ captureScreen, openApp, t }) => {
+  const page = await openApp(null);
+  await skipWelcome(page, t);
+  await submitIdentifier(
+    page,
+    t,
+    'email',
+    `fatima.zahra.al-hashimi.${createEmailAddress()}`,
+  );
+
+  await expect(getCodeField(page, t)).toBeVisible();
+  await captureScreen(page, 'auth-code-long-address');
+
+  await abortRequests(page, '/auth/verify');
+  await getCodeField(page, t).fill('482915');
+  await expect(getButton(page, t('common.retry'))).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'auth-code-offline');
+});
+
 test('candidate consent', async ({ api, captureScreen, openApp, t }) => {
   const page = await openApp(await createNewAccount(api));
 
@@ -113,5 +134,6 @@ test('guardian consent', async ({ api, captureScreen, openApp, t }) => {
   await abortRequests(page, '/me/role');
   await acceptDeclarations(page, t);
   await expect(page.getByText(t('errors.network'))).toBeVisible();
+  await expect(getButton(page, t('common.retry'))).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'auth-consent-offline');
 });

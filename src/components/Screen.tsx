@@ -1,5 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,6 +18,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing, type ColorName } from '../constants/theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useScrollOnGrowth } from '../hooks/useScrollOnGrowth';
 import ScreenStatusBar from './ScreenStatusBar';
 import { TopBarHeightContext } from './TopBarHeightContext';
 
@@ -32,7 +39,7 @@ type Props = PropsWithChildren<{
   /** The edges that are padded by the safe area insets. */
   edges?: readonly ('top' | 'bottom')[];
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   refreshControl?: ScrollViewProps['refreshControl'];
 }>;
 
@@ -55,6 +62,10 @@ export default function Screen({
   // With large text, a fixed footer would cover most of a small screen.
   const isFooterScrollable =
     useIsLargeText() && isScrollable && !isFooterPinned;
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = scrollRef ?? defaultScrollRef;
+  // An error that is added to a scrolled footer would push its button off screen.
+  const handleFooterLayout = useScrollOnGrowth(scrollViewRef);
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const topBarHeight = use(TopBarHeightContext) ?? 0;
@@ -68,7 +79,10 @@ export default function Screen({
     paddingBottom: spacing.md + paddingBottom,
   };
   const footerView = footer ? (
-    <View style={[footerStyle, hasFooterBorder && styles.borderedFooter]}>
+    <View
+      onLayout={isFooterScrollable ? handleFooterLayout : undefined}
+      style={[footerStyle, hasFooterBorder && styles.borderedFooter]}
+    >
       {footer}
     </View>
   ) : (
@@ -88,7 +102,7 @@ export default function Screen({
         {header}
         {isScrollable ? (
           <ScrollView
-            ref={scrollRef}
+            ref={scrollViewRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

@@ -1,8 +1,9 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import FormField from '../../components/FormField';
+import FieldError from '../../components/FieldError';
 import Header from '../../components/Header';
 import IconCircle from '../../components/IconCircle';
 import Screen from '../../components/Screen';
@@ -17,6 +18,7 @@ import CodeField from './CodeField';
 import ResendCodeRow from './ResendCodeRow';
 import { signInMethodIcons } from './signInMethodIcons';
 import { useCodeForm } from './useCodeForm';
+import { useScrollIntoView } from './useScrollIntoView';
 
 export default function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
   const { t } = useTranslation();
@@ -24,10 +26,13 @@ export default function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
   const method = getSignInMethod(identifier);
   const form = useCodeForm(identifier, resendDelaySeconds);
   const isShortScreen = useIsShortScreen();
+  const scrollRef = useRef<ScrollView>(null);
+  const handleFormLayout = useScrollIntoView(scrollRef, form.canRetry);
 
   return (
     <Screen
       isScrollable
+      scrollRef={scrollRef}
       background="backgroundAuth"
       backdrop={<AuthBackdrop />}
       gutter="wide"
@@ -50,19 +55,21 @@ export default function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
           </AppText>
         </View>
       </View>
-      <FormField
-        label={t('auth.code.label')}
-        isLabelHidden
-        hint={t(`auth.code.hint.${method}`)}
-        error={form.errorMessage}
-      >
+      <View onLayout={handleFormLayout} style={styles.form}>
         <CodeField
           value={form.code}
           hasError={form.isRejected}
           onChange={form.changeCode}
         />
-      </FormField>
-      <View style={styles.actions}>
+        <View style={styles.note}>
+          {form.errorMessage ? (
+            <FieldError message={form.errorMessage} />
+          ) : (
+            <AppText variant="secondary" color="textMuted" isCentered>
+              {t(`auth.code.hint.${method}`)}
+            </AppText>
+          )}
+        </View>
         <Button
           label={t(form.canRetry ? 'common.retry' : 'common.continue')}
           isBusy={form.isSubmitting}
@@ -70,27 +77,29 @@ export default function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
           isDisabled={form.isRejected}
           onPress={() => form.submitCode(form.code)}
         />
-        <ResendCodeRow
-          // Each resend restarts the countdown.
-          key={form.resendCount}
-          delaySeconds={form.resendDelaySeconds}
-          isBusy={form.isResending}
-          onResend={form.resendCode}
-        />
       </View>
+      <ResendCodeRow
+        // Each resend restarts the countdown.
+        key={form.resendCount}
+        delaySeconds={form.resendDelaySeconds}
+        isBusy={form.isResending}
+        onResend={form.resendCode}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xl },
+  content: { gap: spacing.sm },
   iconRing: {
     alignSelf: 'center',
+    marginBottom: spacing.lg,
     padding: 6,
     borderWidth: 1.5,
     borderColor: colors.goldLogo,
     borderRadius: radii.pill,
   },
-  heading: { gap: spacing.sm },
-  actions: { gap: spacing.sm },
+  heading: { gap: spacing.sm, marginBottom: spacing.lg },
+  form: { gap: spacing.md },
+  note: { alignSelf: 'center', marginBottom: spacing.sm },
 });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { useState } from 'react';
+import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import {
   useGetSignInMethodsQuery,
   useRequestCodeMutation,
@@ -27,8 +27,11 @@ import {
 } from '../../utils/identifiers';
 import CallingCodePicker from './CallingCodePicker';
 import SignInMethodTabs from './SignInMethodTabs';
+import { useScrollIntoView } from './useScrollIntoView';
 
-export default function SignInForm() {
+type Props = { scrollRef: RefObject<ScrollView | null> };
+
+export default function SignInForm({ scrollRef }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
@@ -42,6 +45,7 @@ export default function SignInForm() {
   const method = canSendSms ? selectedMethod : 'email';
   const isPhone = method === 'phone';
   const isRetry = Boolean(errorMessage) && isTransportError(codeRequest.error);
+  const handleLayout = useScrollIntoView(scrollRef, Boolean(errorMessage));
 
   function changeMethod(newMethod: SignInMethod) {
     setSelectedMethod(newMethod);
@@ -79,7 +83,7 @@ export default function SignInForm() {
   }
 
   return (
-    <View style={styles.form}>
+    <View onLayout={handleLayout} style={styles.form}>
       {canSendSms ? (
         <SignInMethodTabs value={method} onChange={changeMethod} />
       ) : (

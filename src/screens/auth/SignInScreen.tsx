@@ -1,5 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import AppText from '../../components/AppText';
 import LogoMark from '../../components/LogoMark';
 import Screen from '../../components/Screen';
@@ -15,12 +16,14 @@ import SignInForm from './SignInForm';
 
 export default function SignInScreen() {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const isKeyboardVisible = useIsKeyboardVisible();
   const isCompact = useIsShortScreen() || isKeyboardVisible;
 
   return (
     <Screen
       isScrollable
+      scrollRef={scrollRef}
       background="backgroundAuth"
       backdrop={<AuthBackdrop />}
       gutter="wide"
@@ -42,7 +45,7 @@ export default function SignInScreen() {
           {t('auth.signIn.message')}
         </AppText>
       </View>
-      <SignInForm />
+      <SignInForm scrollRef={scrollRef} />
       <View style={styles.footer}>
         <AppText variant="secondary" color="textMuted" isCentered>
           {t('auth.signIn.audience')}
