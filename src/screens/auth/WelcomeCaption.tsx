@@ -6,9 +6,14 @@ import Animated, {
 } from 'react-native-reanimated';
 import AppText from '../../components/AppText';
 import RichText from '../../components/RichText';
-import { ANIMATION_DURATION_MS, spacing } from '../../constants/theme';
+import {
+  ANIMATION_DURATION_MS,
+  COMPACT_MAX_FONT_SCALE,
+  spacing,
+} from '../../constants/theme';
 import { textVariants, typefaces } from '../../constants/typography';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLanguage } from '../../hooks/useLanguage';
 
 /** On a narrower screen the headline shrinks, so that its lines do not wrap. */
@@ -23,6 +28,7 @@ export default function WelcomeCaption({ pageName, isVisible }: Props) {
   const { t } = useTranslation();
   const { lineHeightScale } = typefaces[useLanguage()];
   const { width } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const scale = Math.min(width / FULL_SIZE_SCREEN_WIDTH, 1);
   const { fontSize, lineHeight } = textVariants.display;
   const message = t(`auth.welcome.${pageName}.message`);
@@ -45,12 +51,21 @@ export default function WelcomeCaption({ pageName, isVisible }: Props) {
         color="onPrimary"
         highlightColor="goldOnPrimary"
         highlightWeight="accent"
+        allowFontScaling={false}
         style={{
           fontSize: Math.floor(fontSize * scale),
           lineHeight: Math.round(lineHeight * lineHeightScale * scale),
         }}
       />
-      <AppText variant="section" weight="regular" color="primaryTint">
+      <AppText
+        variant="section"
+        weight="regular"
+        color="primaryTint"
+        // The limit leaves space for the illustration.
+        maxFontSizeMultiplier={
+          isShortScreen ? COMPACT_MAX_FONT_SCALE : undefined
+        }
+      >
         {message}
       </AppText>
     </Animated.View>

@@ -17,9 +17,7 @@ import {
   spacing,
 } from '../../constants/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsRtl } from '../../hooks/useIsRtl';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { ScreenProps } from '../../navigation/types';
 import LanguagePill from '../shared/LanguagePill';
 import BrandHeader from './BrandHeader';
@@ -37,11 +35,8 @@ const SWIPE_DISTANCE = 30;
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const isRtl = useIsRtl();
-  const isLargeText = useIsLargeText();
-  const isShortScreen = useIsShortScreen();
   const scrollRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
-  const hasIllustration = !(isLargeText && isShortScreen);
   const isLastPage = pageIndex === PAGES.length - 1;
 
   function openSignIn() {
@@ -117,16 +112,14 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     >
       <GestureDetector gesture={swipeGesture}>
         <View style={styles.page}>
-          {hasIllustration && (
-            <View aria-hidden style={styles.illustration}>
-              <Image
-                source={PAGES[pageIndex]?.image}
-                contentFit="contain"
-                transition={ANIMATION_DURATION_MS}
-                style={StyleSheet.absoluteFill}
-              />
-            </View>
-          )}
+          <View aria-hidden style={styles.illustration}>
+            <Image
+              source={PAGES[pageIndex]?.image}
+              contentFit="contain"
+              transition={ANIMATION_DURATION_MS}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
           <View style={styles.captions}>
             {PAGES.map(({ name }, index) => (
               <WelcomeCaption
@@ -145,7 +138,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
   page: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
-  illustration: { flexGrow: 1, minHeight: 160, maxHeight: 430 },
+  illustration: { flexGrow: 1, minHeight: 116, maxHeight: 430 },
   captions: { flexDirection: 'row' },
   controls: { flexDirection: 'row', alignItems: 'center' },
   leadingControl: { flex: 1, alignItems: 'flex-start' },
