@@ -71,6 +71,7 @@ test('file that is not a photo', async ({ api, captureScreen, openApp, t }) => {
   });
 
   await expect(page.getByText(t('photos.uploadFailed'))).toBeVisible();
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
   await captureScreen(page, 'photos-rejected');
 });
 

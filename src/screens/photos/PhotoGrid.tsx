@@ -78,13 +78,6 @@ export default function PhotoGrid() {
           }}
         />
       )}
-      {uploadError && (
-        <Banner
-          tone="error"
-          title={t('photos.uploadFailed')}
-          message={getErrorMessage(uploadError)}
-        />
-      )}
       <View style={styles.grid}>
         {slots.map(slot => (
           <View key={slot.key} style={styles.cell}>
@@ -92,6 +85,13 @@ export default function PhotoGrid() {
           </View>
         ))}
       </View>
+      {uploadError && (
+        <Banner
+          tone="error"
+          title={t('photos.uploadFailed')}
+          message={getErrorMessage(uploadError)}
+        />
+      )}
       <LeaveConfirmation
         isRequired={uploads.length > 0}
         title={t('photos.unsent.title')}

@@ -96,6 +96,27 @@ test('makes a photo the main one', async () => {
   await waitFor(() => expect(server.listRequests(route)).toHaveLength(1));
 });
 
+test('opens the viewer at the pressed photo', async () => {
+  await renderScreen(PhotosScreen, {
+    me: buildMe({ profile: twoPhotoProfile }),
+  });
+
+  await pressButton('Photo 2');
+  await pressButton('View full size');
+
+  expect(await screen.findByText('Photo 2 of 2')).toBeOnTheScreen();
+});
+
+test('as the root screen, leads to Verification after a submission', async () => {
+  const { onNavigate } = await renderScreen(PhotosScreen, {
+    me: buildMe({ profile: buildOwnProfile({ verification: 'pending' }) }),
+  });
+
+  await pressButton('Continue');
+
+  expect(onNavigate).toHaveBeenCalledWith('Verification', undefined);
+});
+
 test('shows why the last photo cannot be removed', async () => {
   const message = 'This profile needs at least one photo.';
   await renderScreen(PhotosScreen, {

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import { spacing } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
+import { useIsRootScreen } from '../../hooks/useIsRootScreen';
 import { useOwnProfileQuery } from '../../hooks/useOwnProfileQuery';
 import type { ScreenProps } from '../../navigation/types';
 import OnboardingHeader from '../profile-setup/OnboardingHeader';
@@ -20,13 +22,25 @@ export default function PhotosScreen({ navigation }: ScreenProps<'Photos'>) {
   const { t } = useTranslation();
   const { isGuardian, profile } = useActor();
   const profileQuery = useOwnProfileQuery();
-  const isSigningUp = !isGuardian && profile.verification === 'none';
+  const isRootScreen = useIsRootScreen();
+  // The root has no Back button, so it keeps Continue after the ID has been submitted.
+  const isSigningUp =
+    !isGuardian && (isRootScreen || profile.verification === 'none');
 
   return (
     <Screen
       isScrollable
       gutter="wide"
-      header={<OnboardingHeader title={t('photos.title')} />}
+      header={
+        isSigningUp ? (
+          <OnboardingHeader title={t('profileSetup.title')} />
+        ) : (
+          <Header
+            title={t('profileSetup.edit.title')}
+            onBack={navigation.goBack}
+          />
+        )
+      }
       footer={
         isSigningUp && (
           <Button

@@ -13,7 +13,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import ImageViewer from '../../components/ImageViewer';
 import { getPhotoImage } from '../../components/MemberPhoto';
 import MenuSheet from '../../components/MenuSheet';
-import { useActorQuery } from '../../hooks/useActor';
+import { useActor } from '../../hooks/useActor';
 import { showErrorToast } from '../../utils/toast';
 import { useOwnerWording } from '../profile/useOwnerWording';
 import PhotoSlot from './PhotoSlot';
@@ -24,7 +24,8 @@ type Props = { photo: SignedPhoto; index: number };
 export default function StoredPhoto({ photo, index }: Props) {
   const { t } = useTranslation();
   const wording = useOwnerWording();
-  const photoArguments = { ...useActorQuery(), photoId: photo.id };
+  const { actorQuery, profile } = useActor();
+  const photoArguments = { ...actorQuery, photoId: photo.id };
   const [setMainPhoto, mainPhotoRequest] = useSetMainPhotoMutation();
   const [removePhoto, removalRequest] = useRemovePhotoMutation();
   const [overlay, setOverlay] = useState<'menu' | 'viewer' | 'removal'>();
@@ -37,7 +38,7 @@ export default function StoredPhoto({ photo, index }: Props) {
     }
   }
 
-  function confirmRemoval() {
+  function openRemovalDialog() {
     removalRequest.reset();
     setOverlay('removal');
   }
@@ -58,7 +59,7 @@ export default function StoredPhoto({ photo, index }: Props) {
       icon: Trash,
       label: t('photos.menu.remove'),
       isDestructive: true,
-      onPress: confirmRemoval,
+      onPress: openRemovalDialog,
     },
   ];
 
@@ -77,7 +78,8 @@ export default function StoredPhoto({ photo, index }: Props) {
       />
       {overlay === 'viewer' && (
         <ImageViewer
-          images={[getPhotoImage(photo, 'full')]}
+          images={profile.photos.map(item => getPhotoImage(item, 'full'))}
+          initialIndex={index}
           onClose={closeOverlay}
         />
       )}
