@@ -1,11 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import IconCircle from '../../components/IconCircle';
 import { rowStyles } from '../../components/rowStyles';
+import RowText from '../../components/RowText';
 import Touchable from '../../components/Touchable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 
@@ -28,18 +27,10 @@ export default function SectionRow({
   return (
     <Touchable onPress={onPress} style={rowStyles.row}>
       {!isLargeText && <IconCircle icon={icon} size={44} />}
-      <View style={styles.text}>
-        <AppText variant="label">{title}</AppText>
-        <AppText variant="secondary" color="textMuted" numberOfLines={3}>
-          {summary}
-        </AppText>
+      <RowText title={title} description={summary}>
         {children}
-      </View>
+      </RowText>
       <Icon icon={ChevronRight} color="borderControl" />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flex: 1, gap: 2 },
-});

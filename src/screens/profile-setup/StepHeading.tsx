@@ -6,17 +6,19 @@ import IconCircle from '../../components/IconCircle';
 import TwoColorHeading from '../../components/TwoColorHeading';
 import { spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useOwnerWording } from '../profile/useOwnerWording';
 
 type Props = { icon: LucideIcon; headingKey: ParseKeys; subtitle: string };
 
 export default function StepHeading({ icon, headingKey, subtitle }: Props) {
   const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
   const wording = useOwnerWording();
 
   return (
     <View style={styles.row}>
-      {!isLargeText && <IconCircle icon={icon} size={64} />}
+      {!isLargeText && !isShortScreen && <IconCircle icon={icon} size={64} />}
       <View style={styles.text}>
         <TwoColorHeading i18nKey={headingKey} values={wording} />
         <AppText variant="secondary" color="textMuted">

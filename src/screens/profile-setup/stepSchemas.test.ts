@@ -23,12 +23,12 @@ test.each([
 });
 
 test.each([
-  ['basics', 'displayName', '   ', 'Please fill this in.'],
+  ['basics', 'displayName', '   ', 'Enter a name.'],
   ['basics', 'displayName', 'M', 'Use at least 2 characters.'],
   ['basics', 'displayName', 'M'.repeat(41), 'Use at most 40 characters.'],
-  ['faith', 'hijab', null, 'Please choose one.'],
-  ['faith', 'values', ['modesty'], 'Please choose 3 to 10 values.'],
-  ['career', 'education', null, 'Please fill this in.'],
+  ['faith', 'hijab', null, 'Choose one.'],
+  ['faith', 'values', ['modesty'], 'Choose 3 to 10 values.'],
+  ['career', 'education', null, 'Enter a level of education.'],
   ['about', 'about', 'a'.repeat(1001), 'Use at most 1000 characters.'],
   ['about', 'prefAgeMin', '', 'Enter an age from 18 to 99.'],
   ['about', 'prefAgeMin', '25.5', 'Enter an age from 18 to 99.'],

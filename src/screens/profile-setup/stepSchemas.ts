@@ -27,7 +27,6 @@ function createErrorOptions(key: ParseKeys, values: object = {}) {
   return { error: () => i18n.t(key, { replace: values }) };
 }
 
-const textRequired = createErrorOptions('profileSetup.errors.textRequired');
 const choiceRequired = createErrorOptions('profileSetup.errors.choiceRequired');
 
 type TextLimits = { minLength?: number; maxLength: number };
@@ -45,12 +44,18 @@ function addLengthChecks(schema: z.ZodString, textLimits: TextLimits) {
     );
 }
 
-const singleLineSchema = z
-  .string(textRequired)
-  .overwrite(text => text.replace(/\s+/g, ' '))
-  .trim()
-  .normalize('NFC')
-  .nonempty(textRequired);
+function createSingleLineSchema(
+  name: 'displayName' | 'city' | 'education' | 'occupation',
+) {
+  const required = createErrorOptions(`profileSetup.errors.required.${name}`);
+  const schema = z
+    .string(required)
+    .overwrite(text => text.replace(/\s+/g, ' '))
+    .trim()
+    .normalize('NFC')
+    .nonempty(required);
+  return addLengthChecks(schema, fieldLimits[name]);
+}
 
 const ageOutOfRange = createErrorOptions(
   'profileSetup.errors.ageOutOfRange',
@@ -68,16 +73,16 @@ const ageSchema = z
   );
 
 const basicsSchema = z.object({
-  displayName: addLengthChecks(singleLineSchema, fieldLimits.displayName),
+  displayName: createSingleLineSchema('displayName'),
   gender: z.enum(genderValues, choiceRequired),
   dob: z
-    .string(createErrorOptions('profileSetup.errors.dateRequired'))
+    .string(createErrorOptions('profileSetup.errors.required.dob'))
     .refine(
       dob => calculateAge(dob) >= ageLimits.minimum,
       createErrorOptions('profileSetup.errors.underage', ageLimits),
     ),
   country: z.string(choiceRequired),
-  city: addLengthChecks(singleLineSchema, fieldLimits.city),
+  city: createSingleLineSchema('city'),
 });
 
 const valueCountError = createErrorOptions(
@@ -101,8 +106,8 @@ const faithSchemasByGender = {
 };
 
 const careerSchema = z.object({
-  education: addLengthChecks(singleLineSchema, fieldLimits.education),
-  occupation: addLengthChecks(singleLineSchema, fieldLimits.occupation),
+  education: createSingleLineSchema('education'),
+  occupation: createSingleLineSchema('occupation'),
 });
 
 const aboutSchema = z

@@ -4,6 +4,7 @@ import type { ProfileStep } from '../../constants/profileSteps';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useLanguage } from '../../hooks/useLanguage';
 import { getCountryName } from '../../utils/countries';
+import { getMaritalHistoryLabel, getSectLabel } from '../../utils/optionLabels';
 
 export function useStepSummaries(
   profile: OwnProfile,
@@ -11,10 +12,10 @@ export function useStepSummaries(
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatDate } = useDateFormat();
-  const separator = t('common.listSeparator');
-  const countryNames = profile.prefCountries.map(code =>
-    getCountryName(code, language),
-  );
+  const { gender, maritalHistory, sect } = profile;
+  const countryNames = profile.prefCountries
+    .map(code => getCountryName(code, language))
+    .join(t('common.listSeparator'));
 
   return {
     basics: t('profileSetup.steps.basics.summary', {
@@ -23,9 +24,12 @@ export function useStepSummaries(
       city: profile.city,
       country: getCountryName(profile.country, language),
     }),
-    faith: profile.values
-      .map(tag => t(`options.valueTag.${tag}`))
-      .join(separator),
+    faith: t('profileSetup.steps.faith.summary', {
+      sect: sect && getSectLabel(sect, gender),
+      maritalHistory:
+        maritalHistory && getMaritalHistoryLabel(maritalHistory, gender),
+      valueCount: profile.values.length,
+    }),
     career: t('profileSetup.steps.career.summary', {
       education: profile.education ?? '',
       occupation: profile.occupation ?? '',
@@ -33,7 +37,7 @@ export function useStepSummaries(
     about: t('profileSetup.steps.about.summary', {
       minimum: profile.prefAgeMin,
       maximum: profile.prefAgeMax,
-      countries: countryNames.join(separator) || t('profileSetup.anyCountry'),
+      countries: countryNames || t('profileSetup.anyCountry'),
     }),
   };
 }

@@ -19,7 +19,6 @@ export default function AboutFields() {
         name="about"
         multiline
         maxCodePoints={fieldLimits.about.maxLength}
-        placeholder={t('profileSetup.aboutPlaceholder')}
         hint={t('profileSetup.hints.about')}
       />
       <SectionHeading
