@@ -1,4 +1,5 @@
-import { pressButton } from '../support/buttons';
+import { getButton, pressButton } from '../support/buttons';
+import { stubCameraStreams } from '../support/camera';
 import { expect, test } from '../support/fixtures';
 import { abortRequests, failRequests, stallRequests } from '../support/network';
 import { captureDocuments, getStageMessage } from '../support/profileSetup';
@@ -8,7 +9,11 @@ function createApplicant(api) {
 }
 
 test('capture and upload', async ({ api, captureScreen, openApp, t }) => {
-  const page = await openApp(await createApplicant(api));
+  const page = await openApp(
+    await createApplicant(api),
+    '/',
+    stubCameraStreams,
+  );
   await expect(getStageMessage(page, t, 'not_started')).toBeVisible();
   await captureScreen(page, 'verification-intro');
 
@@ -33,6 +38,7 @@ test('capture and upload', async ({ api, captureScreen, openApp, t }) => {
   await abortRequests(page, '/verification');
   await pressButton(page, t('verification.submit'));
   await expect(page.getByText(t('verification.uploadFailed'))).toBeVisible();
+  await expect(getButton(page, t('common.retry'))).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'verification-upload-failed');
 
   await stallRequests(page, '/verification');
@@ -102,7 +108,9 @@ test('camera failure', async ({ api, captureScreen, openApp, t }) => {
 
   await pressButton(page, t('verification.camera.capture'));
 
-  await expect(page.getByText(t('verification.camera.failed'))).toBeVisible();
+  await expect(
+    page.getByText(t('verification.cameraFailure.title')),
+  ).toBeVisible();
   await captureScreen(page, 'verification-camera-failure');
 });
 

@@ -3,14 +3,13 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { DocumentType } from '../../api/verificationApi';
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useServices } from '../../services/ServicesContext';
 import type { CameraHandle, LocalImage } from '../../services/types';
 import CameraGuide from './CameraGuide';
+import CameraUnavailableView from './CameraUnavailableView';
 import CaptureLayout from './CaptureLayout';
 
 type Props = {
@@ -38,6 +37,15 @@ export default function CameraCapture({ type, onCapture, onClose }: Props) {
     );
   }
 
+  if (status === 'failed') {
+    return (
+      <CameraUnavailableView
+        reason="cameraFailure"
+        action={{ label: t('common.retry'), onPress: () => setStatus('ready') }}
+        onBack={onClose}
+      />
+    );
+  }
   return (
     <CaptureLayout
       type={type}
@@ -58,42 +66,19 @@ export default function CameraCapture({ type, onCapture, onClose }: Props) {
         </Touchable>
       }
     >
-      {status === 'failed' ? (
-        <View style={styles.failure}>
-          <Banner
-            tone="error"
-            isPinned
-            message={t('verification.camera.failed')}
-          />
-          <Button
-            label={t('common.retry')}
-            isPinned
-            onPress={() => setStatus('ready')}
-          />
-        </View>
-      ) : (
-        <>
-          <CameraView
-            ref={cameraRef}
-            position={type === 'selfie' ? 'front' : 'back'}
-            isActive={isFocused && isAppActive}
-            onError={() => setStatus('failed')}
-            style={StyleSheet.absoluteFill}
-          />
-          <CameraGuide type={type} />
-        </>
-      )}
+      <CameraView
+        ref={cameraRef}
+        position={type === 'selfie' ? 'front' : 'back'}
+        isActive={isFocused && isAppActive}
+        onError={() => setStatus('failed')}
+        style={StyleSheet.absoluteFill}
+      />
+      <CameraGuide type={type} />
     </CaptureLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  failure: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-  },
   shutterRing: {
     alignSelf: 'center',
     padding: spacing.xs,

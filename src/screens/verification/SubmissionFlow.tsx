@@ -5,10 +5,11 @@ import type { DocumentType } from '../../api/verificationApi';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLocalImageCleanup } from '../../hooks/useLocalImageCleanup';
 import { usePermission } from '../../hooks/usePermission';
+import { useServices } from '../../services/ServicesContext';
 import type { LocalImage } from '../../services/types';
 import LeaveConfirmation from '../shared/LeaveConfirmation';
 import CameraCapture from './CameraCapture';
-import CameraPermissionView from './CameraPermissionView';
+import CameraUnavailableView from './CameraUnavailableView';
 import CaptureReview from './CaptureReview';
 import SubmissionForm, { type DocumentImages } from './SubmissionForm';
 
@@ -17,6 +18,7 @@ type Props = { verification: OwnVerification };
 /** Holds the captured images, and switches between the form, the camera and the review of a capture. */
 export default function SubmissionFlow({ verification }: Props) {
   const { t } = useTranslation();
+  const { permissions } = useServices();
   const cameraPermission = usePermission('camera');
   const [images, setImages] = useState<DocumentImages>({});
   const [capture, setCapture] = useState<{
@@ -52,7 +54,16 @@ export default function SubmissionFlow({ verification }: Props) {
     }
     const { type, image } = capture;
     if (cameraPermission.isDenied) {
-      return <CameraPermissionView onBack={closeCamera} />;
+      return (
+        <CameraUnavailableView
+          reason="permission"
+          action={{
+            label: t('common.openSettings'),
+            onPress: permissions.openSettings,
+          }}
+          onBack={closeCamera}
+        />
+      );
     }
     if (image === undefined) {
       return (

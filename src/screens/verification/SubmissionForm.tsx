@@ -9,6 +9,7 @@ import {
   useSubmitVerificationMutation,
   type DocumentType,
 } from '../../api/verificationApi';
+import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ProgressBar from '../../components/ProgressBar';
@@ -18,6 +19,7 @@ import { useActor } from '../../hooks/useActor';
 import type { LocalImage } from '../../services/types';
 import DocumentRow, { DOCUMENT_TYPES } from './DocumentRow';
 import IdentityRow from './IdentityRow';
+import RejectionBanner from './RejectionBanner';
 import VerificationLayout from './VerificationLayout';
 
 export type DocumentImages = Partial<Record<DocumentType, LocalImage>>;
@@ -39,7 +41,7 @@ export default function SubmissionForm({
   const [submitVerification, { error, isLoading }] =
     useSubmitVerificationMutation();
   const [progress, setProgress] = useState(0);
-  const { rejectReason, rejectNote } = verification;
+  const { stage, rejectReason, rejectNote } = verification;
 
   function submitImages(idImage: LocalImage, selfie: LocalImage) {
     setProgress(0);
@@ -93,25 +95,28 @@ export default function SubmissionForm({
             />
           )}
           {isLoading && (
-            <ProgressBar
-              progress={progress}
-              label={t('verification.uploading')}
-            />
+            <>
+              <AppText
+                aria-hidden
+                variant="secondary"
+                weight="medium"
+                color="textMuted"
+                isCentered
+              >
+                {t('verification.uploading')}
+              </AppText>
+              <ProgressBar
+                progress={progress}
+                label={t('verification.uploading')}
+              />
+            </>
           )}
           {renderNextAction()}
         </>
       }
     >
-      {rejectReason && (
-        <Banner
-          tone="warning"
-          title={t(`options.rejectReason.${rejectReason}`)}
-          message={
-            rejectNote
-              ? t('verification.reviewerNote', { note: rejectNote })
-              : t(`verification.advice.${rejectReason}`)
-          }
-        />
+      {stage === 'rejected' && (
+        <RejectionBanner reason={rejectReason} note={rejectNote} />
       )}
       <SettingsGroup>
         {DOCUMENT_TYPES.map(type => (

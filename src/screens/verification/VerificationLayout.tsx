@@ -52,7 +52,12 @@ export default function VerificationLayout({
           i18nKey={`verification.stages.${stage}.heading`}
           isCentered
         />
-        <AppText variant="bodyLarge" color="textMuted" isCentered>
+        <AppText
+          variant="bodyLarge"
+          color="textMuted"
+          isCentered
+          style={styles.message}
+        >
           {t(`verification.stages.${stage}.message`)}
         </AppText>
       </View>
@@ -72,5 +77,6 @@ export default function VerificationLayout({
 const styles = StyleSheet.create({
   content: { gap: spacing.lg },
   text: { gap: spacing.sm, marginBottom: spacing.xs },
+  message: { alignSelf: 'center', maxWidth: 300 },
   footer: { gap: spacing.md },
 });

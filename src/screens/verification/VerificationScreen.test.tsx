@@ -189,11 +189,23 @@ test.each([
     },
     /<b>{{count}}<\/b> \$t\(key\)/,
   ],
+  [{ stage: 'rejected' }, 'Not reviewed in time'],
   [{ stage: 'resubmission_required' }, /name or date of birth has changed/],
 ])('describes the outcome %j', async (verification, expectedText) => {
   await renderVerification(verification);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('leads to Photos after a rejection for the profile photo', async () => {
+  const { onNavigate } = await renderVerification({
+    stage: 'rejected',
+    rejectReason: 'photo_guidelines',
+  });
+
+  await pressButtons('Change');
+
+  expect(onNavigate).toHaveBeenCalledWith('Photos', undefined);
 });
 
 test('shows an approval as soon as the server announces it', async () => {

@@ -18,7 +18,7 @@ export default function VerificationScreen() {
     return (
       <Screen
         header={<OnboardingHeader title={t('verification.title')} />}
-        gutter="wide"
+        gutter="none"
       >
         <QueryView query={query} skeleton={<VerificationSkeleton />}>
           {() => null}

@@ -1,27 +1,43 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Arch from '../../components/Arch';
-import LoadingView from '../../components/LoadingView';
+import Card from '../../components/Card';
 import Skeleton from '../../components/Skeleton';
+import SkeletonRows from '../../components/SkeletonRows';
 import { colors, radii, spacing } from '../../constants/theme';
 
 export default function VerificationSkeleton() {
   return (
-    <LoadingView style={styles.container}>
-      <Arch width={170} height={210} fill={colors.skeleton} />
-      <Skeleton width="70%" height={26} />
-      <Skeleton width="85%" height={14} />
-      <Skeleton width="100%" height={130} radius={radii.section} />
+    <View style={styles.container}>
+      <View style={styles.heading}>
+        <Arch
+          width={170}
+          height={210}
+          fill={colors.skeleton}
+          style={styles.arch}
+        />
+        <Skeleton width="65%" height={24} color="skeletonStrong" />
+        <Skeleton width="85%" height={12} />
+        <Skeleton width="70%" height={12} />
+      </View>
+      <Card isPadded={false}>
+        <SkeletonRows rowCount={3} avatarSize={38} />
+      </Card>
       <Skeleton width="100%" height={60} radius={radii.card} />
-    </LoadingView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: {
     flex: 1,
-    alignItems: 'center',
     gap: spacing.lg,
     overflow: 'hidden',
-    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.xl,
   },
+  heading: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  arch: { marginBottom: spacing.lg },
 });
