@@ -33,6 +33,10 @@ test('capture and upload', async ({ api, captureScreen, openApp, t }) => {
     await captureScreen(page, `verification-${screenName}-review`);
     await pressButton(page, t('verification.camera.accept'));
   }
+  await page
+    .getByText(t('verification.ready'), { exact: true })
+    .first()
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'verification-ready');
 
   await abortRequests(page, '/verification');

@@ -138,7 +138,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
   page: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
-  illustration: { flexGrow: 1, minHeight: 116, maxHeight: 430 },
+  illustration: { flexGrow: 1, minHeight: 100, maxHeight: 430 },
   captions: { flexDirection: 'row' },
   controls: { flexDirection: 'row', alignItems: 'center' },
   leadingControl: { flex: 1, alignItems: 'flex-start' },
