@@ -2,10 +2,11 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from baytain.clock import get_current_time
 from baytain.models.base import Model
+from baytain.models.profiles import Profile
 
 
 class Block(Model):
@@ -21,3 +22,5 @@ class Block(Model):
     blocker_name: Mapped[str | None]
     blocked_name: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    blocked_profile: Mapped[Profile] = relationship(foreign_keys=blocked_profile_id)

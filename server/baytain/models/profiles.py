@@ -4,10 +4,12 @@ from typing import TYPE_CHECKING
 from uuid import UUID
 
 from sqlalchemy import ARRAY, BigInteger, Computed, ForeignKey, Index, Text, text
+from sqlalchemy.ext.orderinglist import ordering_list
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from baytain.clock import get_current_time
 from baytain.models.base import Model
+from baytain.models.photos import Photo
 from baytain.models.profile_options import (
     Beard,
     Gender,
@@ -18,7 +20,12 @@ from baytain.models.profile_options import (
     Sect,
 )
 from baytain.models.value_tags import ValueTag, decode_value_mask, encode_value_mask
-from baytain.models.verification import RejectReason, VerificationStatus
+from baytain.models.verification import (
+    RejectReason,
+    SubmissionStatus,
+    VerificationStatus,
+    VerificationSubmission,
+)
 
 if TYPE_CHECKING:
     from baytain.models.accounts import User
@@ -116,10 +123,24 @@ class Profile(Model):
 
     user: Mapped["User"] = relationship(back_populates="profile", foreign_keys=user_id)
     updated_by_user: Mapped["User | None"] = relationship(foreign_keys=updated_by)
+    # ordering_list keeps Photo.order equal to the index.
+    photos: Mapped[list[Photo]] = relationship(
+        order_by=Photo.order, collection_class=ordering_list("order"), cascade="all, delete-orphan"
+    )
+    # Newest first. Only the first can be pending.
+    submissions: Mapped[list[VerificationSubmission]] = relationship(
+        order_by=VerificationSubmission.decided_at.desc().nulls_first()
+    )
 
     @property
     def age(self) -> int:
         return calculate_age(self.dob)
+
+    @property
+    def pending_submission(self) -> VerificationSubmission | None:
+        if self.submissions and self.submissions[0].status is SubmissionStatus.PENDING:
+            return self.submissions[0]
+        return None
 
     @property
     def values(self) -> list[ValueTag]:

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import delete, select
+from sqlalchemy.orm import selectinload
 
 from baytain.database import db
 from baytain.models.blocks import Block
@@ -60,7 +61,11 @@ def unblock_profile(actor: Actor, target_id: UUID) -> None:
 
 
 def list_blocks(profile: Profile, query: PageQuery) -> Page[Block]:
-    statement = select(Block).filter_by(blocker_profile_id=profile.id)
+    statement = (
+        select(Block)
+        .filter_by(blocker_profile_id=profile.id)
+        .options(selectinload(Block.blocked_profile).load_only(Profile.account_status))
+    )
     return fetch_page(statement, Block.created_at, Block.id, query)
 
 

@@ -15,7 +15,6 @@ from baytain.errors.common import NotFoundError
 from baytain.models.accounts import AuthSession, User
 from baytain.models.profiles import AccountStatus, Profile
 from baytain.operations.export_records import build_export_statements
-from baytain.operations.photos import list_photos
 from baytain.policies.actors import Actor
 from baytain.schemas.account import ExportedAccount
 from baytain.serializers.own_profile import serialize_own_profile
@@ -54,7 +53,7 @@ def build_export_archive(user: User) -> IO[bytes]:
 def _write_profile(archive: ZipFile, profile: Profile) -> None:
     own_profile = serialize_own_profile(Actor(profile.user, profile))
     archive.writestr("profile.json", own_profile.model_dump_json(indent=2, exclude={"photos"}))
-    for photo in list_photos(profile.id):
+    for photo in profile.photos:
         path = get_adapters().file_storage.get_path(photo.storage_key)
         # A concurrent request can remove the photo after it is listed.
         with suppress(FileNotFoundError):

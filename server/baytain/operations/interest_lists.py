@@ -86,10 +86,13 @@ def count_received_interests(profile: Profile) -> int:
     return db.session.execute(RECEIVED_COUNT_STATEMENT, get_viewer_parameters(profile)).scalar_one()
 
 
-def list_received_interest_counts(profiles: list[Profile]) -> list[int]:
+def count_received_interests_by_profile(profiles: list[Profile]) -> dict[UUID, int]:
     """Return count_received_interests for each of profiles, with one query."""
+    if not profiles:
+        return {}
     counts = [
         _build_count(_select_received_interests(profile.id, get_visible_gender(profile)))
         for profile in profiles
     ]
-    return list(db.session.execute(select(*counts)).one())
+    row = db.session.execute(select(*counts)).one()
+    return {profile.id: count for profile, count in zip(profiles, row, strict=True)}

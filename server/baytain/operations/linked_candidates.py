@@ -1,24 +1,18 @@
-"""The candidates of a guardian. The number of queries does not depend on their number."""
+"""The candidates of a guardian, in a constant number of queries."""
 
-from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import select
 
 from baytain.database import db
 from baytain.models.accounts import User
-from baytain.models.guardians import GuardianLink, GuardianLinkStatus
+from baytain.models.guardians import MAX_CANDIDATE_COUNT, GuardianLink, GuardianLinkStatus
 from baytain.models.photos import Photo
-from baytain.models.profiles import Profile
-from baytain.operations.interest_lists import list_received_interest_counts
-
-
-@dataclass(frozen=True)
-class CandidateSummary:
-    link: GuardianLink
-    profile: Profile
-    main_photo_id: UUID | None
-    pending_interest_count: int
+from baytain.models.profiles import AccountStatus, Profile
+from baytain.operations.interest_lists import count_received_interests_by_profile
+from baytain.policies.actors import Actor
+from baytain.schemas.guardians import LinkedCandidatesResponse
+from baytain.serializers.guardians import serialize_candidate_link, serialize_linked_candidate
 
 
 def list_candidate_links(guardian: User) -> list[tuple[GuardianLink, Profile]]:
@@ -35,17 +29,31 @@ def list_candidate_links(guardian: User) -> list[tuple[GuardianLink, Profile]]:
     return [(link, profile) for link, profile in rows]
 
 
-def list_candidate_summaries(guardian: User) -> list[CandidateSummary]:
-    links = list_candidate_links(guardian)
-    if not links:
-        return []
-    profiles = [profile for _, profile in links]
-    main_photo_ids = _load_main_photo_ids(profiles)
-    interest_counts = list_received_interest_counts(profiles)
-    return [
-        CandidateSummary(link, profile, main_photo_ids.get(profile.id), count)
-        for (link, profile), count in zip(links, interest_counts, strict=True)
+def list_linked_candidates(guardian: User) -> LinkedCandidatesResponse:
+    active_links: dict[Profile, GuardianLink] = {}
+    suspended_links = []
+    for link, profile in list_candidate_links(guardian):
+        if profile.account_status is AccountStatus.ACTIVE:
+            active_links[profile] = link
+        else:
+            suspended_links.append(serialize_candidate_link(link, profile))
+
+    main_photo_ids = _load_main_photo_ids(list(active_links))
+    interest_counts = count_received_interests_by_profile(list(active_links))
+    candidates = [
+        serialize_linked_candidate(
+            Actor(guardian, profile),
+            link,
+            main_photo_ids.get(profile.id),
+            interest_counts[profile.id],
+        )
+        for profile, link in active_links.items()
     ]
+    return LinkedCandidatesResponse(
+        candidates=candidates,
+        suspended_links=suspended_links,
+        max_candidate_count=MAX_CANDIDATE_COUNT,
+    )
 
 
 def _load_main_photo_ids(profiles: list[Profile]) -> dict[UUID, UUID]:

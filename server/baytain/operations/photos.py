@@ -1,4 +1,4 @@
-"""A profile's photos have the orders 0 to n - 1, and change only under the profile's lock."""
+"""A profile's photos change only under the profile's lock."""
 
 from uuid import UUID
 
@@ -24,53 +24,41 @@ STATUSES_REQUIRING_PHOTO = {VerificationStatus.PENDING, VerificationStatus.VERIF
 
 def add_photo(actor: Actor, full_image: bytes, card_image: bytes, client_id: str | None) -> None:
     """Append a photo to actor.profile, unless client_id has already added one."""
-    photos = list_photos(lock_own_profile(actor).id)
+    photos = lock_own_profile(actor).photos
     if client_id is not None and any(photo.client_id == client_id for photo in photos):
         return
     if len(photos) >= MAX_PHOTO_COUNT:
         raise PhotoLimitError(limit=MAX_PHOTO_COUNT)
     storage_key, card_storage_key = store_files([full_image, card_image])
-    db.session.add(
-        Photo(
-            profile_id=actor.profile.id,
-            storage_key=storage_key,
-            card_storage_key=card_storage_key,
-            client_id=client_id,
-            order=len(photos),
-        )
+    photos.append(
+        Photo(storage_key=storage_key, card_storage_key=card_storage_key, client_id=client_id)
     )
+    db.session.flush()
     record_profile_edit(actor, GuardianAction.PHOTO_ADDED)
 
 
 def remove_photo(actor: Actor, photo_id: UUID) -> None:
     profile = lock_own_profile(actor)
-    photos = list_photos(profile.id)
-    photo = _find_photo(photos, photo_id)
-    if len(photos) == 1 and profile.verification in STATUSES_REQUIRING_PHOTO:
+    photo = _get_photo(profile, photo_id)
+    if len(profile.photos) == 1 and profile.verification in STATUSES_REQUIRING_PHOTO:
         raise LastPhotoError
-    delete_photo_with_files(photo)
+    delete_photo_with_files(profile, photo)
     record_profile_edit(actor, GuardianAction.PHOTO_REMOVED)
 
 
 def set_main_photo(actor: Actor, photo_id: UUID) -> None:
-    photos = list_photos(lock_own_profile(actor).id)
-    main_photo = _find_photo(photos, photo_id)
-    if main_photo.order != 0:
-        _assign_orders([main_photo, *(photo for photo in photos if photo is not main_photo)])
+    profile = lock_own_profile(actor)
+    photo = _get_photo(profile, photo_id)
+    if photo.order != 0:
+        profile.photos.remove(photo)
+        profile.photos.insert(0, photo)
         record_profile_edit(actor, GuardianAction.MAIN_PHOTO_CHANGED)
 
 
-def delete_photo_with_files(photo: Photo) -> None:
-    """Delete photo, and its files after the commit. The caller must hold the profile's lock."""
-    db.session.delete(photo)
-    _assign_orders(list_photos(photo.profile_id))
+def delete_photo_with_files(profile: Profile, photo: Photo) -> None:
+    """Delete photo, and its files after the commit. The caller must hold the lock of profile."""
+    profile.photos.remove(photo)
     delete_files_after_commit([photo.storage_key, photo.card_storage_key])
-
-
-def list_photos(profile_id: UUID) -> list[Photo]:
-    statement = select(Photo).filter_by(profile_id=profile_id).order_by(Photo.order)
-    # The session can hold a photo that was loaded before the profile was locked.
-    return list(db.session.scalars(statement.execution_options(populate_existing=True)))
 
 
 def get_viewable_photo(claims: UrlClaims) -> Photo:
@@ -89,13 +77,8 @@ def get_viewable_photo(claims: UrlClaims) -> Photo:
     return photo
 
 
-def _find_photo(photos: list[Photo], photo_id: UUID) -> Photo:
-    for photo in photos:
+def _get_photo(profile: Profile, photo_id: UUID) -> Photo:
+    for photo in profile.photos:
         if photo.id == photo_id:
             return photo
     raise NotFoundError
-
-
-def _assign_orders(photos: list[Photo]) -> None:
-    for order, photo in enumerate(photos):
-        photo.order = order

@@ -1,4 +1,4 @@
-"""Tells the members whose lists hold a profile that their access to it has changed."""
+"""Emits profile:access to the members whose lists hold the changed profile."""
 
 from uuid import UUID
 

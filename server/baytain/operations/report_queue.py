@@ -1,4 +1,4 @@
-"""Open reports, and the three ways in which staff resolve one."""
+"""The open reports, which only staff can list and open."""
 
 from dataclasses import dataclass
 from uuid import UUID
@@ -8,27 +8,28 @@ from sqlalchemy.orm import Bundle
 
 from baytain.database import db
 from baytain.errors.common import NotFoundError
-from baytain.errors.staff import PhotoAlreadyRemovedError, ReportAlreadyResolvedError
-from baytain.models.accounts import User
+from baytain.errors.staff import ReportAlreadyResolvedError
+from baytain.models.accounts import Role, User
 from baytain.models.audit import AuditAction
-from baytain.models.notifications import NotificationKind
+from baytain.models.chat import Message
 from baytain.models.profiles import AccountStatus, Profile
-from baytain.models.reports import Report, ReportStatus
-from baytain.models.verification import RejectReason
+from baytain.models.reports import Report, ReportedMessage, ReportStatus
 from baytain.operations.audit_log import record_staff_action
-from baytain.operations.conversation_state import emit_conversation_updates
-from baytain.operations.locks import lock_row
-from baytain.operations.notifications import send_notification
-from baytain.operations.photos import STATUSES_REQUIRING_PHOTO, delete_photo_with_files, list_photos
-from baytain.operations.profile_access_events import emit_profile_access_event
-from baytain.operations.staff_accounts import block_account
+from baytain.operations.staff_accounts import load_account
 from baytain.operations.staff_queues import get_queue_size
-from baytain.operations.verification_decisions import reject_profile
 from baytain.pagination import fetch_page
-from baytain.realtime.publishing import emit_profile_event
 from baytain.schemas.common import PageQuery
-from baytain.schemas.me import AccountUpdateEvent
-from baytain.schemas.staff_reports import ReportQueueItem, ReportQueuePage
+from baytain.schemas.staff_reports import (
+    AttachedMessage,
+    ReportDetails,
+    Reporter,
+    ReportQueueItem,
+    ReportQueuePage,
+    ReportSummary,
+)
+from baytain.serializers.staff_accounts import get_account_name
+
+MAX_OTHER_REPORT_COUNT = 20
 
 TARGET_JOIN_CONDITION = (Profile.id == Report.target_profile_id) & (
     Profile.account_status != AccountStatus.DELETING
@@ -63,44 +64,20 @@ def list_open_reports(query: PageQuery) -> ReportQueuePage:
     )
 
 
-def open_report(reviewer: User, report_id: UUID) -> ReportReview:
+def open_report(reviewer: User, report_id: UUID) -> ReportDetails:
     """A resolved report does not open: staff can read its messages only while they decide."""
-    review = _load_review(reviewer, report_id)
-    _record_report_action(review, AuditAction.REPORT_VIEWED)
-    return review
+    review = load_report_review(reviewer, report_id)
+    record_report_action(review, AuditAction.REPORT_VIEWED)
+    return ReportDetails(
+        **dict(ReportSummary.model_validate(review.report)),
+        reporter=_load_reporter(review.report),
+        target=load_account(reviewer, review.target.user) if review.target else None,
+        messages=_list_attached_messages(review.report),
+        other_reports=_list_other_reports(review.report),
+    )
 
 
-def dismiss_report(reviewer: User, report_id: UUID) -> None:
-    review = _resolve_report(reviewer, report_id, ReportStatus.DISMISSED)
-    _record_report_action(review, AuditAction.REPORT_DISMISSED)
-
-
-def block_reported_account(reviewer: User, report_id: UUID) -> None:
-    review = _resolve_report(reviewer, report_id, ReportStatus.ACTIONED)
-    block_account(reviewer, _require_target(review).user_id, report_id)
-
-
-def remove_reported_photos(reviewer: User, report_id: UUID, photo_ids: set[UUID]) -> None:
-    """Remove photo_ids from the reported profile, and reject it if no photo remains."""
-    review = _resolve_report(reviewer, report_id, ReportStatus.ACTIONED)
-    profile = _require_target(review)
-    photos_by_id = {photo.id: photo for photo in list_photos(profile.id)}
-    if not photo_ids <= photos_by_id.keys():
-        raise PhotoAlreadyRemovedError
-    for photo_id in photo_ids:
-        delete_photo_with_files(photos_by_id.pop(photo_id))
-        _record_report_action(review, AuditAction.PHOTO_REMOVED)
-
-    emit_profile_access_event(profile)
-    if not photos_by_id and profile.verification in STATUSES_REQUIRING_PHOTO:
-        reject_profile(reviewer, profile, RejectReason.PHOTO_GUIDELINES)
-        emit_conversation_updates(profile)
-    else:
-        emit_profile_event(profile, AccountUpdateEvent())
-    send_notification(profile, NotificationKind.PHOTO_REMOVED_BY_STAFF)
-
-
-def _load_review(reviewer: User, report_id: UUID) -> ReportReview:
+def load_report_review(reviewer: User, report_id: UUID) -> ReportReview:
     row = db.session.execute(
         select(Report, Profile)
         .outerjoin(Profile, TARGET_JOIN_CONDITION)
@@ -108,32 +85,49 @@ def _load_review(reviewer: User, report_id: UUID) -> ReportReview:
     ).one_or_none()
     if row is None:
         raise NotFoundError
-    _require_open_report(row.Report)
+    require_open_report(row.Report)
     return ReportReview(reviewer, row.Report, row.Profile)
 
 
-def _resolve_report(reviewer: User, report_id: UUID, status: ReportStatus) -> ReportReview:
-    """Lock the reported user, their profile and the report, in that order, and set status."""
-    review = _load_review(reviewer, report_id)
-    if review.target is not None:
-        lock_row(User, review.target.user_id)
-        lock_row(Profile, review.target.id)
-    _require_open_report(lock_row(Report, report_id))
-    review.report.status = status
-    return review
-
-
-def _require_open_report(report: Report) -> None:
+def require_open_report(report: Report) -> None:
     if report.status is not ReportStatus.OPEN:
         raise ReportAlreadyResolvedError
 
 
-def _require_target(review: ReportReview) -> Profile:
-    if review.target is None or review.target.account_status is AccountStatus.DELETING:
-        raise NotFoundError
-    return review.target
-
-
-def _record_report_action(review: ReportReview, action: AuditAction) -> None:
+def record_report_action(review: ReportReview, action: AuditAction) -> None:
     member_user_id = review.target.user_id if review.target else None
     record_staff_action(review.reviewer, action, member_user_id, report_id=review.report.id)
+
+
+def _load_reporter(report: Report) -> Reporter | None:
+    user = db.session.get(User, report.reporter_user_id) if report.reporter_user_id else None
+    display_name = get_account_name(user) if user else None
+    if user is None or display_name is None:
+        return None
+    return Reporter(display_name=display_name, is_guardian=user.role is Role.GUARDIAN)
+
+
+def _list_attached_messages(report: Report) -> list[AttachedMessage]:
+    rows = db.session.execute(
+        select(
+            Message.id,
+            Message.body,
+            Message.sent_at,
+            (Profile.id == report.target_profile_id).label("is_from_target"),
+        )
+        .join_from(ReportedMessage, Message)
+        .join(Profile, Profile.user_id == Message.sender_user_id)
+        .where(ReportedMessage.report_id == report.id)
+        .order_by(Message.sequence_number)
+    )
+    return [AttachedMessage.model_validate(row) for row in rows]
+
+
+def _list_other_reports(report: Report) -> list[ReportSummary]:
+    other_reports = db.session.scalars(
+        select(Report)
+        .where(Report.target_profile_id == report.target_profile_id, Report.id != report.id)
+        .order_by(Report.created_at.desc())
+        .limit(MAX_OTHER_REPORT_COUNT)
+    )
+    return [ReportSummary.model_validate(other_report) for other_report in other_reports]

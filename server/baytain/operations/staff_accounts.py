@@ -3,12 +3,15 @@
 from contextlib import ExitStack
 from uuid import UUID
 
+from sqlalchemy import func, select
+
 from baytain.database import db
 from baytain.errors.common import NotFoundError
 from baytain.errors.staff import StaffAccountProtectedError
 from baytain.models.accounts import Role, User
 from baytain.models.audit import AuditAction
 from baytain.models.profiles import AccountStatus, Profile
+from baytain.models.reports import Report
 from baytain.operations.audit_log import record_staff_action
 from baytain.operations.conversation_state import emit_conversation_updates
 from baytain.operations.guardian_links import lock_candidates, publish_link_change
@@ -21,27 +24,39 @@ from baytain.policies.staff_access import can_change_account_status
 from baytain.realtime.publishing import emit_event
 from baytain.schemas.guardians import GuardianLinkUpdateEvent, GuardianUnlinkEvent
 from baytain.schemas.me import AccountUpdateEvent
+from baytain.schemas.staff_accounts import StaffAccount
+from baytain.serializers.staff_accounts import serialize_staff_account
 
 
-def find_account(staff: User, identifier: str) -> User | None:
+def find_account(staff: User, identifier: str) -> StaffAccount | None:
     user = find_user(identifier)
     if user is None:
         record_staff_action(staff, AuditAction.ACCOUNT_NOT_FOUND, member_user_id=None)
-    else:
-        record_staff_action(staff, AuditAction.ACCOUNT_VIEWED, user.id)
-    return user
+        return None
+    record_staff_action(staff, AuditAction.ACCOUNT_VIEWED, user.id)
+    return load_account(staff, user)
 
 
-def block_account(staff: User, user_id: UUID, report_id: UUID | None = None) -> User:
+def block_account(staff: User, user_id: UUID, report_id: UUID | None = None) -> StaffAccount:
     user = _change_status(user_id, AccountStatus.BLOCKED)
     record_staff_action(staff, AuditAction.ACCOUNT_BLOCKED, user.id, report_id=report_id)
-    return user
+    return load_account(staff, user)
 
 
-def unblock_account(staff: User, user_id: UUID) -> User:
+def unblock_account(staff: User, user_id: UUID) -> StaffAccount:
     user = _change_status(user_id, AccountStatus.ACTIVE)
     record_staff_action(staff, AuditAction.ACCOUNT_UNBLOCKED, user.id)
-    return user
+    return load_account(staff, user)
+
+
+def load_account(staff: User, user: User) -> StaffAccount:
+    """Return user as staff see it. The caller must write the audit record."""
+    report_count = db.session.execute(
+        select(func.count(Report.id))
+        .join(Profile, Profile.id == Report.target_profile_id)
+        .where(Profile.user_id == user.id)
+    ).scalar_one()
+    return serialize_staff_account(user, staff, report_count)
 
 
 def _change_status(user_id: UUID, status: AccountStatus) -> User:

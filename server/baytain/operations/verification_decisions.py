@@ -16,7 +16,6 @@ from baytain.models.verification import (
 )
 from baytain.operations.conversation_state import emit_conversation_updates
 from baytain.operations.notifications import send_notification
-from baytain.operations.own_verification import find_latest_submission
 from baytain.operations.profile_access_events import emit_profile_access_event
 from baytain.operations.stored_files import delete_files_after_commit
 from baytain.operations.verification_queue import (
@@ -59,10 +58,9 @@ def reject_submission(reviewer: User, submission_id: UUID, request: RejectionReq
 
 def reject_profile(reviewer: User, profile: Profile, reason: RejectReason) -> None:
     """Reject profile and its pending submission, if any. The caller must hold its lock."""
-    submission = find_latest_submission(profile)
-    if submission is not None and submission.status is SubmissionStatus.PENDING:
-        review = Review(reviewer, submission, profile)
+    if submission := profile.pending_submission:
         submission.reason = reason
+        review = Review(reviewer, submission, profile)
         _record_decision(review, SubmissionStatus.REJECTED, AuditAction.SUBMISSION_REJECTED)
     profile.verification = VerificationStatus.REJECTED
     profile.reject_reason = reason

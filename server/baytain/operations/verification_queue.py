@@ -20,7 +20,13 @@ from baytain.operations.locks import lock_row
 from baytain.operations.staff_queues import get_queue_size
 from baytain.pagination import fetch_page
 from baytain.schemas.common import PageQuery
-from baytain.schemas.staff_verifications import VerificationQueueItem, VerificationQueuePage
+from baytain.schemas.staff_verifications import (
+    NextReviewResponse,
+    VerificationQueueItem,
+    VerificationQueuePage,
+    VerificationReview,
+)
+from baytain.serializers.staff_verifications import serialize_review
 from baytain.signed_urls import UrlClaims
 
 # For this long after a reviewer opens a submission, open_next_review gives colleagues another.
@@ -57,14 +63,13 @@ def list_pending_submissions(reviewer: User, query: PageQuery) -> VerificationQu
     )
 
 
-def open_review(reviewer: User, submission_id: UUID) -> Review:
+def open_review(reviewer: User, submission_id: UUID) -> VerificationReview:
     review = lock_review(reviewer, submission_id)
     require_pending_submission(review)
-    _reserve_submission(review)
-    return review
+    return _start_review(review)
 
 
-def open_next_review(reviewer: User) -> Review | None:
+def open_next_review(reviewer: User) -> NextReviewResponse:
     """Open the oldest submission that no colleague has reserved."""
     row = db.session.execute(
         _select_queue()
@@ -74,13 +79,12 @@ def open_next_review(reviewer: User) -> Review | None:
         .with_for_update(of=VerificationSubmission, key_share=True, skip_locked=True)
     ).one_or_none()
     if row is None:
-        return None
+        return NextReviewResponse(next_review=None)
     review = Review(reviewer, row.VerificationSubmission, row.Profile)
-    _reserve_submission(review)
-    return review
+    return NextReviewResponse(next_review=_start_review(review))
 
 
-def open_document(claims: UrlClaims, *, is_selfie: bool) -> str:
+def open_submission_file(claims: UrlClaims, *, is_selfie: bool) -> str:
     """Record the view of a pending submission's ID image or selfie, and return its storage key."""
     row = db.session.execute(
         _select_queue()
@@ -125,10 +129,12 @@ def record_review_action(review: Review, action: AuditAction) -> None:
     )
 
 
-def _reserve_submission(review: Review) -> None:
+def _start_review(review: Review) -> VerificationReview:
+    """Reserve the submission for review.reviewer, and record the view."""
     review.submission.reviewer_id = review.reviewer.id
     review.submission.opened_at = get_current_time()
     record_review_action(review, AuditAction.SUBMISSION_VIEWED)
+    return serialize_review(review.profile, review.reviewer)
 
 
 def _select_queue() -> Select[VerificationSubmission, Profile]:

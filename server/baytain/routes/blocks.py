@@ -3,7 +3,7 @@ from baytain.http.blueprint import create_blueprint
 from baytain.operations import blocks
 from baytain.schemas.blocks import BlockedMemberPage
 from baytain.schemas.common import EmptyResponse, IdPath, PageQuery
-from baytain.serializers.blocks import serialize_blocks
+from baytain.serializers.blocks import serialize_block
 
 blueprint = create_blueprint("blocks")
 
@@ -11,7 +11,9 @@ blueprint = create_blueprint("blocks")
 @blueprint.get("/blocks", responses={200: BlockedMemberPage})
 def list_blocks(query: PageQuery) -> BlockedMemberPage:
     page = blocks.list_blocks(get_candidate_actor().profile, query)
-    return BlockedMemberPage(items=serialize_blocks(page.rows), next_cursor=page.next_cursor)
+    return BlockedMemberPage(
+        items=[serialize_block(block) for block in page.rows], next_cursor=page.next_cursor
+    )
 
 
 @blueprint.put("/blocks/<id>", responses={200: EmptyResponse})

@@ -7,8 +7,12 @@ from baytain.http.authentication import (
 from baytain.http.blueprint import create_blueprint
 from baytain.models.accounts import Role
 from baytain.models.profiles import Profile
-from baytain.operations import guardian_activity, guardian_invites, guardian_links
-from baytain.operations.linked_candidates import list_candidate_summaries
+from baytain.operations import (
+    guardian_activity,
+    guardian_invites,
+    guardian_links,
+    linked_candidates,
+)
 from baytain.rate_limits import limiter
 from baytain.schemas.common import EmptyResponse, IdPath, PageQuery
 from baytain.schemas.guardians import (
@@ -22,8 +26,9 @@ from baytain.serializers.guardians import (
     serialize_candidate_link,
     serialize_guardian_activities,
     serialize_guardian_links,
-    serialize_linked_candidates,
 )
+
+MAX_INVITES_PER_HOUR = 20
 
 blueprint = create_blueprint("guardians")
 
@@ -34,7 +39,7 @@ def get_guardian_links() -> GuardianLinksResponse:
 
 
 @blueprint.post("/guardian-invites", responses={200: GuardianLinksResponse})
-@limiter.limit("20 per hour", key_func=get_user_rate_limit_key)
+@limiter.limit(f"{MAX_INVITES_PER_HOUR} per hour", key_func=get_user_rate_limit_key)
 def create_invite() -> GuardianLinksResponse:
     actor = get_candidate_actor()
     guardian_invites.create_invite(actor)
@@ -55,8 +60,7 @@ def revoke_link(path: IdPath) -> EmptyResponse:
 
 @blueprint.get("/linked-candidates", responses={200: LinkedCandidatesResponse})
 def list_linked_candidates() -> LinkedCandidatesResponse:
-    guardian = get_user_with_role(Role.GUARDIAN)
-    return serialize_linked_candidates(guardian, list_candidate_summaries(guardian))
+    return linked_candidates.list_linked_candidates(get_user_with_role(Role.GUARDIAN))
 
 
 @blueprint.get("/guardian-activity", responses={200: GuardianActivityPage})

@@ -14,8 +14,7 @@ allow_uploads(blueprint, file_count=2)
 
 @blueprint.get("/verification", responses={200: OwnVerification})
 def get_verification() -> OwnVerification:
-    profile = get_candidate_actor().profile
-    return serialize_own_verification(profile, own_verification.find_latest_submission(profile))
+    return serialize_own_verification(get_candidate_actor().profile)
 
 
 @blueprint.post("/verification", responses={200: OwnVerification})
@@ -23,5 +22,5 @@ def submit_verification(form: VerificationForm) -> OwnVerification:
     actor = get_candidate_actor()
     [id_image] = convert_upload(form.id_image, [MAX_IMAGE_DIMENSION])
     [selfie] = convert_upload(form.selfie, [MAX_IMAGE_DIMENSION])
-    submission = own_verification.submit_verification(actor, id_image, selfie)
-    return serialize_own_verification(actor.profile, submission)
+    own_verification.submit_verification(actor, id_image, selfie)
+    return serialize_own_verification(actor.profile)

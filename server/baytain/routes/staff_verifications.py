@@ -9,7 +9,6 @@ from baytain.schemas.staff_verifications import (
     VerificationQueuePage,
     VerificationReview,
 )
-from baytain.serializers.staff_verifications import serialize_next_review, serialize_review
 
 blueprint = create_staff_blueprint("staff_verifications")
 
@@ -21,23 +20,23 @@ def list_pending_submissions(query: PageQuery) -> VerificationQueuePage:
 
 @blueprint.get("/staff/verifications/<id>", responses={200: VerificationReview})
 def open_review(path: IdPath) -> VerificationReview:
-    return serialize_review(verification_queue.open_review(get_current_user(), path.id))
+    return verification_queue.open_review(get_current_user(), path.id)
 
 
 @blueprint.post("/staff/verifications/next", responses={200: NextReviewResponse})
 def open_next_review() -> NextReviewResponse:
-    return serialize_next_review(verification_queue.open_next_review(get_current_user()))
+    return verification_queue.open_next_review(get_current_user())
 
 
 @blueprint.post("/staff/verifications/<id>/approve", responses={200: NextReviewResponse})
 def approve_submission(path: IdPath, body: DecisionRequest) -> NextReviewResponse:
     reviewer = get_current_user()
     verification_decisions.approve_submission(reviewer, path.id, body)
-    return serialize_next_review(verification_queue.open_next_review(reviewer))
+    return verification_queue.open_next_review(reviewer)
 
 
 @blueprint.post("/staff/verifications/<id>/reject", responses={200: NextReviewResponse})
 def reject_submission(path: IdPath, body: RejectionRequest) -> NextReviewResponse:
     reviewer = get_current_user()
     verification_decisions.reject_submission(reviewer, path.id, body)
-    return serialize_next_review(verification_queue.open_next_review(reviewer))
+    return verification_queue.open_next_review(reviewer)

@@ -2,9 +2,8 @@ from uuid import UUID
 
 from baytain.clock import get_current_time
 from baytain.models.accounts import User
-from baytain.models.guardians import MAX_CANDIDATE_COUNT, GuardianActivity, GuardianLink
-from baytain.models.profiles import AccountStatus, Profile
-from baytain.operations.linked_candidates import CandidateSummary
+from baytain.models.guardians import GuardianActivity, GuardianLink
+from baytain.models.profiles import Profile
 from baytain.policies.actors import Actor
 from baytain.policies.pairs import load_pairs
 from baytain.policies.visible_names import get_visible_name
@@ -14,7 +13,6 @@ from baytain.schemas.guardians import (
     GuardianInvite,
     GuardianLinksResponse,
     LinkedCandidate,
-    LinkedCandidatesResponse,
     LinkedGuardian,
 )
 from baytain.serializers.guardian_names import get_guardian_name
@@ -42,21 +40,20 @@ def serialize_candidate_link(link: GuardianLink, profile: Profile) -> CandidateL
     return CandidateLink(link_id=link.id, display_name=profile.display_name, gender=profile.gender)
 
 
-def serialize_linked_candidates(
-    guardian: User, summaries: list[CandidateSummary]
-) -> LinkedCandidatesResponse:
-    return LinkedCandidatesResponse(
-        candidates=[
-            _serialize_candidate(guardian, summary)
-            for summary in summaries
-            if summary.profile.account_status is AccountStatus.ACTIVE
-        ],
-        suspended_links=[
-            serialize_candidate_link(summary.link, summary.profile)
-            for summary in summaries
-            if summary.profile.account_status is not AccountStatus.ACTIVE
-        ],
-        max_candidate_count=MAX_CANDIDATE_COUNT,
+def serialize_linked_candidate(
+    actor: Actor, link: GuardianLink, main_photo_id: UUID | None, pending_interest_count: int
+) -> LinkedCandidate:
+    profile = actor.profile
+    return LinkedCandidate(
+        **dict(serialize_candidate_link(link, profile)),
+        profile_id=profile.id,
+        relationship=link.relationship,
+        age=profile.age,
+        city=profile.city,
+        verification=profile.verification,
+        main_photo=serialize_photo(main_photo_id, profile, actor.user) if main_photo_id else None,
+        guardian_chat_access=profile.guardian_chat_access,
+        pending_interest_count=pending_interest_count,
     )
 
 
@@ -84,19 +81,4 @@ def _serialize_invite(invite: GuardianLink) -> GuardianInvite:
     remaining_seconds = int((invite.expires_at - get_current_time()).total_seconds())
     return GuardianInvite(
         id=invite.id, code=invite.code, remaining_seconds=max(remaining_seconds, 0)
-    )
-
-
-def _serialize_candidate(guardian: User, summary: CandidateSummary) -> LinkedCandidate:
-    profile, photo_id = summary.profile, summary.main_photo_id
-    return LinkedCandidate(
-        **dict(serialize_candidate_link(summary.link, profile)),
-        profile_id=profile.id,
-        relationship=summary.link.relationship,
-        age=profile.age,
-        city=profile.city,
-        verification=profile.verification,
-        main_photo=serialize_photo(photo_id, profile, guardian) if photo_id else None,
-        guardian_chat_access=profile.guardian_chat_access,
-        pending_interest_count=summary.pending_interest_count,
     )

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from baytain.models.accounts import User
 from baytain.models.notifications import Notification
 from baytain.policies.actors import Actor
@@ -17,18 +19,11 @@ def serialize_notifications(
         profile: load_pairs(Actor(user, profile), other_profile_ids)
         for profile in {row.profile for row in notifications}
     }
-    return [
-        _build_response(
-            row,
-            pairs_by_profile[row.profile].get(row.other_profile_id)
-            if row.other_profile_id
-            else None,
-        )
-        for row in notifications
-    ]
+    return [_build_response(row, pairs_by_profile[row.profile]) for row in notifications]
 
 
-def _build_response(notification: Notification, pair: Pair | None) -> NotificationResponse:
+def _build_response(notification: Notification, pairs: dict[UUID, Pair]) -> NotificationResponse:
+    pair = pairs.get(notification.other_profile_id) if notification.other_profile_id else None
     return NotificationResponse(
         id=notification.id,
         kind=notification.kind,

@@ -1,19 +1,12 @@
-from sqlalchemy import select
-
-from baytain.database import db
 from baytain.models.profiles import Profile
 from baytain.models.verification import (
-    SubmissionStatus,
     VerificationStatus,
-    VerificationSubmission,
 )
 from baytain.schemas.own_verification import OwnVerification, VerificationStage
 
 
-def serialize_own_verification(
-    profile: Profile, submission: VerificationSubmission | None
-) -> OwnVerification:
-    """Describe the verification of profile, whose latest submission is submission."""
+def serialize_own_verification(profile: Profile) -> OwnVerification:
+    submission = profile.submissions[0] if profile.submissions else None
     stage = get_verification_stage(profile)
     return OwnVerification(
         stage=stage,
@@ -29,17 +22,10 @@ def get_verification_stage(profile: Profile) -> VerificationStage:
         case VerificationStatus.NONE:
             return VerificationStage.NOT_STARTED
         case VerificationStatus.PENDING:
-            if _has_pending_submission(profile):
+            if profile.pending_submission is not None:
                 return VerificationStage.IN_REVIEW
             return VerificationStage.RESUBMISSION_REQUIRED
         case VerificationStatus.VERIFIED:
             return VerificationStage.VERIFIED
         case VerificationStatus.REJECTED:
             return VerificationStage.REJECTED
-
-
-def _has_pending_submission(profile: Profile) -> bool:
-    statement = select(VerificationSubmission.id).filter_by(
-        profile_id=profile.id, status=SubmissionStatus.PENDING
-    )
-    return db.session.scalar(statement) is not None

@@ -1,11 +1,7 @@
 from uuid import UUID
 
-from sqlalchemy import select
-
-from baytain.database import db
 from baytain.models.accounts import User
 from baytain.models.interests import Interest
-from baytain.models.photos import Photo
 from baytain.models.profile_options import PhotoVisibility
 from baytain.models.profiles import Profile
 from baytain.models.value_tags import decode_value_mask
@@ -59,10 +55,7 @@ def serialize_photo(photo_id: UUID, owner: Profile, viewer: User) -> SignedPhoto
 
 def serialize_photos(owner: Profile, viewer: User) -> list[SignedPhoto]:
     """Return every photo of owner, in order. Checks no access."""
-    photo_ids = db.session.scalars(
-        select(Photo.id).where(Photo.profile_id == owner.id).order_by(Photo.order)
-    )
-    return [serialize_photo(photo_id, owner, viewer) for photo_id in photo_ids]
+    return [serialize_photo(photo.id, owner, viewer) for photo in owner.photos]
 
 
 def serialize_interest_summary(interest: Interest, viewer: Profile) -> InterestSummary:

@@ -1,16 +1,12 @@
-from sqlalchemy import func, select
-
-from baytain.database import db
 from baytain.models.accounts import User
 from baytain.models.profiles import AccountStatus, Profile
-from baytain.models.reports import Report
 from baytain.policies.staff_access import can_change_account_status
 from baytain.schemas.profile_cards import SignedPhoto
 from baytain.schemas.staff_accounts import StaffAccount, StaffProfile, StaffProfileAttributes
 from baytain.serializers.profile_cards import serialize_photos
 
 
-def serialize_staff_account(user: User, staff: User) -> StaffAccount:
+def serialize_staff_account(user: User, staff: User, report_count: int) -> StaffAccount:
     profile = None if user.status is AccountStatus.DELETING else user.profile
     return StaffAccount(
         id=user.id,
@@ -20,7 +16,7 @@ def serialize_staff_account(user: User, staff: User) -> StaffAccount:
         display_name=get_account_name(user),
         is_premium=user.is_premium,
         created_at=user.created_at,
-        report_count=_count_reports(profile) if profile else 0,
+        report_count=report_count if profile else 0,
         can_change_status=can_change_account_status(user),
         profile=_serialize_profile(profile, staff) if profile else None,
     )
@@ -45,8 +41,3 @@ def _serialize_profile(profile: Profile, staff: User) -> StaffProfile:
         **dict(StaffProfileAttributes.model_validate(profile)),
         photos=serialize_staff_photos(profile, staff),
     )
-
-
-def _count_reports(profile: Profile) -> int:
-    statement = select(func.count(Report.id)).filter_by(target_profile_id=profile.id)
-    return db.session.execute(statement).scalar_one()

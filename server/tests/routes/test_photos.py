@@ -6,7 +6,6 @@ from sqlalchemy import select
 from baytain.database import db
 from baytain.models.guardians import GuardianAction, GuardianActivity
 from baytain.models.verification import VerificationStatus
-from baytain.operations.photos import list_photos
 from dev.factories.members import create_candidate, create_guardian
 from dev.factories.photos import create_photo
 from tests.support.clients import call_server, run_concurrently
@@ -29,7 +28,7 @@ def create_photo_ids(profile, count):
 
 
 def list_orders_and_ids(profile):
-    return [(photo.order, photo.id) for photo in list_photos(profile.id)]
+    return [(photo.order, photo.id) for photo in profile.photos]
 
 
 def test_seventh_photo_is_rejected_and_stores_no_file(test_client, female_candidate):
@@ -68,7 +67,7 @@ def test_full_storage_leaves_no_partial_record(
     response = upload_photo(test_client, female_candidate)
 
     assert (response.status_code, response.json["code"]) == (503, "storage_unavailable")
-    assert (list_photos(female_candidate.id), list_stored_keys()) == ([], set())
+    assert (female_candidate.photos, list_stored_keys()) == ([], set())
 
 
 def test_upload_rate_is_limited_per_user(test_client, settings, female_candidate, male_candidate):
@@ -132,7 +131,7 @@ def test_parallel_removals_keep_one_photo(test_client, female_candidate):
 
     run_concurrently(requests)
 
-    assert [photo.order for photo in list_photos(female_candidate.id)] == [0]
+    assert [photo.order for photo in female_candidate.photos] == [0]
 
 
 def test_main_photo_moves_to_first_index(test_client, female_candidate):

@@ -1,6 +1,5 @@
 import pytest
 
-from baytain.operations.photos import list_photos
 from dev.factories.members import create_staff
 from dev.factories.pairs import create_conversation
 from dev.factories.photos import create_photo
@@ -61,7 +60,7 @@ def test_remaining_photo_keeps_profile_verified(resolve_report, report, male_can
 
     resolve_report(report, "remove-photos", *removed_photos)
 
-    assert (list_photos(male_candidate.id), last_photo.order) == ([last_photo], 0)
+    assert (male_candidate.photos, last_photo.order) == ([last_photo], 0)
     assert male_candidate.verification == "verified"
 
 
@@ -135,7 +134,7 @@ def test_concurrent_removals_leave_no_verified_profile_without_photo(
         ]
     )
 
-    outcome = (male_candidate.verification, len(list_photos(male_candidate.id)))
+    outcome = (male_candidate.verification, len(male_candidate.photos))
     assert outcome in {("verified", 1), ("rejected", 0)}
 
 
