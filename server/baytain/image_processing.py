@@ -1,12 +1,12 @@
-"""Converts an untrusted image to upright JPEG files without metadata, in bounded memory."""
+"""Converts an untrusted image to upright sRGB JPEG files without metadata, in bounded memory."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from io import BytesIO
-from math import ceil
 from threading import BoundedSemaphore
 from typing import IO
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from baytain.errors.unhandled import is_disk_full_error
@@ -42,8 +42,9 @@ def _decode_image(file: IO[bytes], max_dimension: int) -> Image.Image:
     try:
         with Image.open(file, formats=ACCEPTED_FORMATS) as source:
             _limit_decoded_size(source, max_dimension)
-            ImageOps.exif_transpose(source, in_place=True)
-            image = source.convert("RGBA" if source.has_transparency_data else "RGB")
+            image = _copy_pixels(source, max_dimension)
+            _apply_metadata(source, image)
+            return image
     except UnidentifiedImageError as error:
         raise ImageFormatError from error
     # Each of Pillow's plugins reports invalid data with its own choice of these types.
@@ -52,11 +53,6 @@ def _decode_image(file: IO[bytes], max_dimension: int) -> Image.Image:
         if is_disk_full_error(error):
             raise
         raise CorruptImageError from error
-    image.thumbnail((max_dimension, max_dimension))
-    # A new image has no metadata, whereas saving the decoded one would keep its comment.
-    canvas = Image.new("RGB", image.size, "white")
-    canvas.paste(image, mask=image if image.mode == "RGBA" else None)
-    return canvas
 
 
 def _limit_decoded_size(source: Image.Image, max_dimension: int) -> None:
@@ -66,8 +62,7 @@ def _limit_decoded_size(source: Image.Image, max_dimension: int) -> None:
     _require_pixel_limit(
         source, MAX_DECODED_MEGAPIXELS if is_progressive else MAX_SOURCE_MEGAPIXELS
     )
-    scale = max_dimension / max(source.size)
-    source.draft(None, (ceil(source.width * scale), ceil(source.height * scale)))
+    source.draft(None, _get_reduced_size(source, max_dimension))
     _require_pixel_limit(source, MAX_DECODED_MEGAPIXELS)
 
 
@@ -76,9 +71,38 @@ def _require_pixel_limit(image: Image.Image, max_megapixels: int) -> None:
         raise PixelLimitError(limit=max_megapixels)
 
 
+def _copy_pixels(source: Image.Image, max_dimension: int) -> Image.Image:
+    """Return source as a new, reduced RGB image, which has none of its metadata."""
+    if source.mode == "I;16":
+        # convert clips 16-bit values instead of scaling them.
+        source = source.point(lambda value: value / 256)
+    image = source.convert("RGBA" if source.has_transparency_data else "RGB")
+    image = image.resize(_get_reduced_size(image, max_dimension), reducing_gap=2)
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(image, mask=image if image.mode == "RGBA" else None)
+    return canvas
+
+
+def _apply_metadata(source: Image.Image, image: Image.Image) -> None:
+    """Apply the orientation and the color profile of source to the pixels of image."""
+    # Given source, exif_transpose would rewrite every EXIF tag, and raise for a malformed one.
+    image.getexif()[ExifTags.Base.Orientation] = source.getexif().get(ExifTags.Base.Orientation)
+    ImageOps.exif_transpose(image, in_place=True)
+    if icc_profile := source.info.get("icc_profile"):
+        # An invalid, grayscale or CMYK profile does not apply to RGB pixels.
+        with suppress(ImageCms.PyCMSError):
+            srgb_profile = ImageCms.createProfile("sRGB")
+            ImageCms.profileToProfile(image, BytesIO(icc_profile), srgb_profile, inPlace=True)
+
+
+def _get_reduced_size(image: Image.Image, max_dimension: int) -> tuple[int, int]:
+    """Unlike Image.thumbnail, never round a side to 0."""
+    scale = min(max_dimension / max(image.size), 1)
+    return max(round(image.width * scale), 1), max(round(image.height * scale), 1)
+
+
 def _encode_jpeg(image: Image.Image, max_dimension: int) -> bytes:
-    resized_image = image.copy()
-    resized_image.thumbnail((max_dimension, max_dimension))
     output = BytesIO()
+    resized_image = image.resize(_get_reduced_size(image, max_dimension))
     resized_image.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
     return output.getvalue()

@@ -1,12 +1,15 @@
+import re
+import struct
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms, TiffTags
 
 from dev.factories.photos import read_portrait
 from tests.support.images import build_file_part, encode_image
 
 MAX_FILE_BYTES = 25 * 1024 * 1024
+JPEG_COLOR_TOLERANCE = 2
 
 ACCEPTED_FILES = {
     "heic": lambda: encode_image(image_format="HEIF"),
@@ -49,6 +52,11 @@ def upload_content(test_client, member, content):
 def fetch_image(test_client, upload_response, url_field="fullUrl"):
     [photo] = upload_response.json["photos"]
     return Image.open(BytesIO(test_client.get(photo[url_field]).data))
+
+
+def create_profile_with_swapped_red_and_blue():
+    profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    return re.sub(b"[rb]XYZ", lambda tag: b"bXYZ" if tag[0] == b"rXYZ" else b"rXYZ", profile)
 
 
 def encode_camera_photo(image_format="JPEG"):
@@ -99,6 +107,49 @@ def test_metadata_is_removed(test_client, female_candidate, url_field):
 
     segment_names = [name for name, _ in fetch_image(test_client, response, url_field).applist]
     assert segment_names == ["APP0"]
+
+
+def test_orientation_is_applied_despite_malformed_exif_tag(test_client, female_candidate):
+    header = b"Exif\0\0II*\0" + struct.pack("<IH", 8, 2)
+    orientation = struct.pack("<HHII", ExifTags.Base.Orientation, TiffTags.SHORT, 1, 6)
+    text_resolution = struct.pack("<HHI4s", ExifTags.Base.XResolution, TiffTags.ASCII, 3, b"72")
+    content = encode_image(exif=header + orientation + text_resolution + bytes(4))
+
+    response = upload_content(test_client, female_candidate, content)
+
+    assert fetch_image(test_client, response).size == (40, 60)
+
+
+@pytest.mark.parametrize(
+    ("icc_profile", "expected_color"),
+    [(create_profile_with_swapped_red_and_blue(), (0, 0, 255)), (b"invalid", (255, 0, 0))],
+    ids=["valid", "invalid"],
+)
+def test_only_valid_color_profile_is_applied(
+    test_client, female_candidate, icc_profile, expected_color
+):
+    content = encode_image(Image.new("RGB", (60, 40), "red"), icc_profile=icc_profile)
+
+    response = upload_content(test_client, female_candidate, content)
+
+    color = fetch_image(test_client, response).getpixel((0, 0))
+    assert color == pytest.approx(expected_color, abs=JPEG_COLOR_TOLERANCE)
+
+
+def test_16_bit_grayscale_keeps_its_brightness(test_client, female_candidate):
+    content = encode_image(Image.new("I;16", (60, 40), 0x8000), "PNG")
+
+    response = upload_content(test_client, female_candidate, content)
+
+    assert fetch_image(test_client, response).getpixel((0, 0)) == (128, 128, 128)
+
+
+def test_reduced_side_is_at_least_one_pixel(test_client, female_candidate):
+    content = encode_image(Image.new("RGB", (9000, 2)))
+
+    response = upload_content(test_client, female_candidate, content)
+
+    assert fetch_image(test_client, response).size == (1600, 1)
 
 
 def test_transparency_becomes_white(test_client, female_candidate):
