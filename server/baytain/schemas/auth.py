@@ -8,7 +8,7 @@ from baytain.models.sign_in_codes import CODE_LENGTH
 from baytain.schemas.common import Schema
 from baytain.schemas.identifiers import normalize_identifier
 from baytain.schemas.me import Account
-from baytain.schemas.text import normalize_digits, remove_invisible_characters
+from baytain.schemas.text import normalize_code
 
 CODE_PATTERN = re.compile(f"[0-9]{{{CODE_LENGTH}}}")
 
@@ -43,8 +43,8 @@ class VerifyCodeRequest(SendCodeRequest):
 
     @field_validator("code")
     @classmethod
-    def normalize_code(cls, text: str) -> str:
-        code = normalize_digits(remove_invisible_characters(text))
+    def validate_code(cls, text: str) -> str:
+        code = normalize_code(text)
         if not CODE_PATTERN.fullmatch(code):
             raise SignInCodeFormatError
         return code

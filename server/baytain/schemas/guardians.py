@@ -3,7 +3,6 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-import regex
 from pydantic import BeforeValidator, Field, WithJsonSchema
 
 from baytain.errors.guardians import InviteCodeFormatError
@@ -13,10 +12,9 @@ from baytain.models.verification import VerificationStatus
 from baytain.schemas.common import BadgeCount, Schema, ServerEvent
 from baytain.schemas.profile_cards import SignedPhoto
 from baytain.schemas.profile_steps import ProfileChanges
-from baytain.schemas.text import normalize_digits, remove_invisible_characters
+from baytain.schemas.text import normalize_code
 
 CODE_PATTERN = re.compile(f"[0-9A-Za-z]{{{INVITE_CODE_LENGTH}}}")
-DASH_PATTERN = regex.compile(r"\p{Pd}")
 # Crockford Base32 decodes these letters as the digits that they resemble.
 CROCKFORD_ALIASES = str.maketrans("OIL", "011")
 
@@ -24,7 +22,7 @@ CROCKFORD_ALIASES = str.maketrans("OIL", "011")
 def normalize_invite_code(value: object) -> str:
     if not isinstance(value, str):
         raise InviteCodeFormatError
-    code = normalize_digits(DASH_PATTERN.sub("", remove_invisible_characters(value)))
+    code = normalize_code(value)
     if not CODE_PATTERN.fullmatch(code):
         raise InviteCodeFormatError
     return code.upper().translate(CROCKFORD_ALIASES)

@@ -9,10 +9,10 @@ from baytain.errors.fields import RequiredFieldError
 from baytain.schemas.text import normalize_digits, remove_invisible_characters
 
 # phonenumbers also parses letters, extensions and surrounding words, which no identifier has.
-PHONE_NUMBER_PATTERN = regex.compile(r"[+0-9()./\p{Pd}]+")
+PHONE_NUMBER_PATTERN = regex.compile(r"[+＋0-9()./\p{Dash}]+")
 # Text that is copied from a right-to-left message carries invisible direction marks.
 FORMAT_CHARACTER_PATTERN = regex.compile(r"\p{Cf}")
-HORIZONTAL_WHITESPACE = " \t\N{NO-BREAK SPACE}"
+HORIZONTAL_WHITESPACE_PATTERN = regex.compile(r"[\t\p{Zs}]")
 
 
 def is_email_address(identifier: str) -> bool:
@@ -24,13 +24,15 @@ def normalize_identifier(text: str, country: str | None = None) -> str:
     visible_text = remove_invisible_characters(text)
     if not visible_text:
         raise RequiredFieldError
-    if not is_email_address(text) and (country is not None or "+" in visible_text):
-        return normalize_phone_number(text, country)
-    return normalize_email_address(text)
+    has_letter = any(character.isalpha() for character in visible_text)
+    if is_email_address(text) or (has_letter and country is None):
+        return normalize_email_address(text)
+    return normalize_phone_number(text, country)
 
 
 def normalize_email_address(text: str) -> str:
-    address = FORMAT_CHARACTER_PATTERN.sub("", text).strip(HORIZONTAL_WHITESPACE)
+    address = FORMAT_CHARACTER_PATTERN.sub("", text)
+    address = HORIZONTAL_WHITESPACE_PATTERN.sub(" ", address).strip(" ")
     try:
         result = validate_email(address, allow_smtputf8=False, check_deliverability=False)
     except EmailNotValidError as error:

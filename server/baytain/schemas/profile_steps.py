@@ -12,7 +12,12 @@ from baytain.models.profile_options import Beard, Gender, Hijab, MaritalHistory,
 from baytain.models.profiles import calculate_age
 from baytain.models.value_tags import ValueTag
 from baytain.schemas.common import Schema
-from baytain.schemas.text import MULTILINE, SINGLE_LINE, normalize_digits
+from baytain.schemas.text import (
+    MULTILINE,
+    SINGLE_LINE,
+    normalize_digits,
+    remove_invisible_characters,
+)
 
 MIN_AGE = 18
 MAX_AGE = 99
@@ -23,7 +28,7 @@ COUNTRY_CODES = (SUPPORTED_REGIONS - {"AC", "TA"}) | {"AQ", "BV", "GS", "HM", "P
 
 
 def validate_display_name(display_name: str) -> str:
-    if not any(character.isalpha() for character in display_name):
+    if not any(character.isalpha() for character in remove_invisible_characters(display_name)):
         raise NameWithoutLetterError
     return display_name
 

@@ -51,6 +51,7 @@ def test_parallel_edits_cannot_invert_age_range(test_client):
         ({"displayName": "Zainab"}, "resubmission_required"),
         ({"dob": "1990-05-05"}, "resubmission_required"),
         ({"displayName": " Maryam "}, "verified"),
+        ({"displayName": "\N{RIGHT-TO-LEFT MARK}Maryam \N{ZERO WIDTH SPACE}"}, "verified"),
         ({"displayName": None}, "verified"),
         ({"city": "Leeds", "gender": "female"}, "verified"),
     ],

@@ -126,6 +126,7 @@ def test_candidate_can_have_several_guardians(test_client, female_candidate, gua
         " ab01-cd23 ",
         "ABO1CD23",
         "abolcd23",
+        "AB01CD23.",
         "AB0I CD23",
         "AB01\N{EN DASH}CD23\n",
         "\N{RIGHT-TO-LEFT MARK}AB\u0660\u0661CD\u06f2\u06f3",

@@ -153,6 +153,7 @@ def test_underage_birth_date_is_not_stored(test_client, new_candidate):
         ("basics", "displayName", " Md.  Rahman\x00\n", "Md. Rahman"),
         ("basics", "displayName", "گل\u200cناز", "گل\u200cناز"),
         ("basics", "displayName", "Hana\ud83d", "Hana"),
+        ("basics", "city", "\ufeffLeeds\N{OBJECT REPLACEMENT CHARACTER}", "Leeds"),
         ("basics", "country", "XK", "XK"),
         ("faith", "beard", "full", None),
         (
@@ -180,6 +181,7 @@ def test_valid_input_is_normalized(test_client, new_candidate, step, field, valu
         ("basics", "displayName", "M", "text_too_short"),
         ("basics", "displayName", "M" * 41, "text_too_long"),
         ("basics", "displayName", "🌙123", "name_without_letter"),
+        ("basics", "displayName", "\N{HANGUL FILLER}.", "name_without_letter"),
         ("basics", "country", "UK", "invalid_value"),
         ("basics", "city", "\x00", "required"),
         ("faith", "hijab", None, "hijab_required"),

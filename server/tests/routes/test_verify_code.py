@@ -55,10 +55,11 @@ def test_code_is_accepted_in_any_script(test_client, digits):
     assert verify_code(test_client, code).status_code == 200
 
 
-def test_code_is_accepted_with_spaces_and_direction_marks(test_client):
+@pytest.mark.parametrize("template", ["\u200e{} {} ", "{}-{}", "{}{}.", "{}{}۔"])
+def test_code_is_accepted_with_separators(test_client, template):
     code = receive_code(test_client)
 
-    assert verify_code(test_client, f"\u200e{code[:3]} {code[3:]} ").status_code == 200
+    assert verify_code(test_client, template.format(code[:3], code[3:])).status_code == 200
 
 
 @pytest.mark.parametrize("code", ["", "12345", "1234567", "abcdef", "12345\x00", "\ud800", 123456])

@@ -20,9 +20,11 @@ from baytain.schemas.identifiers import normalize_identifier
         ("০১৮১২৩৪৫৬৭৮", "BD", "+8801812345678"),
         ("050 123 4567", "AE", "+971501234567"),
         ("050 123 4567", "SA", "+966501234567"),
+        ("＋92\N{MINUS SIGN}300 1234567", "GB", "+923001234567"),
         ("(416) 555-0142", "CA", "+14165550142"),
         (" Member.One+x@EXAMPLE.com ", None, "member.one+x@example.com"),
         ("\u200fmember@example.com\u00a0", "PK", "member@example.com"),
+        ("member@example.com\N{NARROW NO-BREAK SPACE}", None, "member@example.com"),
         ("member@bücher.example", None, "member@xn--bcher-kva.example"),
     ],
 )
@@ -56,6 +58,7 @@ def test_invalid_email_address_is_rejected(text):
         ("0300 1234567", "ZZ"),
         ("1-800-FLOWERS", "US"),
         ("555 0142", "US"),
+        ("0300 1234567", None),
         ("+999 1234567", None),
     ],
 )
