@@ -12,6 +12,7 @@ from baytain.rate_limits import limiter
 from dev.configuration import create_dev_settings, create_fake_adapters
 from dev.database import drop_database, get_database_url, migrate_database
 from dev.factories.members import create_candidate
+from dev.factories.pairs import create_conversation
 from dev.fakes.message_sender import FakeMessageSender
 from tests.support.clients import ApiClient
 from tests.support.start_time import START_TIME
@@ -89,3 +90,8 @@ def female_candidate():
 @pytest.fixture
 def male_candidate():
     return create_candidate(Gender.MALE)
+
+
+@pytest.fixture
+def conversation(female_candidate, male_candidate):
+    return create_conversation(male_candidate, female_candidate)

@@ -69,7 +69,7 @@ def test_only_allowed_routes_accept_acting_profile_id(app):
 def test_forbidden_action_is_rejected(test_client, records, guardian, route):
     response = call_route(test_client, route, records, guardian)
 
-    assert response.json["code"] == "permission_denied"
+    assert (response.status_code, response.json["code"]) == (403, "permission_denied")
 
 
 @pytest.mark.parametrize("route", FORBIDDEN_ROUTES)
@@ -102,7 +102,7 @@ def test_guardian_of_other_candidate_is_rejected(test_client, records, other_can
 
     response = call_route(test_client, route, records, guardian, acting_for=records.profile)
 
-    assert response.json["code"] == "guardian_link_inactive"
+    assert (response.status_code, response.json["code"]) == (404, "guardian_link_inactive")
 
 
 @pytest.mark.parametrize("route", ALLOWED_ROUTES)
@@ -111,7 +111,7 @@ def test_revoked_link_is_rejected(test_client, records, guardian, revoke_link, r
 
     response = call_route(test_client, route, records, guardian, acting_for=records.profile)
 
-    assert response.json["code"] == "guardian_link_inactive"
+    assert (response.status_code, response.json["code"]) == (404, "guardian_link_inactive")
 
 
 @pytest.mark.parametrize("route", ALLOWED_ROUTES)
@@ -120,7 +120,7 @@ def test_suspended_link_is_rejected(test_client, records, guardian, route):
 
     response = call_route(test_client, route, records, guardian, acting_for=records.profile)
 
-    assert response.json["code"] == "guardian_link_inactive"
+    assert (response.status_code, response.json["code"]) == (404, "guardian_link_inactive")
 
 
 @pytest.mark.parametrize("route", RECORD_ROUTES)

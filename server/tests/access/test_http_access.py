@@ -5,11 +5,11 @@ import pytest
 from baytain.models.guardians import GuardianAction, GuardianActivity
 from baytain.models.notifications import Notification, NotificationKind
 from baytain.models.profile_options import Gender, PhotoVisibility
-from baytain.models.shortlist import ShortlistEntry
 from dev.factories.members import create_candidate, create_guardian
 from dev.factories.pairs import create_conversation, create_message, create_photo_request
 from dev.factories.photos import create_photo
 from dev.factories.rows import insert_row
+from dev.factories.shortlist import create_shortlist_entry
 from tests.support import response_keys as keys
 from tests.support.access_matrix import (
     OWNER_SETTINGS_BY_COLUMN,
@@ -127,9 +127,7 @@ def test_guardian_activity_list_follows_matrix(test_client, row, column):
 @each_column
 def test_shortlist_follows_matrix(test_client, row, column):
     scenario = create_scenario(row, column)
-    insert_row(
-        ShortlistEntry(profile_id=scenario.candidate.id, listed_profile_id=scenario.owner.id)
-    )
+    create_shortlist_entry(scenario.candidate, scenario.owner)
 
     items = get_items(test_client.get("/shortlist", **scenario.request_options))
 

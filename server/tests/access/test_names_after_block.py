@@ -7,6 +7,7 @@ import pytest
 
 from baytain.models.profile_options import Gender
 from dev.factories.members import create_candidate, create_guardian
+from tests.support.blocks import block_profile, unblock_profile
 from tests.support.interests import send_interest
 
 NEW_NAME = "NameAfterBlock"
@@ -39,7 +40,7 @@ def interest_id(test_client, viewer, target, guardian):
 def block_sides(request, test_client, viewer, target, interest_id):
     """The blocker and the blocked member. NEW_NAME of target is verified after the block."""
     blocker, blocked = (viewer, target) if request.param == "viewer" else (target, viewer)
-    test_client.put(f"/blocks/{blocked.id}", blocker)
+    block_profile(test_client, blocker, blocked)
     target.display_name = target.last_verified_name = NEW_NAME
     return blocker, blocked
 
@@ -97,8 +98,8 @@ def test_later_block_by_other_side_keeps_name_from_before_first_block(
 ):
     blocker, blocked = block_sides
 
-    test_client.put(f"/blocks/{blocker.id}", blocked)
-    test_client.delete(f"/blocks/{blocked.id}", blocker)
+    block_profile(test_client, blocked, blocker)
+    unblock_profile(test_client, blocker, blocked)
 
     assert get_thread_name() == "Yusuf"
 
@@ -106,6 +107,6 @@ def test_later_block_by_other_side_keeps_name_from_before_first_block(
 def test_unblock_discloses_new_name(test_client, block_sides, get_thread_name):
     blocker, blocked = block_sides
 
-    test_client.delete(f"/blocks/{blocked.id}", blocker)
+    unblock_profile(test_client, blocker, blocked)
 
     assert get_thread_name() == NEW_NAME

@@ -7,14 +7,8 @@ from baytain.operations.sessions import authenticate_token
 from baytain.realtime.publishing import emit_event
 from baytain.schemas.me import AccountUpdateEvent
 from dev.factories.members import create_guardian, create_guardian_link, create_staff
-from dev.factories.pairs import create_conversation
 from tests.support.chat import list_stored_messages, send_message
 from tests.support.clients import create_token
-
-
-@pytest.fixture
-def conversation(female_candidate, male_candidate):
-    return create_conversation(male_candidate, female_candidate)
 
 
 def block_account(test_client, user_id):

@@ -14,7 +14,6 @@ from baytain.adapters.receipts import (
     SubscriptionState,
 )
 from tests.support.local_servers import LOOPBACK_HOST, bind_unused_port, get_port
-from tests.support.mock_store import run_mock_store
 
 USER_ID = uuid4()
 PRIVATE_KEY = ec.generate_private_key(ec.SECP256R1())
@@ -25,9 +24,8 @@ STATUS_ROUTE = "GET /inApps/v1/subscriptions/1001"
 
 
 @pytest.fixture
-def store(monkeypatch):
-    with run_mock_store(monkeypatch) as mock_store:
-        yield mock_store
+def store(mock_server):
+    return mock_server
 
 
 @pytest.fixture

@@ -12,7 +12,6 @@ from baytain.adapters.receipts import (
     StoreRequestError,
     SubscriptionState,
 )
-from tests.support.mock_store import run_mock_store
 
 USER_ID = uuid4()
 PRIVATE_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
@@ -25,12 +24,11 @@ ACKNOWLEDGE_ROUTE = f"POST {PURCHASES_PATH}/subscriptions/premium/tokens/abc.AO-
 
 
 @pytest.fixture
-def store(monkeypatch):
-    with run_mock_store(monkeypatch) as mock_store:
-        mock_store.set_response(TOKEN_ROUTE, {"access_token": "access", "expires_in": 3600})
-        mock_store.set_response(ACKNOWLEDGE_ROUTE, "", 204)
-        set_purchase(mock_store)
-        yield mock_store
+def store(mock_server):
+    mock_server.set_response(TOKEN_ROUTE, {"access_token": "access", "expires_in": 3600})
+    mock_server.set_response(ACKNOWLEDGE_ROUTE, "", 204)
+    set_purchase(mock_server)
+    return mock_server
 
 
 @pytest.fixture
@@ -67,6 +65,11 @@ def test_access_token_is_requested_with_signed_assertion(store, verifier):
     assert form["grant_type"] == "urn:ietf:params:oauth:grant-type:jwt-bearer"
     assert claims["iss"] == "play@baytain.example"
     assert claims["scope"] == "https://www.googleapis.com/auth/androidpublisher"
+
+
+def test_purchase_request_has_access_token(store, verifier):
+    verify_purchase(verifier)
+
     assert store.list_requests(PURCHASE_ROUTE)[0].authorization.token == "access"
 
 

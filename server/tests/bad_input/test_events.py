@@ -64,7 +64,7 @@ def assert_valid_acknowledgement(socket, event_name, payload):
 @each_event
 @settings(max_examples=EXAMPLE_COUNT)
 @given(data=strategies.data())
-def test_generated_payload_from_each_role(scenario, sockets_by_role, event_name, data):
+def test_generated_payload_gets_valid_acknowledgement(scenario, sockets_by_role, event_name, data):
     valid_payload = build_valid_payload(
         scenario, event_name, lambda ids: data.draw(strategies.sampled_from(ids))
     )
@@ -77,7 +77,7 @@ def test_generated_payload_from_each_role(scenario, sockets_by_role, event_name,
 
 
 @each_event
-def test_edge_value_in_each_field(scenario, sockets_by_role, event_name):
+def test_edge_value_in_each_field_gets_valid_acknowledgement(scenario, sockets_by_role, event_name):
     payload = build_valid_payload(scenario, event_name, lambda ids: ids[0])
 
     for name in payload:

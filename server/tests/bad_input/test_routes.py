@@ -16,7 +16,7 @@ from tests.support.images import build_file_part
 
 EXAMPLE_COUNT = 6
 CHECKS = [content_type_conformance, response_schema_conformance]
-# The role for which a route does its work. Every other route is a candidate's.
+# The role that each route accepts. The default is "candidate".
 ROLE_BY_ROUTE_PREFIX = {
     "GET /staff": "staff",
     "POST /staff": "staff",
@@ -83,7 +83,7 @@ def parametrize_operations(operations):
 @parametrize_operations(OPERATIONS)
 @settings(max_examples=EXAMPLE_COUNT)
 @given(data=strategies.data())
-def test_valid_request_from_each_role(test_client, scenario, operation, data):
+def test_valid_request_from_each_role_gets_valid_response(test_client, scenario, operation, data):
     case = data.draw(operation.as_strategy())
     request = build_request(scenario, case, lambda ids: data.draw(strategies.sampled_from(ids)))
 
@@ -110,14 +110,14 @@ def has_invalid_requests(operation):
 @parametrize_operations(filter(has_invalid_requests, OPERATIONS))
 @settings(max_examples=EXAMPLE_COUNT)
 @given(data=strategies.data())
-def test_request_outside_schema(test_client, scenario, token, operation, data):
+def test_request_outside_schema_gets_valid_response(test_client, scenario, token, operation, data):
     case = data.draw(operation.as_strategy(generation_mode=GenerationMode.NEGATIVE))
 
     assert_valid_response(test_client, case, build_request(scenario, case, itemgetter(0)), token)
 
 
 @parametrize_operations(filter(list_fields, OPERATIONS))
-def test_edge_value_in_each_field(test_client, scenario, token, operation):
+def test_edge_value_in_each_field_gets_valid_response(test_client, scenario, token, operation):
     case = find(operation.as_strategy(), lambda _: True, settings=settings(phases=[Phase.generate]))
     request = build_request(scenario, case, itemgetter(0))
     for name, value in scenario.values_by_field.items():

@@ -14,6 +14,11 @@ def users_by_email():
     return {user.phone_or_email: user for user in db.session.scalars(select(User))}
 
 
+@pytest.fixture
+def first_discover_cards(test_client, users_by_email):
+    return test_client.get("/discover", users_by_email["yusuf@example.com"]).json["items"][:5]
+
+
 def get_login_state(test_client, user):
     me = test_client.get("/me", user).json
     return (
@@ -45,13 +50,6 @@ def test_every_member_is_loaded_with_the_recorded_age(users_by_email):
     }
 
 
-def test_discover_opens_on_high_scores_with_visible_and_hidden_photos(test_client, users_by_email):
-    cards = test_client.get("/discover", users_by_email["yusuf@example.com"]).json["items"][:5]
-
-    assert min(card["valuesScore"] for card in cards) >= 80
-    assert {card["mainPhoto"] is None for card in cards} == {True, False}
-
-
 @pytest.mark.usefixtures("female_candidate")
 def test_database_with_a_user_is_not_seeded():
     seed_database_if_empty()
@@ -64,3 +62,11 @@ def test_sixty_members_have_distinct_content(field_name):
     values = {getattr(record, field_name) for record in read_member_records().values()}
 
     assert len(values) == 60
+
+
+def test_first_discover_cards_have_high_scores(first_discover_cards):
+    assert min(card["valuesScore"] for card in first_discover_cards) >= 80
+
+
+def test_first_discover_cards_include_visible_and_hidden_photos(first_discover_cards):
+    assert {card["mainPhoto"] is None for card in first_discover_cards} == {True, False}

@@ -59,7 +59,7 @@ def test_file_of_open_transaction_is_kept(adapters, time_machine):
     assert list_stored_keys() == {storage_key}
 
 
-def test_file_with_foreign_name_is_kept(settings, adapters, orphaned_key):
+def test_file_without_storage_key_name_is_kept(settings, adapters, orphaned_key):
     adapters.file_storage.get_path(orphaned_key).with_name("backup.log").touch()
     backdate_files(settings)
 

@@ -12,7 +12,7 @@ from dev.factories.members import create_candidate
 from dev.factories.purchases import create_purchase
 from tests.support.clients import run_concurrently
 from tests.support.jobs import execute_job, prepare_job
-from tests.support.mock_store import build_subscription, install_stub_verifier
+from tests.support.stub_verifier import build_subscription, install_stub_verifier
 
 
 @pytest.fixture

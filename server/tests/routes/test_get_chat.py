@@ -7,14 +7,9 @@ from baytain.models.profiles import AccountStatus
 from baytain.models.verification import VerificationStatus
 from baytain.operations.conversation_state import update_conversation_closure
 from dev.factories.members import create_candidate, create_guardian, create_guardian_link
-from dev.factories.pairs import create_block, create_conversation, create_interest, create_message
+from dev.factories.pairs import create_block, create_interest, create_message
 
 each_thread_route = pytest.mark.parametrize("suffix", ["", "/messages"])
-
-
-@pytest.fixture
-def conversation(female_candidate, male_candidate):
-    return create_conversation(male_candidate, female_candidate)
 
 
 @pytest.fixture
@@ -81,7 +76,9 @@ def test_receipts_end_before_first_unacknowledged_message(
     }
 
 
-def test_pending_interest_opens_gated_thread(test_client, female_candidate, male_candidate):
+def test_thread_of_pending_interest_is_awaiting_acceptance(
+    test_client, female_candidate, male_candidate
+):
     interest = create_interest(female_candidate, male_candidate)
 
     state = test_client.get(f"/chats/{interest.id}", female_candidate).json["state"]
@@ -138,7 +135,7 @@ def test_thread_is_paused_during_own_reverification(test_client, female_candidat
 
 
 @pytest.mark.parametrize(
-    ("is_allowed", "link_status", "expected"),
+    ("is_allowed", "link_status", "can_read"),
     [
         (True, GuardianLinkStatus.ACTIVE, True),
         (False, GuardianLinkStatus.ACTIVE, False),
@@ -146,7 +143,7 @@ def test_thread_is_paused_during_own_reverification(test_client, female_candidat
     ],
 )
 def test_both_members_see_banner_exactly_while_guardian_can_read(
-    test_client, female_candidate, male_candidate, chat_path, is_allowed, link_status, expected
+    test_client, female_candidate, male_candidate, chat_path, is_allowed, link_status, can_read
 ):
     female_candidate.guardian_chat_access = is_allowed
     create_guardian_link(female_candidate, create_guardian(), status=link_status)
@@ -154,7 +151,7 @@ def test_both_members_see_banner_exactly_while_guardian_can_read(
     own_state = test_client.get(chat_path, female_candidate).json["state"]
     other_state = test_client.get(chat_path, male_candidate).json["state"]
 
-    assert own_state["canOwnGuardianRead"] is other_state["canOtherGuardianRead"] is expected
+    assert own_state["canOwnGuardianRead"] is other_state["canOtherGuardianRead"] is can_read
 
 
 @each_thread_route
@@ -169,7 +166,7 @@ def test_guardian_thread_is_read_only(test_client, female_candidate, allowed_gua
 
 
 @pytest.mark.parametrize("path", ["/chats", "/chats/{id}", "/chats/{id}/messages"])
-def test_access_from_other_candidate_does_not_carry_over(
+def test_chat_access_does_not_apply_to_other_linked_candidate(
     test_client, male_candidate, allowed_guardian, conversation, path
 ):
     create_guardian_link(male_candidate, allowed_guardian)

@@ -225,7 +225,7 @@ def test_only_guardian_can_redeem_code(test_client, invite, create_member):
     ("attempt_count", "elapsed_minutes", "expected_status"),
     [(4, 0, 200), (5, 59, 429), (5, 60, 200)],
 )
-def test_five_wrong_entries_block_redemption_for_one_hour(
+def test_five_failed_attempts_block_redemption_for_one_hour(
     test_client, clock, guardian, invite, attempt_count, elapsed_minutes, expected_status
 ):
     for _ in range(attempt_count):
@@ -242,7 +242,7 @@ def test_attempt_limit_applies_per_guardian(test_client, guardian, invite):
     assert redeem_code(test_client, create_guardian(), invite.code).status_code == 200
 
 
-def test_parallel_guesses_do_not_exceed_attempt_limit(test_client, guardian):
+def test_parallel_attempts_do_not_exceed_attempt_limit(test_client, guardian):
     responses = run_concurrently([prepare_redemption(test_client, guardian, UNKNOWN_CODE)] * 8)
 
     assert sorted(response.status_code for response in responses) == [422] * 5 + [429] * 3

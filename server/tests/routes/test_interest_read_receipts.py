@@ -51,7 +51,7 @@ def test_write_responses_omit_read_time_for_free_sender(
     assert [response.json["readAt"] for response in responses] == [None, None]
 
 
-def test_read_time_is_omitted_after_premium_lapses(test_client, clock, female_candidate):
+def test_read_time_is_omitted_after_premium_expires(test_client, clock, female_candidate):
     sender = create_candidate(Gender.MALE, is_premium=True)
     create_interest(sender, female_candidate, read_at=get_current_time())
     clock.shift(timedelta(days=30))

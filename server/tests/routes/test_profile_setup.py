@@ -202,7 +202,7 @@ def test_invalid_input_names_its_field(
     assert (error["field"], error["code"]) == (field, expected_code)
 
 
-def test_man_must_answer_beard_question(test_client, new_candidate):
+def test_beard_is_required_for_male_profile(test_client, new_candidate):
     save_step(test_client, new_candidate, "basics", gender="male")
 
     response = save_step(test_client, new_candidate, "faith")

@@ -11,7 +11,7 @@ from baytain.routes.purchases import MAX_PURCHASE_REQUESTS_PER_HOUR
 from dev.factories.members import create_guardian, create_staff
 from dev.factories.purchases import create_purchase
 from tests.support.clients import run_concurrently
-from tests.support.mock_store import build_subscription, install_stub_verifier
+from tests.support.stub_verifier import build_subscription, install_stub_verifier
 
 RECEIPT_BODY = {"store": "app_store", "receipt": "1001"}
 
@@ -72,7 +72,7 @@ def test_premium_limit_lasts_until_period_end(
 
 
 @pytest.mark.usefixtures("verifier")
-def test_purchase_updates_the_app_of_a_guardian(test_client, female_candidate):
+def test_purchase_emits_account_update_to_guardian(test_client, female_candidate):
     guardian_socket = test_client.connect_socket(create_guardian(female_candidate))
 
     submit_receipt(test_client, female_candidate)
@@ -118,7 +118,7 @@ def test_pending_payment_grants_nothing(test_client, verifier, female_candidate)
     assert (response.json["status"], response.json["isPremium"]) == ("pending", False)
 
 
-def test_summary_has_limits_and_own_pending_state(
+def test_summary_reports_only_own_pending_payment(
     test_client, verifier, female_candidate, male_candidate
 ):
     verifier.result = build_subscription(SubscriptionState.PENDING, remaining_time=None)
@@ -126,6 +126,10 @@ def test_summary_has_limits_and_own_pending_state(
     submit_receipt(test_client, female_candidate)
 
     assert test_client.get("/premium", female_candidate).json["isPaymentPending"] is True
+    assert test_client.get("/premium", male_candidate).json["isPaymentPending"] is False
+
+
+def test_summary_has_both_daily_limits(test_client, male_candidate):
     assert test_client.get("/premium", male_candidate).json == {
         "freeDailyInterestLimit": 5,
         "premiumDailyInterestLimit": 20,
@@ -160,7 +164,7 @@ def test_store_outage_records_nothing(test_client, verifier, female_candidate):
     assert list_purchase_statuses() == []
 
 
-def test_one_receipt_serves_one_of_two_racing_accounts(
+def test_receipt_binds_to_one_of_two_concurrent_accounts(
     test_client, verifier, female_candidate, male_candidate
 ):
     responses = submit_concurrently(test_client, verifier, [female_candidate, male_candidate])
@@ -171,7 +175,7 @@ def test_one_receipt_serves_one_of_two_racing_accounts(
     assert female_candidate.user.is_premium != male_candidate.user.is_premium
 
 
-def test_relative_can_subscribe_after_expiry_on_same_store_account(
+def test_expired_provider_ref_can_bind_to_another_account(
     test_client, verifier, clock, female_candidate, male_candidate
 ):
     submit_receipt(test_client, female_candidate)

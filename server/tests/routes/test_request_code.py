@@ -114,7 +114,7 @@ def test_cooldown_error_states_remaining_seconds(test_client, clock):
     assert request_code(test_client).json["messageParameters"] == {"seconds": 18}
 
 
-def test_cooldown_applies_to_every_spelling_of_identifier(test_client, clock):
+def test_cooldown_applies_to_every_format_of_identifier(test_client, clock):
     request_code(test_client, PHONE_NUMBER)
 
     response = request_code(test_client, "0300 1234567", country="PK")

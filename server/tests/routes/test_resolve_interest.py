@@ -94,7 +94,7 @@ def test_resolved_interest_is_rejected(test_client, members, interest, status, a
         *[(action, "unrelated") for action in STATUS_BY_ACTION],
     ],
 )
-def test_wrong_party_is_rejected(test_client, members, interest, action, party):
+def test_unauthorized_party_is_rejected(test_client, members, interest, action, party):
     response = test_client.post(f"/interests/{interest.id}/{action}", members[party])
 
     assert response.status_code == 404

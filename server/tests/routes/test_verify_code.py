@@ -40,7 +40,7 @@ def test_token_authenticates_existing_account(test_client, female_candidate):
 
 
 @pytest.mark.parametrize("text", ["0300-1234567", "0092 300 1234567", "+92 0300 1234567"])
-def test_every_spelling_of_number_opens_one_account(test_client, text):
+def test_every_format_of_number_signs_in_to_one_account(test_client, text):
     user = create_user(phone_or_email="+923001234567")
 
     assert sign_in(test_client, text, country="PK").json["user"]["id"] == str(user.id)

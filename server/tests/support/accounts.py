@@ -1,6 +1,7 @@
 """A candidate and a guardian who are referenced from every table."""
 
 from dataclasses import dataclass
+from functools import partial
 from uuid import uuid4
 
 from baytain.models.accounts import AuthSession, Language, SocketConnection, User
@@ -14,7 +15,7 @@ from baytain.models.notifications import (
 )
 from baytain.models.profile_options import Gender
 from baytain.models.profiles import Profile
-from baytain.models.reports import Report, ReportedMessage, ReportReason, ReportStatus
+from baytain.models.reports import Report, ReportStatus
 from baytain.operations.sign_in_codes import send_sign_in_code
 from dev.factories.members import create_candidate, create_guardian, create_staff
 from dev.factories.pairs import (
@@ -26,6 +27,7 @@ from dev.factories.pairs import (
 )
 from dev.factories.photos import create_photo, create_submission
 from dev.factories.purchases import create_purchase
+from dev.factories.reports import create_report
 from dev.factories.rows import insert_row
 from dev.factories.shortlist import create_shortlist_entry
 
@@ -116,21 +118,10 @@ def _create_reports(candidate, guardian, other_candidate):
     message = create_message(conversation, candidate, CANDIDATE_MARKER)
     create_message(conversation, other_candidate, f"Salaam, {CANDIDATE_MARKER}")
 
-    def create_report(reporter, target, text, status=ReportStatus.OPEN):
-        report = insert_row(
-            Report(
-                reporter_user_id=reporter.id,
-                target_profile_id=target.id,
-                client_id=uuid4().hex,
-                reason=ReportReason.ABUSIVE,
-                text=text,
-                status=status,
-            )
-        )
-        insert_row(ReportedMessage(report_id=report.id, message_id=message.id))
-        return report
-
-    create_report(candidate.user, other_candidate, CANDIDATE_MARKER)
-    create_report(guardian, other_candidate, GUARDIAN_MARKER)
-    create_report(other_candidate.user, candidate, CANDIDATE_MARKER, ReportStatus.DISMISSED)
-    return create_report(other_candidate.user, candidate, CANDIDATE_MARKER)
+    create_chat_report = partial(create_report, message_ids=[message.id], text=CANDIDATE_MARKER)
+    create_chat_report(candidate, other_candidate)
+    create_chat_report(
+        candidate, other_candidate, reporter_user_id=guardian.id, text=GUARDIAN_MARKER
+    )
+    create_chat_report(other_candidate, candidate, status=ReportStatus.DISMISSED)
+    return create_chat_report(other_candidate, candidate)

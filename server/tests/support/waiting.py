@@ -2,7 +2,7 @@ import time
 from collections.abc import Callable
 from typing import TypeVar
 
-# Only ends a test that would hang. No test asserts a duration.
+# The upper bound of every wait. No test asserts a duration.
 TIMEOUT_SECONDS = 180
 POLL_INTERVAL_SECONDS = 0.02
 

@@ -14,7 +14,7 @@ each_decision = pytest.mark.parametrize("decision", ["approve", "reject"])
 
 
 @pytest.fixture
-def document_paths(adapters, submission):
+def file_paths(adapters, submission):
     storage_keys = (submission.id_image_key, submission.selfie_key)
     return [adapters.file_storage.get_path(storage_key) for storage_key in storage_keys]
 
@@ -37,21 +37,21 @@ def test_member_reads_reject_reason_and_note(test_client, pending_candidate, sen
 
 
 @pytest.mark.parametrize("body", [{"reason": None}, {"reason": "other"}, {"note": "a" * 301}])
-def test_invalid_rejection_is_rejected(submission, send_decision, body):
+def test_invalid_rejection_body_keeps_submission_pending(submission, send_decision, body):
     response = send_decision("reject", **body)
 
     assert (response.status_code, submission.status) == (422, "pending")
 
 
 @each_decision
-def test_decision_erases_documents(submission, send_decision, document_paths, decision):
+def test_decision_erases_files(submission, send_decision, file_paths, decision):
     send_decision(decision)
 
-    assert not any(path.exists() for path in document_paths)
+    assert not any(path.exists() for path in file_paths)
     assert (submission.id_image_key, submission.selfie_key) == (None, None)
 
 
-def test_failed_transaction_keeps_documents(submission, send_decision, document_paths, monkeypatch):
+def test_failed_transaction_keeps_files(submission, send_decision, file_paths, monkeypatch):
     def raise_error(_reviewer):
         raise RuntimeError
 
@@ -59,7 +59,7 @@ def test_failed_transaction_keeps_documents(submission, send_decision, document_
 
     send_decision("approve")
 
-    assert all(path.exists() for path in document_paths)
+    assert all(path.exists() for path in file_paths)
     assert submission.status == "pending"
 
 
