@@ -16,7 +16,7 @@ from baytain.models.accounts import AuthSession, User
 from baytain.models.profiles import AccountStatus, Profile
 from baytain.operations.export_records import build_export_statements
 from baytain.policies.actors import Actor
-from baytain.schemas.account import ExportedAccount
+from baytain.schemas.data_export import ExportedAccount
 from baytain.serializers.own_profile import serialize_own_profile
 from baytain.signed_urls import UrlClaims, create_signed_url
 

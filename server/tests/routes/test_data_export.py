@@ -9,7 +9,7 @@ import pytest
 from baytain.clock import get_current_time
 from baytain.models.interests import InterestStatus
 from baytain.models.profiles import AccountStatus
-from baytain.routes.account import MAX_EXPORT_DOWNLOADS_PER_HOUR, MAX_EXPORT_LINKS_PER_HOUR
+from baytain.routes.data_export import MAX_EXPORT_DOWNLOADS_PER_HOUR, MAX_EXPORT_LINKS_PER_HOUR
 from baytain.signed_urls import SIGNED_URL_LIFETIME
 from dev.factories.members import create_user
 from dev.factories.pairs import create_block, create_conversation, create_interest, create_message

@@ -7,6 +7,7 @@ from baytain.models.accounts import Language
 from baytain.operations.account_purge import PURGE_DELAY
 from baytain.operations.documents import load_document_template
 from baytain.operations.reports import MAX_ATTACHED_MESSAGE_COUNT
+from baytain.operations.submission_expiry import SUBMISSION_LIFETIME
 from baytain.policies.interest_limits import INTEREST_COOLDOWN, INTEREST_LIFETIME
 from baytain.schemas.documents import DocumentSlug
 
@@ -50,6 +51,7 @@ def test_page_holds_text_of_json_document(test_client, slug, language):
     [
         ("privacy", f"records after {PURGE_DELAY.days} days"),
         ("privacy", f"last {MAX_ATTACHED_MESSAGE_COUNT} messages"),
+        ("privacy", f"after {SUBMISSION_LIFETIME.days} days without a decision"),
         ("delete-account", f"After {PURGE_DELAY.days} days"),
         ("help", f"expires after {INTEREST_LIFETIME.days} days"),
         ("help", f"again after {INTEREST_COOLDOWN.days} days"),

@@ -8,8 +8,8 @@ from baytain.http.authentication import (
 from baytain.http.blueprint import create_blueprint
 from baytain.operations import data_export
 from baytain.rate_limits import limiter
-from baytain.schemas.account import ExportLink
 from baytain.schemas.common import TokenPath
+from baytain.schemas.data_export import ExportLink
 from baytain.signed_urls import verify_url_token
 
 MAX_EXPORT_LINKS_PER_HOUR = 5
@@ -20,7 +20,7 @@ ARCHIVE_RESPONSE = {
     "content": {"application/zip": {"schema": {"type": "string", "format": "binary"}}}
 }
 
-blueprint = create_blueprint("account")
+blueprint = create_blueprint("data_export")
 
 
 @blueprint.post("/me/exports", responses={200: ExportLink})
