@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   COMPACT_MAX_FONT_SCALE,
+  HEADER_HEIGHT,
   MIN_TOUCH_TARGET_SIZE,
   spacing,
 } from '../constants/theme';
@@ -50,7 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    minHeight: 60,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: 13,
   },
   side: {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   COMPACT_MAX_FONT_SCALE,
+  HEADER_HEIGHT,
   MIN_TOUCH_TARGET_SIZE,
 } from '../constants/theme';
 import AppText from './AppText';
@@ -41,7 +42,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 60,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: 13,
   },
   title: { flex: 1, marginEnd: MIN_TOUCH_TARGET_SIZE },

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, spacing } from '../constants/theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  HEADER_HEIGHT,
+  spacing,
+} from '../constants/theme';
 import { textVariants, typefaces } from '../constants/typography';
 import { useLanguage } from '../hooks/useLanguage';
 import AppText from './AppText';
@@ -43,7 +47,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 60,
+    minHeight: HEADER_HEIGHT,
     paddingStart: spacing.lg,
     paddingEnd: 13,
   },

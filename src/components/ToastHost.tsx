@@ -11,6 +11,7 @@ import Toast, {
 import {
   colors,
   COMPACT_MAX_FONT_SCALE,
+  HEADER_HEIGHT,
   radii,
   shadows,
   spacing,
@@ -43,10 +44,17 @@ const toastConfig: ToastConfig = {
   notification: toast => renderToast(toast, { icon: Bell, tone: 'primary' }),
 };
 
+/** A toast appears under the header and receives no touches, so it never disables a control. */
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={insets.top + HEADER_HEIGHT + spacing.xs}
+      swipeable={false}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -61,6 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.section,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
+    pointerEvents: 'none',
   },
   message: { flex: 1 },
 });

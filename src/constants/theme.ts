@@ -11,7 +11,6 @@ export const colors = {
   warningTint: '#FFF7E6',
   info: '#2B6CB0',
   infoTint: '#EEF4FC',
-  gold: '#C99700',
   goldOnPrimary: '#F6D97E',
   goldLogo: '#E8BE52',
   textPrimary: '#111111',
@@ -91,6 +90,8 @@ export const shadows = {
 } as const;
 
 export const MIN_TOUCH_TARGET_SIZE = 44;
+
+export const HEADER_HEIGHT = 60;
 
 export const ANIMATION_DURATION_MS = 220;
 
