@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import Banner from '../../components/Banner';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { QueryResult } from './QueryView';
 
 type Props = {
@@ -17,6 +18,7 @@ type Props = {
 export default function StaleDataNote({ query, ...bannerProps }: Props) {
   const { t } = useTranslation();
   const isOffline = useAppSelector(state => state.connection.isOffline);
+  const isLargeText = useIsLargeText();
   const action = { label: t('common.retry'), onPress: query.refetch };
 
   if (isOffline) {
@@ -25,7 +27,7 @@ export default function StaleDataNote({ query, ...bannerProps }: Props) {
         tone="warning"
         icon={WifiOff}
         title={t('offline.note.title')}
-        message={t('offline.note.message')}
+        message={isLargeText ? undefined : t('offline.note.message')}
         action={action}
         {...bannerProps}
       />
