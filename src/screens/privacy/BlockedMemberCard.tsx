@@ -17,7 +17,7 @@ type Props = { member: BlockedMember };
 
 export default function BlockedMemberCard({ member }: Props) {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormat();
+  const { formatShortDate } = useDateFormat();
   const [openAction, setOpenAction] = useState<'report' | 'unblock'>();
   const name =
     member.displayName ?? t('privacy.blockedMembers.unavailableName');
@@ -33,7 +33,7 @@ export default function BlockedMemberCard({ member }: Props) {
         avatar={<Avatar profileId={member.id} photo={null} gender={null} />}
         title={name}
         subtitle={t('privacy.blockedMembers.blockedOn', {
-          date: formatDate(member.blockedAt),
+          date: formatShortDate(member.blockedAt),
         })}
       />
       <ButtonRow style={styles.actions}>
@@ -66,6 +66,6 @@ export default function BlockedMemberCard({ member }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md },
+  card: { marginBottom: spacing.md, paddingTop: spacing.xs },
   actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

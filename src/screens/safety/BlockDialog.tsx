@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Clock from 'lucide-react-native/icons/clock';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import { showSuccessToast } from '../../utils/toast';
 import BlockEffects from './BlockEffects';
-import BlockStatusNote from './BlockStatusNote';
 import { useBlockWrite } from './useBlockWrite';
 import { useTrackedWrite } from './useTrackedWrite';
 
@@ -59,12 +59,24 @@ export default function BlockDialog({
     }
   }, [status]);
 
+  const content =
+    status === 'delayed'
+      ? {
+          icon: Clock,
+          title: t('safety.write.waitingTitle'),
+          message: t(`safety.${action}.waiting`),
+        }
+      : {
+          icon: isBlocked ? Ban : UserRoundCheck,
+          title: t(`safety.${action}.title`, { name }),
+          message: t(`safety.${action}.message`),
+          children: isBlocked && <BlockEffects />,
+        };
+
   return (
     <ConfirmDialog
+      {...content}
       isOpen={isOpen}
-      icon={isBlocked ? Ban : UserRoundCheck}
-      title={t(`safety.${action}.title`, { name })}
-      message={t(`safety.${action}.message`)}
       confirmLabel={t(`safety.${action}.confirm`)}
       isDestructive={isBlocked}
       cancelLabel={t(isWaiting ? 'common.close' : 'common.cancel')}
@@ -72,12 +84,6 @@ export default function BlockDialog({
       error={errorMessage}
       onConfirm={submitBlock}
       onClose={closeDialog}
-    >
-      {status === 'delayed' ? (
-        <BlockStatusNote profileId={profileId} isFullBleed={false} />
-      ) : (
-        isBlocked && <BlockEffects />
-      )}
-    </ConfirmDialog>
+    />
   );
 }
