@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -42,12 +42,6 @@ export default function OutboxItemCard({ item }: Props) {
             ? t('offline.outbox.nameAndTime', { name: item.memberName, time })
             : time
         }
-        trailing={
-          <StatusPill
-            {...pillsByStatus[status]}
-            label={t(`offline.outbox.${status}`)}
-          />
-        }
         style={styles.heading}
       />
       {typedText ? (
@@ -55,26 +49,32 @@ export default function OutboxItemCard({ item }: Props) {
           {typedText}
         </UserText>
       ) : null}
-      {/* A waiting item may already have reached the server, so only a failed one can be discarded. */}
-      {item.error && (
-        <>
-          <AppText variant="secondary" color="primary">
+      <View style={styles.status}>
+        <StatusPill
+          {...pillsByStatus[status]}
+          label={t(`offline.outbox.${status}`)}
+        />
+        {item.error && (
+          <AppText variant="secondary" color="textBody" style={styles.reason}>
             {getErrorMessage(item.error)}
           </AppText>
-          <ButtonRow>
-            <Button
-              size="compact"
-              variant="neutral"
-              label={t('offline.outbox.discard')}
-              onPress={() => discardWrite(item.id)}
-            />
-            <Button
-              size="compact"
-              label={t('common.retry')}
-              onPress={() => retryWrite(item.id)}
-            />
-          </ButtonRow>
-        </>
+        )}
+      </View>
+      {/* A waiting item may already have reached the server, so only a failed one can be discarded. */}
+      {item.error && (
+        <ButtonRow>
+          <Button
+            size="compact"
+            variant="neutral"
+            label={t('offline.outbox.discard')}
+            onPress={() => discardWrite(item.id)}
+          />
+          <Button
+            size="compact"
+            label={t('common.retry')}
+            onPress={() => retryWrite(item.id)}
+          />
+        </ButtonRow>
       )}
     </Card>
   );
@@ -82,6 +82,13 @@ export default function OutboxItemCard({ item }: Props) {
 
 const styles = StyleSheet.create({
   heading: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  reason: { flexShrink: 1 },
   typedText: {
     padding: spacing.md,
     borderRadius: radii.card,

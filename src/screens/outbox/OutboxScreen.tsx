@@ -31,7 +31,9 @@ export default function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
   }
   return (
     <Screen header={header} isScrollable contentStyle={styles.content}>
-      <AppText color="textMuted">{t('offline.outbox.introduction')}</AppText>
+      <AppText color="textMuted" style={styles.introduction}>
+        {t('offline.outbox.introduction')}
+      </AppText>
       {items.map(item => (
         <OutboxItemCard key={item.id} item={item} />
       ))}
@@ -41,4 +43,5 @@ export default function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
+  introduction: { padding: spacing.xs },
 });

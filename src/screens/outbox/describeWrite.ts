@@ -36,7 +36,7 @@ export function describeWrite({ type, args }: Write): WriteDescription {
     case 'setShortlisted':
       return { icon: Bookmark, titleKey: 'shortlist' };
     case 'submitReport':
-      return { icon: Flag, titleKey: 'report' };
+      return { icon: Flag, titleKey: 'report', typedText: args.text };
     case 'updatePrivacy':
       return { icon: Lock, titleKey: 'privacy' };
   }
