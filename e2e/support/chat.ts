@@ -3,6 +3,34 @@ import { io } from 'socket.io-client';
 import { API_URL } from './addresses';
 import { getButton } from './buttons';
 
+export const LONG_NAME = 'Muhammad Abdurrahman ibn Yusuf al-Hashim';
+export const REJECTED_BODY = 'Shall we say four o’clock?';
+export const UNACKNOWLEDGED_BODY = 'Speak soon, in sha Allah.';
+export const ERROR_ACKNOWLEDGEMENT = {
+  error: {
+    code: 'rate_limit_exceeded',
+    message:
+      'That was too many in a short time. Please wait a little and try again.',
+  },
+};
+
+/** Rejects the message REJECTED_BODY and drops UNACKNOWLEDGED_BODY. */
+export function interceptMessages(page) {
+  return page.routeWebSocket(/socket\.io/, socket => {
+    const server = socket.connectToServer();
+    socket.onMessage(packet => {
+      if (packet.includes(REJECTED_BODY)) {
+        const [, acknowledgementId] = packet.match(/^42(\d+)/);
+        socket.send(
+          `43${acknowledgementId}${JSON.stringify([ERROR_ACKNOWLEDGEMENT])}`,
+        );
+      } else if (!packet.includes(UNACKNOWLEDGED_BODY)) {
+        server.send(packet);
+      }
+    });
+  });
+}
+
 /** Creates Maryam and Yusuf, and an interest from Yusuf that Maryam has accepted. */
 export async function createChat(api, senderName = 'Yusuf') {
   const maryam = await api.createCandidate('female', 'Maryam');

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { ChatResponse } from '../../api/schema.generated';
+import endedIllustration from '../../assets/images/illustrations/account-closed.webp';
 import receivedIllustration from '../../assets/images/illustrations/empty-interests.webp';
 import sentIllustration from '../../assets/images/illustrations/interest-sent.webp';
-import endedIllustration from '../../assets/images/illustrations/lantern.webp';
 import StatusView from '../../components/StatusView';
 import { useChatMembers } from './useChatMembers';
 

@@ -10,6 +10,7 @@ import BackButton from '../../components/BackButton';
 import IconButton from '../../components/IconButton';
 import Skeleton from '../../components/Skeleton';
 import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import SafetyMenu from '../safety/SafetyMenu';
 import ChatHeaderProfile, { AVATAR_FRAME_SIZE } from './ChatHeaderProfile';
 
@@ -19,6 +20,7 @@ export default function ChatHeader({ chat, isLoading }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const height = useIsShortScreen() ? 56 : 68;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const placeholder = isLoading ? (
@@ -42,7 +44,12 @@ export default function ChatHeader({ chat, isLoading }: Props) {
   );
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+    <View
+      style={[
+        styles.header,
+        { minHeight: insets.top + height, paddingTop: insets.top },
+      ]}
+    >
       <BackButton variant="onPrimary" onPress={navigation.goBack} />
       {chat ? (
         <>
@@ -76,7 +83,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     // The buttons' circles are inset by 3, which aligns them with the gutter.
     paddingHorizontal: 13,
-    paddingBottom: spacing.md,
     backgroundColor: colors.primary,
   },
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,8 +14,6 @@ import {
 } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguage } from '../../hooks/useLanguage';
-import type { Language } from '../../i18n/languages';
-import { getCountryName } from '../../utils/countries';
 import {
   getCardName,
   getCardSubtitle,
@@ -35,10 +32,18 @@ export default function ChatHeaderProfile({ card }: Props) {
   const navigation = useNavigation();
   const language = useLanguage();
   const name = getCardName(card);
+  const isAvailable = card.access !== 'unavailable';
+  const details =
+    card.access === 'full'
+      ? t('chat.header.details', { age: card.age, city: card.city })
+      : getCardSubtitle(card, language);
 
   return (
     <Touchable
-      aria-label={t('chat.header.openProfile', { name })}
+      aria-label={
+        isAvailable ? t('chat.header.openProfile', { name }) : undefined
+      }
+      disabled={!isAvailable}
       onPress={() =>
         navigation.navigate('ProfileDetail', { profileId: card.id })
       }
@@ -61,37 +66,18 @@ export default function ChatHeaderProfile({ card }: Props) {
           >
             {name}
           </UserText>
-          {card.access !== 'unavailable' && (
+          {isAvailable && (
             <Icon icon={BadgeCheck} size={17} color="onPrimary" />
           )}
         </View>
         {!isLargeText && (
           <AppText variant="secondary" color="onPrimary" numberOfLines={1}>
-            {describeCard(card, language, t)}
+            {details}
           </AppText>
         )}
       </View>
     </Touchable>
   );
-}
-
-function describeCard(
-  card: ProfileCard,
-  language: Language,
-  t: TFunction,
-): string {
-  switch (card.access) {
-    case 'full':
-      return t('chat.header.details', {
-        age: card.age,
-        city: card.city,
-        country: getCountryName(card.country, language),
-      });
-    case 'locked':
-      return getCardSubtitle(card, language);
-    case 'unavailable':
-      return t('chat.header.unavailable');
-  }
 }
 
 const styles = StyleSheet.create({
@@ -106,7 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.onPrimary,
   },
-  lines: { flex: 1 },
+  lines: { flex: 1, paddingVertical: spacing.xs },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
 });

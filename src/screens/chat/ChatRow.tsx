@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
-import type { TFunction } from 'i18next';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,35 +17,23 @@ import {
   spacing,
 } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getCardName } from '../../utils/profileCards';
 import ProfileAvatar from '../shared/ProfileAvatar';
+import { useChatPreview, type ChatViewer } from './useChatPreview';
 
-type Props = {
-  chat: ChatSummary;
-  candidateUserId: string;
-  candidateName: string;
-  isGuardian: boolean;
-};
+type Props = ChatViewer & { chat: ChatSummary };
 
-export default memo(function ChatRow({
-  chat,
-  candidateUserId,
-  candidateName,
-  isGuardian,
-}: Props) {
+export default memo(function ChatRow({ chat, ...viewer }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { formatDayLabel, formatTime } = useDateFormat();
   const { closed, interestId, lastActivityAt, otherProfile, unreadCount } =
     chat;
   const isUnread = unreadCount > 0;
   const name = getCardName(otherProfile);
-  const preview = getPreview(chat, isGuardian, t);
-  const senderPrefix =
-    chat.lastMessage?.senderUserId === candidateUserId &&
-    t('chat.list.senderPrefix', {
-      name: isGuardian ? candidateName : t('chat.message.you'),
-    });
+  const preview = useChatPreview(chat, viewer);
   const time = isToday(parseISO(lastActivityAt))
     ? formatTime(lastActivityAt)
     : formatDayLabel(lastActivityAt);
@@ -54,10 +41,19 @@ export default memo(function ChatRow({
     name,
     isUnread && t('chat.list.unread', { count: unreadCount }),
     closed && t('chat.list.closed'),
-    senderPrefix,
-    preview,
+    preview.prefix ? `${preview.prefix} ${preview.text}` : preview.text,
     time,
   ];
+  const timeLabel = (
+    <AppText
+      variant="caption"
+      weight={isUnread ? 'semiBold' : 'regular'}
+      color={isUnread ? 'primary' : 'textMuted'}
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+    >
+      {time}
+    </AppText>
+  );
 
   return (
     <Touchable
@@ -76,26 +72,19 @@ export default memo(function ChatRow({
           >
             {name}
           </UserText>
-          <AppText
-            variant="caption"
-            weight={isUnread ? 'semiBold' : 'regular'}
-            color={isUnread ? 'primary' : 'textMuted'}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {time}
-          </AppText>
+          {!isLargeText && timeLabel}
         </View>
         <View style={styles.line}>
           <View style={styles.preview}>
             {/* Inside one Text, a preview of the opposite direction would lose its first words. */}
-            {senderPrefix && (
+            {preview.prefix && (
               <AppText
-                color="textMuted"
+                color={preview.isFailed ? 'primary' : 'textMuted'}
                 numberOfLines={1}
                 maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-                style={styles.senderPrefix}
+                style={styles.prefix}
               >
-                {senderPrefix}
+                {preview.prefix}
               </AppText>
             )}
             <UserText
@@ -104,7 +93,7 @@ export default memo(function ChatRow({
               numberOfLines={1}
               style={styles.text}
             >
-              {preview}
+              {preview.text}
             </UserText>
           </View>
           <CountBadge count={unreadCount} />
@@ -112,22 +101,11 @@ export default memo(function ChatRow({
             <Icon icon={LockKeyhole} size={iconSizes.sm} color="textMuted" />
           )}
         </View>
+        {isLargeText && timeLabel}
       </View>
     </Touchable>
   );
 });
-
-function getPreview(
-  chat: ChatSummary,
-  isGuardian: boolean,
-  t: TFunction,
-): string {
-  if (chat.lastMessage?.body) {
-    return chat.lastMessage.body.replace(/\s+/g, ' ');
-  }
-  const canStartChat = !isGuardian && chat.otherProfile.access === 'full';
-  return t(canStartChat ? 'chat.list.newChat' : 'chat.list.noMessages');
-}
 
 const styles = StyleSheet.create({
   row: {
@@ -149,6 +127,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  senderPrefix: { flexShrink: 0, maxWidth: '50%' },
+  prefix: { flexShrink: 0, maxWidth: '50%' },
   text: { flexShrink: 1 },
 });

@@ -1,12 +1,17 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import {
   buildChatSummary,
   buildGuardianOptions,
   buildMessage,
 } from '../../../test-support/factories/chat';
 import { buildProfileCard } from '../../../test-support/factories/members';
+import {
+  buildErrorResult,
+  NETWORK_ERROR_RESULT,
+} from '../../../test-support/fakeTransports';
 import { receiveMessage } from '../../../test-support/renderChat';
 import { renderScreen } from '../../../test-support/renderScreen';
+import { writeQueued } from '../../store/outbox/outboxSlice';
 import ProfileAvatar from '../shared/ProfileAvatar';
 import ChatsScreen from './ChatsScreen';
 
@@ -69,6 +74,23 @@ test.each([
     expect(await screen.findByText(expectedPrefix)).toBeOnTheScreen();
   },
 );
+
+test.each([
+  ['Waiting', NETWORK_ERROR_RESULT],
+  ['Not sent', buildErrorResult('rate_limit_exceeded')],
+])('an unsent message is previewed as "%s"', async (status, result) => {
+  const { server, store } = await renderChats([HAMZA_CHAT, buildChatSummary()]);
+  server.routes['message:send'] = result;
+  const args = { clientId: 'client-2', interestId: 'interest-1', body: 'Hi' };
+
+  await act(async () =>
+    store.dispatch(writeQueued({ type: 'sendMessage', args })),
+  );
+
+  expect(
+    await screen.findByRole('button', { name: new RegExp(`${status}: Hi`) }),
+  ).toHaveAccessibleName(/^Yusuf/);
+});
 
 test('an incoming message renders only the row of its chat', async () => {
   const { server } = await renderChats([HAMZA_CHAT, buildChatSummary()]);

@@ -106,9 +106,7 @@ test('a failed message can be discarded', async () => {
     await screen.findByRole('button', { name: /Not sent/ }),
   );
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Discard message' }),
-  );
+  await userEvent.press(await screen.findByRole('button', { name: 'Discard' }));
 
   await waitFor(() =>
     expect(screen.queryByText('Salaam')).not.toBeOnTheScreen(),

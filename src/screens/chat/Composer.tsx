@@ -2,6 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { ChatResponse } from '../../api/schema.generated';
 import AppTextInput from '../../components/AppTextInput';
 import CharacterCounter from '../../components/CharacterCounter';
 import FieldError from '../../components/FieldError';
@@ -11,22 +12,21 @@ import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import { draftChanged } from '../../store/chatDraftsSlice';
+import { getCardName } from '../../utils/profileCards';
 import { countCodePoints } from '../../utils/text';
 
 const MAX_LENGTH = limits.SendMessageRequest.body.maxLength;
 const COUNTER_THRESHOLD = MAX_LENGTH * 0.9;
 const CONTROL_HEIGHT = 48;
 
-type Props = { interestId: string; recipientName: string; isDisabled: boolean };
+type Props = { chat: ChatResponse };
 
-export default function Composer({
-  interestId,
-  recipientName,
-  isDisabled,
-}: Props) {
+export default function Composer({ chat }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { enqueueWrite } = useOutboxActions();
+  const interestId = chat.interest.id;
+  const isDisabled = !chat.state.canSend;
   const draft = useAppSelector(state => state.chatDrafts[interestId] ?? '');
   const body = draft.trim();
   const bodyLength = countCodePoints(body);
@@ -40,7 +40,7 @@ export default function Composer({
     enqueueWrite({
       type: 'sendMessage',
       args: { clientId: nanoid(), interestId, body },
-      memberName: recipientName,
+      memberName: getCardName(chat.otherProfile),
     });
     setDraft('');
   }
@@ -100,9 +100,12 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minHeight: CONTROL_HEIGHT,
-    maxHeight: 136,
-    paddingHorizontal: 18,
-    paddingVertical: 13,
+    maxHeight: 126,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    // Padding scrolls with a long draft, so the border keeps the text clear of the edges.
+    borderWidth: spacing.sm,
+    borderColor: colors.surfaceMuted,
     borderRadius: CONTROL_HEIGHT / 2,
     backgroundColor: colors.surfaceMuted,
   },

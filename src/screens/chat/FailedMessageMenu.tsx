@@ -25,12 +25,12 @@ export default function FailedMessageMenu({ item, onClose }: Props) {
       items={[
         {
           icon: RotateCw,
-          label: t('chat.failed.retry'),
+          label: t('common.retry'),
           onPress: () => item && retryWrite(item.id),
         },
         {
           icon: Trash,
-          label: t('chat.failed.discard'),
+          label: t('offline.outbox.discard'),
           isDestructive: true,
           onPress: () => item && discardWrite(item.id),
         },

@@ -7,6 +7,7 @@ import Touchable from '../../components/Touchable';
 import UserText from '../../components/UserText';
 import {
   colors,
+  COMPACT_MAX_FONT_SCALE,
   MIN_TOUCH_TARGET_SIZE,
   radii,
   spacing,
@@ -21,12 +22,14 @@ import type { ThreadRow } from './threadRows';
 type Props = {
   row: ThreadRow;
   senderName: string;
+  isSenderShown?: boolean;
   onShowFailure: (outboxItemId: string) => void;
 };
 
 export default function MessageBubble({
   row,
   senderName,
+  isSenderShown,
   onShowFailure,
 }: Props) {
   const { t } = useTranslation();
@@ -51,11 +54,25 @@ export default function MessageBubble({
   };
   const content = (
     <>
+      {isSenderShown && (
+        <UserText
+          variant="caption"
+          weight="bold"
+          color={isOutgoing ? 'primary' : 'textBody'}
+          numberOfLines={1}
+        >
+          {senderName}
+        </UserText>
+      )}
       <UserText variant="bodyLarge" selectable={status !== 'failed'}>
         {body}
       </UserText>
       <View style={styles.details}>
-        <AppText variant="caption" color="textMuted">
+        <AppText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {time}
         </AppText>
         {status && <MessageStatusLabel status={status} />}

@@ -14,21 +14,21 @@ import type { MemberValues } from './useChatMembers';
 type Props = ThreadRow & {
   senderName: string;
   senderGender?: Gender;
-  /** False for a guardian, who reads the candidate's name in place of "you". */
-  isFromViewer: boolean;
+  isGuardian: boolean;
   onShowFailure: (outboxItemId: string) => void;
 };
 
 export default memo(function MessageRow({
   senderName,
   senderGender,
-  isFromViewer,
+  isGuardian,
   onShowFailure,
   ...row
 }: Props) {
   const { t } = useTranslation();
   const { formatDayLabel } = useDateFormat();
   const sender: MemberValues = { name: senderName, context: senderGender };
+  const isFromViewer = row.isOutgoing && !isGuardian;
 
   return (
     <View style={styles.row}>
@@ -42,6 +42,8 @@ export default memo(function MessageRow({
         <MessageBubble
           row={row}
           senderName={isFromViewer ? t('chat.message.you') : senderName}
+          // Neither side of the thread is a guardian's own.
+          isSenderShown={isGuardian && row.isFirstOfGroup}
           onShowFailure={onShowFailure}
         />
       ) : (

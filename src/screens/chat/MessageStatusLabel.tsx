@@ -7,7 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
-import { iconSizes, type ColorName } from '../../constants/theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  iconSizes,
+  type ColorName,
+} from '../../constants/theme';
 import type { FontWeight } from '../../constants/typography';
 import type { MessageStatus } from './threadRows';
 
@@ -30,7 +34,12 @@ export default function MessageStatusLabel({ status }: Props) {
   return (
     <View style={styles.label}>
       <Icon icon={icon} size={iconSizes.sm} color={color} />
-      <AppText variant="caption" weight={weight} color={color}>
+      <AppText
+        variant="caption"
+        weight={weight}
+        color={color}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {t(`chat.status.${status}`)}
       </AppText>
     </View>

@@ -1,54 +1,54 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
+import type { ChatResponse } from '../../api/schema.generated';
+import { useActor } from '../../hooks/useActor';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import ThreadBanner from './ThreadBanner';
+import { useChatMembers } from './useChatMembers';
 
-export type RestrictionBannerProps = { title: string; message?: string };
+type Explanation = { title: string; message?: string };
 
-/** With large text, `message` would cover the thread, so it opens in a dialog. */
-export default function RestrictionBanner({
-  title,
-  message,
-}: RestrictionBannerProps) {
-  const { t } = useTranslation();
-  const isCollapsed = useIsLargeText() && message !== undefined;
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  useAnnouncement(title);
-  const showMessageAction = {
-    label: t('chat.restriction.showReason'),
-    onPress: () => setIsDialogOpen(true),
-  };
+type Props = { chat: ChatResponse };
 
-  function closeDialog() {
-    setIsDialogOpen(false);
-  }
+/** States why nothing can be sent. GuardianBanner explains `guardian_read_only`. */
+export default function RestrictionBanner({ chat }: Props) {
+  const explanation = useExplanation(chat);
+  useAnnouncement(explanation?.title);
 
   return (
-    <>
-      <Banner
-        isPinned
-        tone="neutral"
-        icon={LockKeyhole}
-        title={title}
-        message={isCollapsed ? undefined : message}
-        action={isCollapsed ? showMessageAction : undefined}
-      />
-      <Dialog
-        isOpen={isDialogOpen}
-        title={title}
-        message={message}
-        onClose={closeDialog}
-      >
-        <Button
-          label={t('common.close')}
-          variant="neutral"
-          onPress={closeDialog}
-        />
-      </Dialog>
-    </>
+    explanation && (
+      <ThreadBanner tone="neutral" icon={LockKeyhole} {...explanation} />
+    )
   );
+}
+
+function useExplanation(chat: ChatResponse): Explanation | undefined {
+  const { t } = useTranslation();
+  const { isGuardian, profile } = useActor();
+  const { otherMember } = useChatMembers(chat);
+  const card = chat.otherProfile;
+  const canUnblock =
+    !isGuardian && card.access === 'unavailable' && card.isBlocked;
+
+  switch (chat.state.sendRestriction) {
+    case 'awaiting_acceptance':
+      return { title: t('chat.restriction.awaitingAcceptance') };
+    case 'closed':
+      return {
+        title: t('chat.restriction.closed'),
+        message: canUnblock
+          ? t('chat.restriction.blockedMessage')
+          : t('chat.restriction.closedMessage'),
+      };
+    case 'paused':
+      return {
+        title: t('chat.restriction.paused'),
+        message:
+          profile.verification === 'verified'
+            ? t('chat.restriction.pausedMessage', otherMember)
+            : t('chat.restriction.pausedOwnMessage'),
+      };
+    default:
+      return undefined;
+  }
 }

@@ -1,9 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import LoadingView from '../../components/LoadingView';
 import Skeleton from '../../components/Skeleton';
 import { radii, spacing } from '../../constants/theme';
 
 const BUBBLES = [
+  { width: '56%', height: 54, isOutgoing: false },
+  { width: '70%', height: 74, isOutgoing: true },
+  { width: '44%', height: 54, isOutgoing: true },
   { width: '72%', height: 74, isOutgoing: false },
   { width: '64%', height: 54, isOutgoing: true },
   { width: '48%', height: 54, isOutgoing: false },
@@ -23,7 +26,10 @@ export default function ThreadSkeleton() {
           style={isOutgoing && styles.outgoing}
         />
       ))}
-      <Skeleton height={48} color="surfaceMuted" style={styles.composer} />
+      <View style={styles.composer}>
+        <Skeleton height={48} style={styles.field} />
+        <Skeleton width={48} height={48} color="bubbleOutgoing" />
+      </View>
     </LoadingView>
   );
 }
@@ -38,5 +44,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   outgoing: { alignSelf: 'flex-end' },
-  composer: { marginTop: spacing.lg },
+  composer: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md },
+  field: { flex: 1 },
 });

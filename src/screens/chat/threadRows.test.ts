@@ -55,3 +55,21 @@ test('only the first message of each day has a day label', () => {
 
   expect(rows.map(row => row.isFirstOfDay)).toEqual([true, false, true]);
 });
+
+test('a change of sender or a notice starts a group', () => {
+  const messages = [
+    buildMessage(1, { senderUserId: 'user-maryam' }),
+    buildMessage(2),
+    buildMessage(3),
+    buildMessage(4, { kind: 'guardian_access_started', body: null }),
+    buildMessage(5),
+  ];
+
+  const rows = buildThreadRows(buildChat({ messages }), [], 'user-maryam');
+
+  expect(rows.filter(row => row.isFirstOfGroup).map(row => row.body)).toEqual([
+    'Message 1',
+    'Message 2',
+    'Message 5',
+  ]);
+});

@@ -26,6 +26,8 @@ export type ThreadRow = {
   status?: MessageStatus;
   outboxItemId?: string;
   isFirstOfDay?: boolean;
+  /** A group is a run of consecutive text messages from one sender. */
+  isFirstOfGroup?: boolean;
 };
 
 /** Returns the stored messages in sequence order, then the queued ones. */
@@ -48,6 +50,7 @@ export function buildThreadRows(
   return [...storedRows, ...queuedRows].map((row, index, rows) => ({
     ...row,
     isFirstOfDay: isFirstOfDay(row, rows[index - 1]),
+    isFirstOfGroup: isFirstOfGroup(row, rows[index - 1]),
   }));
 }
 
@@ -99,4 +102,10 @@ function isFirstOfDay(row: ThreadRow, previousRow?: ThreadRow): boolean {
   const previousDate = parseISO(previousRow.sentAt);
   // A queued message can be older than the stored one above it.
   return date > previousDate && !isSameDay(date, previousDate);
+}
+
+function isFirstOfGroup(row: ThreadRow, previousRow?: ThreadRow): boolean {
+  return (
+    previousRow?.kind !== 'text' || previousRow.isOutgoing !== row.isOutgoing
+  );
 }
