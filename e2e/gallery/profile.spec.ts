@@ -18,7 +18,7 @@ for (const login of ['maryam', 'premium', 'pending', 'rejected']) {
   });
 }
 
-test('Profile tab after sent interests, at its end', async ({
+test('Profile tab after sent interests', async ({
   api,
   captureScreen,
   openApp,
@@ -30,9 +30,11 @@ test('Profile tab after sent interests, at its end', async ({
   }
   const page = await openApp(member, '/profile');
 
-  await page.getByText(t('profile.guardianLink')).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: t('profile.plan.free.title') })
+    .scrollIntoViewIfNeeded();
 
-  await captureScreen(page, 'profile-tab-quota-and-rows');
+  await captureScreen(page, 'profile-tab-quota');
 });
 
 test('Profile tab offline, locked, with a long name', async ({

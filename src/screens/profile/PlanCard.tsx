@@ -25,42 +25,43 @@ export default function PlanCard() {
   const plan = isPremium ? 'premium' : 'free';
   const { remainingInterestCount, dailyInterestLimit } = interestQuota;
 
+  const icon = isPremium ? (
+    <View aria-hidden>
+      <Image source={crownImage} style={styles.crown} />
+    </View>
+  ) : (
+    <IconCircle icon={Send} tone="surface" size={42} />
+  );
+
   const card = (
-    <Card isTinted>
-      <View style={isLargeText ? styles.column : styles.row}>
-        {isPremium ? (
-          <View aria-hidden>
-            <Image source={crownImage} style={styles.crown} />
-          </View>
-        ) : (
-          <IconCircle icon={Send} tone="surface" size={40} />
-        )}
-        <View style={!isLargeText && styles.text}>
-          <AppText variant="section">
+    <Card isTinted style={styles.card}>
+      {!isLargeText && icon}
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <AppText variant="section" style={styles.title}>
             {isGuardian
               ? t('profile.plan.guardianTitle', { name: profile.displayName })
               : t(`profile.plan.${plan}.title`)}
           </AppText>
-          <AppText variant="secondary" color="textMuted">
-            {t('profile.plan.quota', {
-              remaining: remainingInterestCount,
-              count: dailyInterestLimit,
-            })}
-          </AppText>
+          {!isGuardian && (
+            <StatusPill
+              tone={isPremium ? 'surface' : 'solid'}
+              label={t(`profile.plan.${plan}.action`)}
+            />
+          )}
         </View>
-        {!isGuardian && (
-          <StatusPill
-            tone={isPremium ? 'surface' : 'solid'}
-            label={t(`profile.plan.${plan}.action`)}
-            style={styles.action}
-          />
-        )}
+        <AppText variant="secondary" color="textMuted">
+          {t('profile.plan.quota', {
+            remaining: remainingInterestCount,
+            count: dailyInterestLimit,
+          })}
+        </AppText>
+        <QuotaBar
+          filledCount={remainingInterestCount}
+          totalCount={dailyInterestLimit}
+          style={styles.quotaBar}
+        />
       </View>
-      <QuotaBar
-        filledCount={remainingInterestCount}
-        totalCount={dailyInterestLimit}
-        style={styles.quotaBar}
-      />
     </Card>
   );
 
@@ -72,10 +73,20 @@ export default function PlanCard() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  column: { alignItems: 'flex-start', gap: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
   crown: { width: 42, height: 35 },
   text: { flex: 1 },
-  action: { minHeight: 32, paddingHorizontal: spacing.md },
-  quotaBar: { width: '100%', height: 5 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { maxWidth: '100%' },
+  quotaBar: { width: '100%', height: 5, marginTop: 6, marginBottom: 2 },
 });

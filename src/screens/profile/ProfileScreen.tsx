@@ -52,7 +52,7 @@ export default function ProfileScreen() {
       <ProfileSummary profile={profile} />
       <VerificationPrompt />
       {profile.verification === 'verified' && <PlanCard />}
-      <SettingsGroup title={t('profile.groups.profile', wording)}>
+      <SettingsGroup title={t('profile.groupTitle', wording)}>
         <SettingsRow
           icon={Pencil}
           label={t('profileSetup.edit.title')}
@@ -74,22 +74,22 @@ export default function ProfileScreen() {
             onPress={() => navigate('Verification')}
           />
         )}
-      </SettingsGroup>
-      {!isGuardian && (
-        <SettingsGroup title={t('profile.groups.privacy')}>
+        {!isGuardian && (
           <SettingsRow
             icon={Lock}
             label={t('privacy.title')}
             badgeCount={badgeCounts.pendingPhotoRequestCount}
             onPress={() => navigate('Privacy')}
           />
+        )}
+        {!isGuardian && (
           <SettingsRow
             icon={UsersRound}
             label={t('profile.guardianLink')}
             onPress={() => navigate('GuardianLink')}
           />
-        </SettingsGroup>
-      )}
+        )}
+      </SettingsGroup>
       {isGuardian && <CandidateLinkGroup />}
     </Screen>
   );

@@ -75,7 +75,7 @@ export default function ProfileSummary({ profile }: Props) {
               photo={profile.photos[0]}
               gender={profile.gender}
               profileId={profile.id}
-              size={88}
+              size={80}
             />
           </View>
           <View style={[styles.outline, styles.cameraBadge]}>
@@ -116,7 +116,7 @@ export default function ProfileSummary({ profile }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', width: '100%', height: 76 },
+  cover: { position: 'absolute', width: '100%', height: 72 },
   identity: {
     alignItems: 'center',
     gap: spacing.xs,
