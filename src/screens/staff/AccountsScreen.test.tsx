@@ -1,4 +1,6 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { buildStaffAccount } from '../../../test-support/factories/staff';
 import { buildErrorResult } from '../../../test-support/fakeTransports';
 import { pressButton } from '../../../test-support/pressButton';
@@ -7,6 +9,17 @@ import AccountsScreen from './AccountsScreen';
 
 const LOOKUP_ROUTE = 'POST /staff/accounts/lookup';
 const EMAIL_ADDRESS = 'kamran@example.com';
+
+const Tab = createBottomTabNavigator();
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Accounts" component={AccountsScreen} />
+      <Tab.Screen name="Reports">{() => <View />}</Tab.Screen>
+    </Tab.Navigator>
+  );
+}
 
 function enterIdentifier(text) {
   fireEvent.changeText(screen.getByLabelText('Phone number or e-mail'), text);
@@ -75,6 +88,22 @@ test.each([
   await pressButton(label);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('returning to the tab refetches the account', async () => {
+  const { server } = await renderScreen(Tabs, {
+    routes: { [LOOKUP_ROUTE]: { account: buildStaffAccount() } },
+  });
+  enterIdentifier(EMAIL_ADDRESS);
+  await pressButton('Search');
+  await pressButton(/Reports/);
+  server.routes[LOOKUP_ROUTE] = {
+    account: buildStaffAccount({ status: 'blocked' }),
+  };
+
+  await pressButton(/Accounts/);
+
+  expect(await screen.findByText('Blocked')).toBeOnTheScreen();
 });
 
 test('a staff account offers no block', async () => {
