@@ -46,8 +46,14 @@ export default function AccountClosedScreen({ onDone }: Props) {
       backdrop={backdrop}
       statusBarStyle="light"
       hasFooterBorder={false}
+      isFooterPinned
       footer={
-        <Button variant="outline" label={t('common.done')} onPress={onDone} />
+        <Button
+          variant="outline"
+          label={t('common.done')}
+          isPinned
+          onPress={onDone}
+        />
       }
       contentStyle={[styles.content, !isLargeText && styles.belowLanterns]}
     >

@@ -72,10 +72,11 @@ export default function PremiumPlanCard({ planQuery }: Props) {
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-    justifyContent: 'space-evenly',
+    justifyContent: 'space-around',
     gap: spacing.xs,
     overflow: 'hidden',
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 20,
     borderRadius: radii.section,
     backgroundColor: colors.primary,
   },

@@ -80,7 +80,7 @@ test('a report about a purged member offers no block', async () => {
 test.each([
   ['Dismiss', 'Dismiss', 'active', DISMISS_ROUTE],
   ['Block account', 'Block', 'active', BLOCK_ROUTE],
-  ['Keep blocked', 'Close report', 'blocked', BLOCK_ROUTE],
+  ['Keep blocked', 'Confirm', 'blocked', BLOCK_ROUTE],
 ])(
   '%s resolves the report after confirmation',
   async (label, confirmLabel, status, route) => {
