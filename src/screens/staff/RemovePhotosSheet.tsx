@@ -8,7 +8,7 @@ import MemberPhoto from '../../components/MemberPhoto';
 import SelectionIndicator from '../../components/SelectionIndicator';
 import Sheet from '../../components/Sheet';
 import Touchable from '../../components/Touchable';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, radii } from '../../constants/theme';
 import { toggleItem } from '../../utils/arrays';
 import { staffStyles } from './staffStyles';
 import type { SheetStateProps } from './useSheet';
