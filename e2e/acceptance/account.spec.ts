@@ -69,7 +69,7 @@ test('a guardian’s deletion ends the link and keeps the candidate', async ({
   await expect(candidatePage.getByText('Imran Siddiqui')).toHaveCount(0);
 });
 
-test('the phone is erased while the closing screen is open', async ({
+test('deletion erases local storage while the closing screen is open', async ({
   api,
   openApp,
   t,

@@ -61,10 +61,20 @@ test('a message is sent, then delivered, then read', async ({
 
   await recipientPage.getByRole('button', { name: /^Yusuf, 1 unread/ }).click();
   await expect(bubble).toContainText('Read');
+});
 
-  await recipientPage.getByRole('button', { name: 'Back' }).click();
+test('reading a chat clears the tab badge', async ({ api, openApp }) => {
+  const { maryam, yusuf, interestId } = await createChat(api);
+  await createMessages(yusuf, interestId, ['Salaam']);
+  const page = await openApp(maryam, '/chats');
+  await expect(page.getByRole('tab', { name: 'Chats, 1' })).toBeVisible();
+
+  await page.getByRole('button', { name: /^Yusuf, 1 unread/ }).click();
+  await expect(getBubble(page, 'Salaam')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
   await expect(
-    recipientPage.getByRole('tab', { name: 'Chats', exact: true }),
+    page.getByRole('tab', { name: 'Chats', exact: true }),
   ).toBeVisible();
 });
 
@@ -95,10 +105,7 @@ test('an incoming message updates list and badge without a request', async ({
   expect(requests).toEqual([]);
 });
 
-test('opening Chat costs one API request and an incoming message none', async ({
-  api,
-  openApp,
-}) => {
+test('opening Chat makes one API request', async ({ api, openApp }) => {
   const { maryam, yusuf, interestId } = await createChat(api);
   await createMessages(yusuf, interestId, buildNumberedBodies(60));
   const page = await openApp(maryam, '/chats');
@@ -107,14 +114,29 @@ test('opening Chat costs one API request and an incoming message none', async ({
   const requests = recordApiRequests(page);
 
   await row.click();
-  await expect(getBubble(page, 'Message 60')).toBeInViewport();
-  await createMessages(yusuf, interestId, ['A live message']);
 
-  await expect(getBubble(page, 'A live message')).toBeInViewport({ ratio: 1 });
+  await expect(getBubble(page, 'Message 60')).toBeInViewport();
   expect(requests).toEqual([`GET /chats/${interestId}`]);
 });
 
-test('scrolling up loads the history and keeps few rows mounted', async ({
+test('an incoming message scrolls into view without a request', async ({
+  api,
+  openApp,
+}) => {
+  const { maryam, yusuf, interestId } = await createChat(api);
+  await createMessages(yusuf, interestId, buildNumberedBodies(60));
+  const page = await openApp(maryam, '/chats');
+  await page.getByRole('button', { name: /^Yusuf/ }).click();
+  await expect(getBubble(page, 'Message 60')).toBeInViewport();
+  const requests = recordApiRequests(page);
+
+  await createMessages(yusuf, interestId, ['A live message']);
+
+  await expect(getBubble(page, 'A live message')).toBeInViewport({ ratio: 1 });
+  expect(requests).toEqual([]);
+});
+
+test('paging to the first message keeps a bounded number of rows mounted', async ({
   api,
   openApp,
 }) => {

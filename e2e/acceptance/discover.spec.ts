@@ -7,6 +7,7 @@ import {
   enableNetwork,
   recordApiRequests,
 } from '../support/network';
+import { waitUntilStored } from '../support/storage';
 
 const MAX_MOUNTED_CARDS = 10;
 
@@ -60,7 +61,7 @@ async function scrollToSuggestion(api, page, viewer, index) {
 }
 
 /** Answers each page request with copies of `cards`, named "Member <index>". */
-function serveEndlessSuggestions(page, cards) {
+function mockInfiniteSuggestions(page, cards) {
   return page.route(`${API_URL}/discover*`, route => {
     const { searchParams } = new URL(route.request().url());
     const offset = Number(searchParams.get('cursor'));
@@ -96,7 +97,7 @@ test('acceptance 2: unverified Discover', async ({ api, openApp }) => {
   await expect(getCards(page)).toHaveCount(0);
 });
 
-test('opening Discover costs one API request', async ({ api, openApp }) => {
+test('opening Discover makes one API request', async ({ api, openApp }) => {
   const { viewer } = await createPair(api, 'Barirah');
   const page = await openAppAndWaitForStartup(openApp, viewer, '/profile');
   const requests = recordApiRequests(page);
@@ -107,16 +108,16 @@ test('opening Discover costs one API request', async ({ api, openApp }) => {
   expect(requests).toEqual(['GET /discover']);
 });
 
-test('opening Profile Detail costs one API request', async ({
+test('opening Profile Detail makes one API request', async ({
   api,
   openApp,
 }) => {
-  const { viewer, member } = await createPair(api, 'Juwayriya');
+  const { viewer, member } = await createPair(api, 'Thuwaybah');
   const page = await openAppAndWaitForStartup(openApp, viewer, '/discover');
-  await expect(getCard(page, 'Juwayriya')).toBeVisible();
+  await expect(getCard(page, 'Thuwaybah')).toBeVisible();
   const requests = recordApiRequests(page);
 
-  await getCard(page, 'Juwayriya').click();
+  await getCard(page, 'Thuwaybah').click();
 
   await expect(page.getByText('You share 6 of 6 values')).toBeVisible();
   expect(requests).toEqual([`GET /profiles/${member.profileId}`]);
@@ -138,7 +139,7 @@ test('paging keeps a bounded number of cards mounted', async ({
   const viewer = await api.createSession('yusuf@example.com');
   const { items } = await api.sendRequest('GET', '/discover', viewer);
   const page = await openApp(viewer, '/', newPage =>
-    serveEndlessSuggestions(newPage, items),
+    mockInfiniteSuggestions(newPage, items),
   );
 
   await scrollToCard(page, 'Member 100,');
@@ -220,9 +221,7 @@ test('cached suggestions and profiles open after an offline restart', async ({
   const { viewer } = await createPair(api, 'Shaymaa');
   const page = await openApp(viewer);
   await getCard(page, 'Shaymaa').click();
-  await page.waitForFunction(() =>
-    JSON.stringify(localStorage).includes('getProfile'),
-  );
+  await waitUntilStored(page, 'getProfile');
 
   await abortRequests(page, '/');
   await page.goto('/discover');
@@ -231,7 +230,7 @@ test('cached suggestions and profiles open after an offline restart', async ({
   await expect(page.getByText('About Shaymaa')).toBeVisible();
 });
 
-test('a suggestion that turns out to be locked leaves Discover', async ({
+test('opening a newly locked profile removes it from Discover', async ({
   api,
   openApp,
 }) => {

@@ -76,7 +76,7 @@ test('a received interest updates the count on Guardian Home', async ({
   await expect(page.getByText('1 interest waiting')).toBeVisible();
 });
 
-test('revoking closes the open candidate area and erases its cache', async ({
+test('revocation removes the candidate’s data from the guardian’s open app', async ({
   api,
   openApp,
   t,
@@ -103,7 +103,9 @@ test('revoking closes the open candidate area and erases its cache', async ({
     .poll(() => readStorage(guardianPage))
     .not.toMatch(/Maryam|Yusuf|A private note/);
   await returnToFamily(guardianPage, t);
-  await expect(guardianPage.getByText('0 of 5 candidates')).toBeVisible();
+  await expect(
+    guardianPage.getByText('Link to your first candidate'),
+  ).toBeVisible();
 });
 
 test('an offline revocation is applied after reconnecting', async ({
@@ -197,7 +199,7 @@ test('a candidate and their guardian share one shortlist', async ({
   await expect(guardianPage.getByText('Added by Maryam')).toBeVisible();
 });
 
-test('Discover filters do not pass from one candidate to another', async ({
+test('each candidate has separate Discover filters', async ({
   api,
   openApp,
   t,

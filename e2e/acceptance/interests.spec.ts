@@ -8,7 +8,7 @@ import {
   writeInterestNote,
 } from '../support/interests';
 
-const LIVE_UPDATE = { timeout: 5000 };
+const LIVE_UPDATE_TIMEOUT = { timeout: 5000 };
 const LIMIT_MESSAGE = 'You have sent today’s 5 interests.';
 
 let yusuf, maryam;
@@ -27,8 +27,8 @@ test('acceptance 4: acceptance opens chat', async ({ api, openApp, t }) => {
   await getButton(recipientPage, 'Accept').click();
   await recipientPage.getByRole('tab', { name: 'Accepted' }).click();
 
-  await getButton(senderPage, /Maryam.*Accepted/).click(LIVE_UPDATE);
-  await getButton(recipientPage, /Yusuf.*Accepted/).click(LIVE_UPDATE);
+  await getButton(senderPage, /Maryam.*Accepted/).click(LIVE_UPDATE_TIMEOUT);
+  await getButton(recipientPage, /Yusuf.*Accepted/).click(LIVE_UPDATE_TIMEOUT);
   await sendMessage(senderPage, t, 'Assalamu alaikum');
   await expect(getBubble(recipientPage, 'Assalamu alaikum')).toBeVisible();
 });
@@ -73,7 +73,7 @@ test('a queued interest is rechecked against the limit', async ({
   expect(await listSentInterests(api, yusuf)).toHaveLength(5);
 });
 
-test('a sent interest appears in the open Received list, and leaves it when withdrawn', async ({
+test('a sent interest appears in the open Received list', async ({
   openApp,
   t,
 }) => {
@@ -87,10 +87,20 @@ test('a sent interest appears in the open Received list, and leaves it when with
   await expect(
     recipientPage.getByRole('tab', { name: 'Interests, 1' }),
   ).toBeVisible();
+});
 
-  await pressDialogButton(senderPage, 'Done');
+test('a withdrawn interest is removed from the open Received list', async ({
+  api,
+  openApp,
+}) => {
+  await api.sendInterest(yusuf, maryam, 'Assalamu alaikum');
+  const recipientPage = await openApp(maryam, '/interests/received');
+  await expect(recipientPage.getByText('Assalamu alaikum')).toBeVisible();
+  const senderPage = await openApp(yusuf, `/profiles/${maryam.profileId}`);
+
   await getButton(senderPage, 'Withdraw').click();
   await pressDialogButton(senderPage, 'Withdraw');
+
   await expect(recipientPage.getByText('No interests yet')).toBeVisible();
 });
 
@@ -107,10 +117,7 @@ test('a crossed interest leads to Received', async ({ api, openApp, t }) => {
   ).toBeVisible();
 });
 
-test('a Premium sender sees when the interest was on screen', async ({
-  api,
-  openApp,
-}) => {
+test('a Premium sender gets a read receipt', async ({ api, openApp }) => {
   const sender = await api.createCandidate('male', 'Idris', {
     isPremium: true,
   });

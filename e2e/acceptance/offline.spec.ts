@@ -14,7 +14,7 @@ import {
 } from '../support/network';
 import { readStorage, waitUntilStored } from '../support/storage';
 
-async function listStoredBodies(api, member, interestId) {
+async function fetchMessageBodies(api, member, interestId) {
   const chat = await api.sendRequest('GET', `/chats/${interestId}`, member);
   return chat.messages.map(message => message.body);
 }
@@ -29,12 +29,12 @@ test('acceptance 11: offline send', async ({ api, openApp, t }) => {
   await sendMessage(senderPage, t, 'Salaam');
   await expect(senderPage.getByText('You are offline').last()).toBeVisible();
   await expect(getBubble(senderPage, 'Salaam')).toContainText('Waiting');
-  expect(await listStoredBodies(api, maryam, interestId)).toEqual([]);
+  expect(await fetchMessageBodies(api, maryam, interestId)).toEqual([]);
   await enableNetwork(senderPage);
 
   await expect(getBubble(senderPage, 'Salaam')).toContainText('Read');
   await expect(getBubble(recipientPage, 'Salaam')).toHaveCount(1);
-  expect(await listStoredBodies(api, maryam, interestId)).toEqual(['Salaam']);
+  expect(await fetchMessageBodies(api, maryam, interestId)).toEqual(['Salaam']);
 });
 
 test('queued messages survive a restart and arrive in order', async ({
@@ -57,7 +57,7 @@ test('queued messages survive a restart and arrive in order', async ({
   proxy.reconnect();
 
   await expect(getBubble(page, 'Third')).toContainText('Sent');
-  expect(await listStoredBodies(api, maryam, interestId)).toEqual(bodies);
+  expect(await fetchMessageBodies(api, maryam, interestId)).toEqual(bodies);
 });
 
 test('a lost acknowledgement and a restart leave one message', async ({
@@ -72,7 +72,7 @@ test('a lost acknowledgement and a restart leave one message', async ({
   proxy.dropNextAcknowledgement();
   await sendMessage(page, t, 'Salaam');
   await expect
-    .poll(() => listStoredBodies(api, maryam, interestId))
+    .poll(() => fetchMessageBodies(api, maryam, interestId))
     .toEqual(['Salaam']);
 
   await page.reload();
@@ -81,7 +81,7 @@ test('a lost acknowledgement and a restart leave one message', async ({
 
   await expect.poll(proxy.getSendCount).toBe(2);
   await expect(getBubble(page, 'Salaam')).toContainText(/Sent|Delivered/);
-  expect(await listStoredBodies(api, maryam, interestId)).toEqual(['Salaam']);
+  expect(await fetchMessageBodies(api, maryam, interestId)).toEqual(['Salaam']);
 });
 
 test('reconnecting fetches a missed message', async ({ api, openApp, t }) => {
@@ -157,7 +157,10 @@ for (const [screenName, endpointName, getPath] of [
   });
 }
 
-test('a slow server gives Retry after 15 seconds', async ({ api, openApp }) => {
+test('a request that times out after 15 seconds offers Retry', async ({
+  api,
+  openApp,
+}) => {
   const maryam = await api.createCandidate('female', 'Maryam');
   const page = await openApp(maryam, '/profile', newPage =>
     newPage.clock.install(),
@@ -173,10 +176,7 @@ test('a slow server gives Retry after 15 seconds', async ({ api, openApp }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 });
 
-test('a revoked session signs out and leaves nothing on the phone', async ({
-  api,
-  openApp,
-}) => {
+test('a revoked session erases local storage', async ({ api, openApp }) => {
   const { maryam } = await createChat(api);
   const page = await openApp(maryam, '/chats');
   await waitUntilStored(page, 'Yusuf');

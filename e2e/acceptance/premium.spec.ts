@@ -7,28 +7,31 @@ async function getDailyInterestLimit(api, member) {
   return interestQuota.dailyInterestLimit;
 }
 
-test('a purchase raises the daily limit and reaches a second phone', async ({
-  api,
-  openApp,
-  t,
-}) => {
+test('a purchase raises the daily limit', async ({ api, openApp, t }) => {
   const member = await api.createCandidate('female', 'Maryam');
-  const secondPage = await openApp(member, '/premium');
-  await expect(getSubscribeButton(secondPage, t)).toBeVisible();
   const page = await openApp(member, '/premium');
 
   await purchasePremium(page, t);
 
   await expect(page.getByText('Premium is yours')).toBeVisible();
-  await expect(secondPage.getByText('Active until')).toBeVisible();
   expect(await getDailyInterestLimit(api, member)).toBe(20);
+});
+
+test('a purchase updates a second device', async ({ api, openApp, t }) => {
+  const member = await api.createCandidate('female', 'Maryam');
+  const secondPage = await openApp(member, '/premium');
+  await expect(getSubscribeButton(secondPage, t)).toBeVisible();
+
+  await purchasePremium(await openApp(member, '/premium'), t);
+
+  await expect(secondPage.getByText('Active until')).toBeVisible();
 });
 
 for (const [outcome, title] of [
   ['failed', 'The payment did not go through'],
   ['invalidReceipt', 'We could not start Premium'],
 ]) {
-  test(`the outcome ${outcome} leaves the free plan`, async ({
+  test(`the outcome ${outcome} keeps the free plan`, async ({
     api,
     openApp,
     t,

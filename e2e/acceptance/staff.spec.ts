@@ -12,6 +12,12 @@ import {
 } from '../support/staff';
 import { readStorage, waitUntilStored } from '../support/storage';
 
+async function selectRejectionReason(page, member) {
+  await openQueueItem(page, member.name);
+  await page.getByRole('button', { name: 'Reject' }).click();
+  await page.getByRole('radio', { name: 'The image is unreadable' }).click();
+}
+
 test('approval verifies the member live', async ({ api, openApp, t }) => {
   const member = await createPendingCandidate(api);
   const memberPage = await openApp(member, '/verification');
@@ -27,25 +33,32 @@ test('approval verifies the member live', async ({ api, openApp, t }) => {
   await expect(memberPage.getByText('were erased on')).toBeVisible();
 });
 
-test('rejection reaches the member and opens the next review in one request', async ({
-  api,
-  openApp,
-}) => {
+test('a rejection note reaches the member live', async ({ api, openApp }) => {
   const member = await createPendingCandidate(api);
-  await createPendingCandidate(api);
   const memberPage = await openApp(member, '/verification');
   const page = await openApp(await api.createStaff());
-  await openQueueItem(page, member.name);
-  await page.getByRole('button', { name: 'Reject' }).click();
-  await page.getByRole('radio', { name: 'The image is unreadable' }).click();
+  await selectRejectionReason(page, member);
   await page.getByRole('textbox').fill('The flash hides your birth date.');
-  const requests = recordApiRequests(page);
 
   await pressDialogButton(page, 'Reject and continue');
 
   await expect(
     memberPage.getByText('The flash hides your birth date.'),
   ).toBeVisible();
+});
+
+test('a rejection opens the next review in one request', async ({
+  api,
+  openApp,
+}) => {
+  const member = await createPendingCandidate(api);
+  await createPendingCandidate(api);
+  const page = await openApp(await api.createStaff());
+  await selectRejectionReason(page, member);
+  const requests = recordApiRequests(page);
+
+  await pressDialogButton(page, 'Reject and continue');
+
   await expect(page.getByRole('heading', { name: member.name })).toHaveCount(0);
   await expect(page.getByRole('button', { name: 'Approve' })).toBeEnabled();
   expect(requests).toEqual([expect.stringMatching(/^POST .*\/reject$/)]);
@@ -77,7 +90,7 @@ test('the second reviewer is told that a colleague decided first', async ({
   await expect(approveButton).toBeEnabled();
 });
 
-test('a reported member is blocked, then unblocked', async ({
+test('unblocking reverses a block that was made from a report', async ({
   api,
   openApp,
   t,
@@ -130,10 +143,7 @@ test('removing the last photo rejects the profile', async ({
   ).toBeVisible();
 });
 
-test('the console stores no member data on the phone', async ({
-  api,
-  openApp,
-}) => {
+test('the console stores no member data locally', async ({ api, openApp }) => {
   const member = await createPendingCandidate(api);
   const staff = await api.createStaff();
   const page = await openApp(staff);
