@@ -23,6 +23,12 @@ module.exports = {
   maxWorkers: '100%',
   testMatch: ['**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/(android|build|ios|server)/'],
+  // redux-persist and RTK start timers that cannot be cancelled. Real ones would outlive the
+  // test file and keep its worker alive, and a component's would fire outside act().
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  },
   setupFiles: [
     'jest-expo/src/preset/setup.js',
     'react-native-gesture-handler/jestSetup',

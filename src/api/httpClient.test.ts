@@ -20,8 +20,6 @@ test.each([
   ['a stalled upload times out', 16_000, { error: { kind: 'timeout' } }],
   ['a slow upload that progresses completes', 14_000, { data: {} }],
 ])('%s', async (_, progressIntervalMs, expectedResult) => {
-  jest.useFakeTimers();
-
   const result = sendThroughAdapter(createSlowAdapter(progressIntervalMs));
   await jest.advanceTimersByTimeAsync(60_000);
 

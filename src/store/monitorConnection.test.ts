@@ -46,7 +46,6 @@ test('returning to the foreground counts as a reconnection', async () => {
 });
 
 test('a socket that the server closed connects again', async () => {
-  jest.useFakeTimers();
   const { server } = await startTestSession();
 
   server.emitRejection();
