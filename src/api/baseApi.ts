@@ -59,7 +59,6 @@ export const baseApi = createApi({
     'PhotoRequests',
     'Profile',
     'Shortlist',
-    'StaffAccount',
     'StaffReports',
     'StaffVerifications',
     'Verification',
