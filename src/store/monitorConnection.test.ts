@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { setAppState } from '../../test-support/appState';
 import { buildMe } from '../../test-support/factories/members';
 import { NETWORK_ERROR_RESULT } from '../../test-support/fakeTransports';
 import { startTestSession } from '../../test-support/renderScreen';
@@ -38,9 +38,8 @@ test.each([
 
 test('returning to the foreground counts as a reconnection', async () => {
   const { store } = await startTestSession();
-  const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
 
-  onAppStateChange('active');
+  await setAppState('active');
 
   expect(store.getState().connection.reconnectionCount).toBe(1);
 });
