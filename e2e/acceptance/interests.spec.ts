@@ -27,8 +27,12 @@ test('acceptance 4: acceptance opens chat', async ({ api, openApp, t }) => {
   await getButton(recipientPage, 'Accept').click();
   await recipientPage.getByRole('tab', { name: 'Accepted' }).click();
 
-  await getButton(senderPage, /Maryam.*Accepted/).click(LIVE_UPDATE_TIMEOUT);
-  await getButton(recipientPage, /Yusuf.*Accepted/).click(LIVE_UPDATE_TIMEOUT);
+  await getButton(senderPage, /Open chat with .?Maryam/).click(
+    LIVE_UPDATE_TIMEOUT,
+  );
+  await getButton(recipientPage, /Open chat with .?Yusuf/).click(
+    LIVE_UPDATE_TIMEOUT,
+  );
   await sendMessage(senderPage, t, 'Assalamu alaikum');
   await expect(getBubble(recipientPage, 'Assalamu alaikum')).toBeVisible();
 });
