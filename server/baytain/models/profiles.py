@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, Computed, ForeignKey, Index, Text, text
+from sqlalchemy import ARRAY, BigInteger, Computed, ForeignKey, Index, SmallInteger, Text, text
 from sqlalchemy.ext.orderinglist import ordering_list
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -29,6 +29,8 @@ from baytain.models.verification import (
 
 if TYPE_CHECKING:
     from baytain.models.accounts import User
+
+MAX_VALUE_SIGNATURE = 2**10 - 1
 
 
 class AccountStatus(StrEnum):
@@ -58,7 +60,7 @@ class Profile(Model):
             "sect",
             "country",
             "dob",
-            postgresql_include=["value_mask", "value_count"],
+            postgresql_include=["value_mask", "value_count", "value_signature"],
             postgresql_where=text("is_discoverable"),
         ),
         Index(
@@ -68,7 +70,29 @@ class Profile(Model):
             "sect",
             "country",
             "dob",
-            postgresql_include=["value_mask", "value_count", "last_active_at", "id"],
+            postgresql_include=[
+                "value_mask",
+                "value_count",
+                "value_signature",
+                "last_active_at",
+                "id",
+            ],
+            postgresql_where=text("is_discoverable"),
+        ),
+        Index(
+            "ix_profiles_discover_by_signature",
+            "gender",
+            "country",
+            "value_signature",
+            "dob",
+            postgresql_include=[
+                "value_mask",
+                "value_count",
+                "last_active_at",
+                "id",
+                "marital_history",
+                "sect",
+            ],
             postgresql_where=text("is_discoverable"),
         ),
         # Frequent vacuuming keeps the visibility map current for index-only scans.
@@ -90,6 +114,13 @@ class Profile(Model):
     marital_history: Mapped[MaritalHistory | None]
     value_mask: Mapped[int] = mapped_column(BigInteger, default=0)
     value_count: Mapped[int] = mapped_column(default=0)
+    # value_mask folded into 10 bits. If one mask contains another, so does its signature.
+    value_signature: Mapped[int] = mapped_column(
+        SmallInteger,
+        Computed(
+            f"(value_mask | (value_mask >> 10) | (value_mask >> 20)) & {MAX_VALUE_SIGNATURE}", True
+        ),
+    )
 
     education: Mapped[str | None]
     occupation: Mapped[str | None]

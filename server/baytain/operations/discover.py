@@ -2,14 +2,14 @@
 
 from calendar import monthrange
 from datetime import UTC, date, datetime
+from functools import cache
 from uuid import UUID
 
 from pydantic import BaseModel
 
 from baytain.clock import get_current_time
 from baytain.database import db
-from baytain.models.profile_options import MaritalHistory, Sect
-from baytain.models.profiles import Profile
+from baytain.models.profiles import MAX_VALUE_SIGNATURE, Profile
 from baytain.operations.discover_statements import build_discover_statements
 from baytain.pagination import Page, decode_cursor, encode_cursor
 from baytain.policies.profile_access import (
@@ -45,7 +45,7 @@ def _fetch_sort_keys(
 ) -> list[DiscoverSortKey]:
     """Return the first row_limit sort keys after query.cursor.
 
-    Profiles with equal scores form a tier, which an index returns in order without a sort.
+    Profiles with equal scores form a tier, which an index finds without reading every match.
     All matches are sorted only if the cursor's tier has fewer than row_limit rows left.
     """
     cursor = (
@@ -61,6 +61,7 @@ def _fetch_sort_keys(
         **{f"cursor_{name}": value for name, value in cursor},
         "viewer_mask": viewer.value_mask,
         "viewer_tag_count": viewer.value_count,
+        "top_signatures": _list_top_signatures(viewer.value_signature),
         "row_limit": row_limit,
     }
     # The connection skips the ORM's result processing.
@@ -81,11 +82,21 @@ def _get_filter_parameters(query: DiscoverQuery) -> dict[str, object]:
         parameters["latest_excluded_dob"] = _get_latest_birth_date(query.max_age + 1)
     if query.country:
         parameters["countries"] = query.country
-    if parameters or query.sect or query.marital_history:
-        # ix_profiles_discover_by_filter needs a condition on each of its leading columns.
-        parameters["marital_histories"] = query.marital_history or list(MaritalHistory)
-        parameters["sects"] = query.sect or list(Sect)
+    if query.sect:
+        parameters["sects"] = query.sect
+    if query.marital_history:
+        parameters["marital_histories"] = query.marital_history
     return parameters
+
+
+@cache
+def _list_top_signatures(viewer_signature: int) -> list[int]:
+    """Return each signature that contains viewer_signature or is contained in it."""
+    return [
+        signature
+        for signature in range(MAX_VALUE_SIGNATURE + 1)
+        if (signature & viewer_signature) in (signature, viewer_signature)
+    ]
 
 
 def _get_latest_birth_date(age: int) -> date:

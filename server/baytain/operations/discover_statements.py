@@ -4,10 +4,13 @@ from dataclasses import dataclass
 from functools import cache
 
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
     Executable,
     Integer,
+    SmallInteger,
     and_,
+    any_,
     bindparam,
     cast,
     false,
@@ -20,6 +23,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import BIT
 
 from baytain.models.interests import Interest, InterestStatus
+from baytain.models.profile_options import MaritalHistory, Sect
 from baytain.models.profiles import Profile
 from baytain.policies.profile_access import (
     VIEWER_ID,
@@ -32,6 +36,7 @@ from baytain.query_planning import disable_plan_caching
 
 VIEWER_MASK = bindparam("viewer_mask", type_=Profile.value_mask.type)
 VIEWER_TAG_COUNT = bindparam("viewer_tag_count", type_=Integer)
+TOP_SIGNATURES = bindparam("top_signatures", type_=ARRAY(SmallInteger))
 # PostgreSQL estimates a LIMIT parameter as 10% of the rows, and then rejects its cached plan.
 ROW_LIMIT = bindparam("row_limit", type_=Integer, literal_execute=True)
 CURSOR_SCORE = bindparam("cursor_score", type_=Integer)
@@ -56,6 +61,12 @@ MIN_TAG_COUNT: ColumnElement[int] = func.greatest(
 SCORE = calculate_percentage(SHARED_TAG_COUNT, MIN_TAG_COUNT).label("score")
 # Equivalent to SCORE == 100, and faster: one set of tags contains the other.
 HAS_TOP_SCORE = and_(SHARED_MASK.in_([Profile.value_mask, VIEWER_MASK]), SHARED_MASK != 0)
+# HAS_TOP_SCORE implies it, and ix_profiles_discover_by_signature can search for it.
+HAS_TOP_SIGNATURE = Profile.value_signature == any_(TOP_SIGNATURES)
+
+# Always true. ix_profiles_discover_by_filter needs a condition on each of its leading columns.
+HAS_ANY_MARITAL_HISTORY = Profile.marital_history.in_(list(MaritalHistory))
+HAS_ANY_SECT = Profile.sect.in_(list(Sect))
 
 ACTIVITY_KEY = (Profile.last_active_at, Profile.id)
 ACTIVITY_ORDER = [column.desc() for column in ACTIVITY_KEY]
@@ -106,8 +117,18 @@ def build_discover_statements(
         tuple_(SCORE, *ACTIVITY_KEY) < tuple_(CURSOR_SCORE, *CURSOR_ACTIVITY_KEY)
     ).order_by(SCORE.desc(), *ACTIVITY_ORDER)
 
-    statements: list[Executable] = [union_all(tier, locked_pairs), lower_tiers]
     if not filter_names:
-        return DiscoverStatements(*statements)
+        return DiscoverStatements(union_all(tier, locked_pairs), lower_tiers)
+
+    history_condition = true() if "marital_histories" in filter_names else HAS_ANY_MARITAL_HISTORY
+    sect_condition = true() if "sects" in filter_names else HAS_ANY_SECT
+    lower_tiers = lower_tiers.where(history_condition, sect_condition)
+    if is_top_tier and "countries" in filter_names:
+        # With HAS_ANY_SECT, PostgreSQL would often prefer to read every match.
+        tier = tier.where(history_condition, HAS_TOP_SIGNATURE)
+    else:
+        tier = tier.where(history_condition, sect_condition)
     # Which index is faster depends on the values of the filters.
-    return DiscoverStatements(*map(disable_plan_caching, statements))
+    return DiscoverStatements(
+        disable_plan_caching(union_all(tier, locked_pairs)), disable_plan_caching(lower_tiers)
+    )

@@ -1,8 +1,9 @@
 """Compares the tier-first query with a plain sort in Python."""
 
 from datetime import UTC, date, datetime
-from itertools import chain
+from itertools import chain, combinations
 
+import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -27,8 +28,10 @@ def sample_with_bias(common_value, *rare_values):
     return st.sampled_from([common_value] * 5 * len(rare_values) + list(rare_values))
 
 
-# Small domains make ties in score and in activity frequent.
-TAG_LISTS = st.lists(st.sampled_from([*list(ValueTag)[:4], *list(ValueTag)[-2:]]), unique=True)
+# Small domains make ties in score and in activity frequent. Tags whose indexes differ by a multiple
+# of 10 share a bit of value_signature.
+TAGS = [list(ValueTag)[index] for index in (0, 1, 10, 12, 21, 29)]
+TAG_LISTS = st.lists(st.sampled_from(TAGS), unique=True)
 COUNTRIES = st.sampled_from(["GB", "PK"])
 SECTS = st.sampled_from([Sect.SUNNI, Sect.SHIA])
 MARITAL_HISTORIES = st.sampled_from([MaritalHistory.NEVER, MaritalHistory.WIDOWED])
@@ -133,3 +136,16 @@ def test_pages_equal_python_sort(viewer_tags, target_arguments, filters, page_si
     profile_ids = fetch_all_pages(viewer, query)
 
     assert profile_ids == sort_in_python(viewer, targets, query)
+
+
+@pytest.mark.parametrize("viewer_tag_count", [0, 1, 3, 5])
+def test_country_filter_keeps_order_of_every_tag_combination(viewer_tag_count):
+    viewer = create_candidate(Gender.FEMALE, values=TAGS[:viewer_tag_count])
+    targets = [
+        create_candidate(Gender.MALE, country="GB", values=list(tags))
+        for tag_count in range(len(TAGS) + 1)
+        for tags in combinations(TAGS, tag_count)
+    ]
+    query = DiscoverQuery(country=["GB", "PK"], page_size=5)
+
+    assert fetch_all_pages(viewer, query) == sort_in_python(viewer, targets, query)
