@@ -7,20 +7,18 @@ from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import Executable
+from sqlalchemy import MappingResult
 
 from baytain.context import get_adapters
 from baytain.database import db
 from baytain.errors.common import NotFoundError
 from baytain.models.accounts import AuthSession, User
 from baytain.models.profiles import AccountStatus, Profile
-from baytain.operations.export_records import build_export_statements
+from baytain.operations.export_records import build_export_statements, get_export_parameters
 from baytain.policies.actors import Actor
 from baytain.schemas.data_export import ExportedAccount
 from baytain.serializers.own_profile import serialize_own_profile
 from baytain.signed_urls import UrlClaims, create_signed_url
-
-FETCH_ROW_COUNT = 500
 
 
 def create_export_url(auth_session: AuthSession) -> str:
@@ -43,9 +41,7 @@ def build_export_archive(user: User) -> IO[bytes]:
         archive.writestr("account.json", account.model_dump_json(indent=2))
         if user.profile is not None:
             _write_profile(archive, user.profile)
-        for name, statement in build_export_statements(user).items():
-            with archive.open(f"{name}.json", "w") as entry:
-                _write_json_array(entry, statement)
+        _write_records(archive, user)
     file.seek(0)
     return file
 
@@ -60,10 +56,18 @@ def _write_profile(archive: ZipFile, profile: Profile) -> None:
             archive.write(path, f"photos/{photo.order + 1}.jpg", ZIP_STORED)
 
 
-def _write_json_array(entry: IO[bytes], statement: Executable) -> None:
-    rows = db.session.execute(statement, execution_options={"yield_per": FETCH_ROW_COUNT})
+def _write_records(archive: ZipFile, user: User) -> None:
+    statements = build_export_statements(user.role, has_profile=user.profile is not None)
+    parameters = get_export_parameters(user)
+    for name, statement in statements.items():
+        rows = db.session.connection().execute(statement, parameters).mappings()
+        with archive.open(f"{name}.json", "w") as entry:
+            _write_json_array(entry, rows)
+
+
+def _write_json_array(entry: IO[bytes], rows: MappingResult) -> None:
     entry.write(b"[")
-    for index, row in enumerate(rows.mappings()):
+    for index, row in enumerate(rows):
         entry.write(b",\n" if index else b"\n")
         entry.write(to_json({to_camel(name): value for name, value in row.items()}, indent=2))
     entry.write(b"\n]\n")

@@ -69,12 +69,8 @@ COUNTS_STATEMENT = select(
 def list_interests(profile: Profile, query: InterestListQuery) -> Page[Interest]:
     is_accepted = query.category is InterestCategory.ACCEPTED
     timestamp_column = Interest.responded_at if is_accepted else Interest.created_at
-    statement = select_interests(profile, query.category)
+    statement = STATEMENT_BY_CATEGORY[query.category].params(get_viewer_parameters(profile))
     return fetch_page(statement, timestamp_column, Interest.id, query)
-
-
-def select_interests(profile: Profile, category: InterestCategory) -> Select[Interest]:
-    return STATEMENT_BY_CATEGORY[category].params(get_viewer_parameters(profile))
 
 
 def count_interests_by_category(profile: Profile) -> InterestCounts:

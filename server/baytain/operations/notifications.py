@@ -72,14 +72,12 @@ def delete_notifications(
     )
 
 
-def select_notifications(user: User) -> Select[Notification]:
-    condition = build_notification_condition(user.role)
-    return select(Notification).where(condition).params(recipient_id=user.id)
-
-
 def list_notifications(user: User, query: PageQuery) -> Page[Notification]:
-    statement = select_notifications(user).options(
-        joinedload(Notification.profile), joinedload(Notification.guardian)
+    statement = (
+        select(Notification)
+        .where(build_notification_condition(user.role))
+        .params(recipient_id=user.id)
+        .options(joinedload(Notification.profile), joinedload(Notification.guardian))
     )
     return fetch_page(statement, Notification.created_at, Notification.id, query)
 

@@ -9,6 +9,7 @@ import pytest
 from baytain.clock import get_current_time
 from baytain.models.interests import InterestStatus
 from baytain.models.profiles import AccountStatus
+from baytain.operations.export_records import MESSAGE_BATCH_SIZE
 from baytain.routes.data_export import MAX_EXPORT_DOWNLOADS_PER_HOUR, MAX_EXPORT_LINKS_PER_HOUR
 from baytain.signed_urls import SIGNED_URL_LIFETIME
 from dev.factories.members import create_user
@@ -58,10 +59,7 @@ def test_export_holds_own_photos_without_id_images(test_client, female_candidate
     assert images == {"photos/1.jpg": read_portrait("female-02")}
 
 
-def test_export_holds_every_sent_message_and_no_received_one(
-    test_client, monkeypatch, female_candidate, male_candidate
-):
-    monkeypatch.setattr("baytain.operations.data_export.FETCH_ROW_COUNT", 2)
+def test_export_holds_only_sent_messages(test_client, female_candidate, male_candidate):
     conversation = create_conversation(female_candidate, male_candidate)
     bodies = ["Salaam", "السلام عليكم", 'A "quoted"\nline']
     for body in bodies:
@@ -71,6 +69,16 @@ def test_export_holds_every_sent_message_and_no_received_one(
     messages = download_export(test_client, female_candidate)["messages-sent.json"]
 
     assert [message["body"] for message in messages] == bodies
+
+
+def test_export_holds_messages_beyond_one_batch(test_client, female_candidate, male_candidate):
+    conversation = create_conversation(female_candidate, male_candidate)
+    for _ in range(MESSAGE_BATCH_SIZE + 1):
+        create_message(conversation, female_candidate)
+
+    messages = download_export(test_client, female_candidate)["messages-sent.json"]
+
+    assert len(messages) == MESSAGE_BATCH_SIZE + 1
 
 
 def test_export_omits_read_time_of_interest(test_client, female_candidate, male_candidate):
@@ -112,6 +120,14 @@ def test_guardian_export_omits_candidate(test_client):
 
     assert GUARDIAN_MARKER in content
     assert CANDIDATE_MARKER not in content
+
+
+def test_guardian_export_holds_own_link(test_client):
+    records = create_account_records()
+
+    entries = download_export(test_client, records.guardian)
+
+    assert [link["status"] for link in entries["guardian-links.json"]] == ["active"]
 
 
 def test_download_is_uncached_attachment(test_client):
@@ -162,10 +178,17 @@ def test_links_are_rate_limited(test_client, female_candidate):
     assert test_client.post("/me/exports", female_candidate).status_code == 429
 
 
-def test_downloads_are_rate_limited_per_member(test_client):
+def test_downloads_are_rate_limited(test_client):
+    path = create_export_path(test_client, create_user())
+
+    statuses = [test_client.get(path).status_code for _ in range(MAX_EXPORT_DOWNLOADS_PER_HOUR + 1)]
+
+    assert statuses == [200] * MAX_EXPORT_DOWNLOADS_PER_HOUR + [429]
+
+
+def test_download_limit_is_separate_for_each_user(test_client):
     path, other_path = (create_export_path(test_client, create_user()) for _ in range(2))
     for _ in range(MAX_EXPORT_DOWNLOADS_PER_HOUR):
-        assert test_client.get(path).status_code == 200
+        test_client.get(path)
 
-    assert test_client.get(path).status_code == 429
     assert test_client.get(other_path).status_code == 200
