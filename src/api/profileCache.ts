@@ -6,6 +6,11 @@ import type { FullProfileCard } from './schema.generated';
 
 const { selectCachedArgsForQuery, updateQueryData } = profilesApi.util;
 
+/** Returns the cache keys of the candidate `profileId`: in their own app, and in a guardian's. */
+export function listActorQueries(profileId: string): ActorQuery[] {
+  return [{}, { actingProfileId: profileId }];
+}
+
 /** Applies `changes` to the cached card of `profileId` in Discover, Shortlist and Profile Detail. */
 export function patchProfileCard(
   actorQuery: ActorQuery,
