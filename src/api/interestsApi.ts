@@ -1,9 +1,14 @@
 import i18n from '../i18n/i18n';
 import type { AppThunk } from '../store/types';
-import { showSuccessToast } from '../utils/toast';
+import { showErrorToast, showSuccessToast } from '../utils/toast';
 import { baseApi, type ActorQuery } from './baseApi';
 import { createProfileTag } from './cacheTags';
-import { isTransportError, type RequestError } from './errors';
+import {
+  getErrorMessage,
+  hasErrorCode,
+  isTransportError,
+  type RequestError,
+} from './errors';
 import { cursorPagination, type Cursor } from './pagination';
 import { patchProfileCard } from './profileCache';
 import type {
@@ -66,7 +71,7 @@ export function patchCardInterest(
 
 function listMutationTags(
   otherProfileId: string,
-  interest?: InterestResponse,
+  interest?: InterestResponse | null,
   error?: RequestError,
 ) {
   if (interest) {
@@ -76,6 +81,13 @@ function listMutationTags(
   return isTransportError(error)
     ? []
     : (['Interests', 'Me', createProfileTag(otherProfileId)] as const);
+}
+
+function isEndedInterestError(error: RequestError): boolean {
+  return (
+    hasErrorCode(error, 'interest_not_pending') ||
+    hasErrorCode(error, 'not_found')
+  );
 }
 
 export const interestsApi = baseApi.injectEndpoints({
@@ -120,33 +132,37 @@ export const interestsApi = baseApi.injectEndpoints({
         }
       },
     }),
-    resolveInterest: build.mutation<InterestResponse, ResolveInterestArguments>(
-      {
-        query: ({ actingProfileId, interestId, action }) => ({
+    /** The result is null if the interest has already ended, so the outbox keeps no write to retry. */
+    resolveInterest: build.mutation<
+      InterestResponse | null,
+      ResolveInterestArguments
+    >({
+      async queryFn(
+        { action, interestId, otherProfileId, ...actorQuery },
+        { dispatch },
+        _extraOptions,
+        sendRequest,
+      ) {
+        const { data, error } = await sendRequest({
           method: 'POST',
           url: `/interests/${interestId}/${action}`,
-          params: { actingProfileId },
-        }),
-        invalidatesTags: (interest, error, { otherProfileId }) =>
-          listMutationTags(otherProfileId, interest, error),
-        async onQueryStarted(
-          { actingProfileId, action, otherProfileId },
-          { dispatch, queryFulfilled },
-        ) {
-          const result = await queryFulfilled.catch(() => null);
-          if (result) {
-            dispatch(
-              patchCardInterest(
-                { actingProfileId },
-                otherProfileId,
-                result.data,
-              ),
-            );
-            showSuccessToast(i18n.t(`interests.resolved.${action}`));
-          }
-        },
+          params: actorQuery,
+        });
+        if (error && isEndedInterestError(error)) {
+          showErrorToast(getErrorMessage(error));
+          return { data: null };
+        }
+        if (error) {
+          return { error };
+        }
+        const interest = data as InterestResponse;
+        dispatch(patchCardInterest(actorQuery, otherProfileId, interest));
+        showSuccessToast(i18n.t(`interests.resolved.${action}`));
+        return { data: interest };
       },
-    ),
+      invalidatesTags: (interest, error, { otherProfileId }) =>
+        listMutationTags(otherProfileId, interest, error),
+    }),
     markInterestsRead: build.mutation<EmptyResponse, MarkInterestsReadRequest>({
       query: data => ({ method: 'POST', url: '/interests/read', data }),
     }),

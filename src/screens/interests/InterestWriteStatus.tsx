@@ -7,7 +7,10 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import { spacing } from '../../constants/theme';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useOutboxActions } from '../../hooks/useOutbox';
+import {
+  useOutboxActions,
+  useSuppressFailureToast,
+} from '../../hooks/useOutbox';
 import type { InterestWrite } from './useInterestWrites';
 
 type Props = { write: InterestWrite };
@@ -18,6 +21,7 @@ export default function InterestWriteStatus({ write }: Props) {
   const { discardWrite, retryWrite } = useOutboxActions();
   const isOffline = useAppSelector(state => state.connection.isOffline);
   const action = write.type === 'sendInterest' ? 'send' : write.args.action;
+  useSuppressFailureToast(write.id);
 
   if (write.error) {
     return (

@@ -96,6 +96,46 @@ test('a rejected acceptance shows its reason', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/Verify first/);
 });
 
+test('the reason of a rejected acceptance is not repeated in a toast', async () => {
+  await acceptInterest(ERROR_RESULT);
+
+  await screen.findByText('Could not accept');
+
+  expect(screen.getAllByText('Verify first.')).toHaveLength(1);
+});
+
+describe.each(['interest_not_pending', 'not_found'])(
+  'an acceptance rejected with %s',
+  errorCode => {
+    async function acceptEndedInterest() {
+      const { server, store } = await renderInterests({
+        received: [buildInterest()],
+      });
+      await screen.findByText('Yusuf, 29');
+      server.routes[ACCEPT_ROUTE] = buildErrorResult(
+        errorCode,
+        'It has ended.',
+      );
+      server.routes['GET /interests'] = createInterestListRoute({});
+      await pressButton('Accept');
+      await screen.findByText('No interests yet');
+      return store;
+    }
+
+    test('shows its reason after the card is removed', async () => {
+      await acceptEndedInterest();
+
+      expect(screen.getByText('It has ended.')).toBeOnTheScreen();
+    });
+
+    test('leaves the outbox', async () => {
+      const store = await acceptEndedInterest();
+
+      expect(store.getState().outbox.items).toEqual([]);
+    });
+  },
+);
+
 test('Retry sends a rejected acceptance again', async () => {
   const { server } = await acceptInterest(ERROR_RESULT);
   await screen.findByRole('alert');
@@ -114,10 +154,11 @@ test('Discard restores the buttons after a rejection', async () => {
   expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
 });
 
-test('a guardian must confirm an acceptance, which names the candidate', async () => {
+test('the acceptance of a guardian is not sent before its confirmation', async () => {
   const { server } = await acceptInterest(buildInterest(), GUARDIAN_OPTIONS);
 
-  expect(screen.getByText(/accepting for .?Maryam/)).toBeOnTheScreen();
+  await screen.findByText(/accepting for .?Maryam/);
+
   expect(server.listRequests(ACCEPT_ROUTE)).toEqual([]);
 });
 
