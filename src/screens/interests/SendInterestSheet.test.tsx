@@ -126,6 +126,19 @@ test.each([
   },
 );
 
+// Jest runs in America/Toronto.
+test.each([
+  ['2027-01-09T00:00:00Z', /You can send more at (19:00|7:00\sPM)\./],
+  ['2027-01-09T05:00:00Z', /You can send more after midnight\./],
+])('a limit that resets at %s matches %s', async (resetsAt, messagePattern) => {
+  const me = buildMeWithQuota(0);
+  me.interestQuota.resetsAt = resetsAt;
+
+  await renderSheet(buildInterest(), me);
+
+  expect(await screen.findByText(messagePattern)).toBeOnTheScreen();
+});
+
 test('a cached limit from an earlier day does not block the form', async () => {
   const getMe = jest
     .fn(() => buildMeWithQuota(5))

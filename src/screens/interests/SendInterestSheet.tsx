@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import Crown from 'lucide-react-native/icons/crown';
 import Send from 'lucide-react-native/icons/send';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
 import Banner from '../../components/Banner';
@@ -9,13 +7,15 @@ import Button from '../../components/Button';
 import Sheet from '../../components/Sheet';
 import TextField from '../../components/TextField';
 import { limits } from '../../constants/limits.generated';
-import { useMe } from '../../hooks/useMe';
+import { useActor } from '../../hooks/useActor';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { getCardName, type ProfileCard } from '../../utils/profileCards';
 import { countCodePoints } from '../../utils/text';
 import InterestQuotaRow from './InterestQuotaRow';
-import SendInterestOutcome from './SendInterestOutcome';
+import SendOutcomeButtons from './SendOutcomeButtons';
+import SendOutcomeMessage, { type SendOutcome } from './SendOutcomeMessage';
 import { useInterestWording } from './useInterestWording';
-import { useSendInterest } from './useSendInterest';
+import { useSendInterest, type SendStatus } from './useSendInterest';
 
 const MAX_NOTE_LENGTH = limits.SendInterestRequest.note.maxLength;
 
@@ -23,54 +23,56 @@ type Props = { card: ProfileCard; isOpen: boolean; onClose: () => void };
 
 export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { user } = useMe();
+  const { interestQuota } = useActor();
+  const isOffline = useAppSelector(state => state.connection.isOffline);
   const memberName = getCardName(card);
   const { role, values } = useInterestWording(memberName);
-  const {
-    outcome,
-    note,
-    error,
-    isSending,
-    setNote,
-    submitInterest,
-    resetSheet,
-  } = useSendInterest(card.id, memberName, isOpen);
+  const { status, error, sendInterest, resetStatus } = useSendInterest(card);
+  // Keyed by profile id, because Shortlist opens one sheet for all of its members.
+  const [notes, setNotes] = useState<Partial<Record<string, string>>>({});
   const afterCloseRef = useRef<() => void>(undefined);
+  const note = notes[card.id] ?? '';
   const isNoteTooLong = countCodePoints(note) > MAX_NOTE_LENGTH;
-  const canBuyPremium = user.role === 'candidate' && !user.isPremium;
+  // Offline, the cached quota can be from an earlier day, so the server decides later.
+  const isAtLimit = interestQuota.remainingInterestCount === 0 && !isOffline;
+  const outcome = getOutcome(status, isAtLimit);
 
-  function closeAndRun(callback: () => void) {
-    afterCloseRef.current = callback;
+  function setNote(text: string) {
+    setNotes({ ...notes, [card.id]: text });
+  }
+
+  function closeSheet(afterClose?: () => void) {
+    afterCloseRef.current = afterClose;
     onClose();
   }
 
   function handleClosed() {
-    resetSheet();
+    if (status === 'sent' || status === 'waiting') {
+      setNote('');
+    }
+    resetStatus();
     afterCloseRef.current?.();
     afterCloseRef.current = undefined;
   }
 
-  function openReceived() {
-    navigation.navigate(
-      'Tabs',
-      { screen: 'Interests', params: { screen: 'Received' } },
-      { pop: true },
+  const sheetProps = { isOpen, onClose, onClosed: handleClosed };
+
+  if (outcome !== null) {
+    return (
+      <Sheet
+        {...sheetProps}
+        footer={<SendOutcomeButtons outcome={outcome} onClose={closeSheet} />}
+      >
+        <SendOutcomeMessage outcome={outcome} memberName={memberName} />
+      </Sheet>
     );
   }
-
-  const closeButton = (
-    <Button
-      label={t('common.close')}
-      variant="text"
-      size="compact"
-      onPress={onClose}
-    />
-  );
-
-  function renderFooter() {
-    if (outcome === null) {
-      return (
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t('interests.sheet.title', values)}
+      message={t(`interests.sheet.message.${role}`, values)}
+      footer={
         <>
           {error && (
             <Banner
@@ -82,71 +84,44 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
           <Button
             label={t('interests.actions.send')}
             icon={Send}
-            isBusy={isSending}
+            isBusy={status === 'sending'}
             isDisabled={isNoteTooLong}
-            onPress={submitInterest}
+            onPress={() => sendInterest(note)}
           />
         </>
-      );
-    }
-    if (outcome === 'crossed') {
-      return (
-        <>
-          <Button
-            label={t('interests.sheet.crossed.action')}
-            onPress={() => closeAndRun(openReceived)}
-          />
-          {closeButton}
-        </>
-      );
-    }
-    if (outcome === 'limit' && canBuyPremium) {
-      return (
-        <>
-          <Button
-            label={t('interests.sheet.limit.action')}
-            icon={Crown}
-            onPress={() => closeAndRun(() => navigation.navigate('Premium'))}
-          />
-          {closeButton}
-        </>
-      );
-    }
-    return <Button label={t('common.done')} onPress={onClose} />;
-  }
-
-  return (
-    <Sheet
-      isOpen={isOpen}
-      title={outcome ? undefined : t('interests.sheet.title', values)}
-      message={
-        outcome ? undefined : t(`interests.sheet.message.${role}`, values)
       }
-      footer={renderFooter()}
-      onClose={onClose}
-      onClosed={handleClosed}
     >
-      {outcome ? (
-        <SendInterestOutcome outcome={outcome} memberName={memberName} />
-      ) : (
-        <>
-          <TextField
-            multiline
-            label={t('interests.sheet.noteLabel')}
-            placeholder={t('interests.sheet.notePlaceholder')}
-            value={note}
-            readOnly={isSending}
-            maxCodePoints={MAX_NOTE_LENGTH}
-            error={
-              isNoteTooLong
-                ? t('interests.sheet.noteTooLong', { maximum: MAX_NOTE_LENGTH })
-                : undefined
-            }
-            onChangeText={setNote}
-          />
-          <InterestQuotaRow hasBackground />
-        </>
-      )}
+      <TextField
+        multiline
+        label={t('interests.sheet.noteLabel')}
+        placeholder={t('interests.sheet.notePlaceholder')}
+        value={note}
+        readOnly={status === 'sending'}
+        maxCodePoints={MAX_NOTE_LENGTH}
+        error={
+          isNoteTooLong
+            ? t('interests.sheet.noteTooLong', { maximum: MAX_NOTE_LENGTH })
+            : undefined
+        }
+        onChangeText={setNote}
+      />
+      <InterestQuotaRow hasBackground />
     </Sheet>
   );
+}
+
+/** Returns null while the form is shown. */
+function getOutcome(
+  status: SendStatus,
+  isAtLimit: boolean,
+): SendOutcome | null {
+  switch (status) {
+    case 'sending':
+      return null;
+    case 'idle':
+    case 'failed':
+      return isAtLimit ? 'limit' : null;
+    default:
+      return status;
+  }
 }

@@ -1,96 +1,76 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useEffect, useState } from 'react';
-import { baseApi } from '../../api/baseApi';
-import { hasErrorCode } from '../../api/errors';
-import { useActor } from '../../hooks/useActor';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useState } from 'react';
+import { hasErrorCode, type QueryError } from '../../api/errors';
+import { useActorQuery } from '../../hooks/useActor';
 import { useIsWriteDelayed } from '../../hooks/useIsWriteDelayed';
 import {
   useOutboxActions,
   useSuppressFailureToast,
 } from '../../hooks/useOutbox';
+import { getCardName, type ProfileCard } from '../../utils/profileCards';
 import { useQueuedSend } from './useInterestWrites';
 
-export type SendOutcome = 'sent' | 'waiting' | 'crossed' | 'limit';
+/** `crossed` means that the other member's interest arrived first. */
+export type SendStatus =
+  | 'idle'
+  | 'sending'
+  | 'waiting'
+  | 'sent'
+  | 'crossed'
+  | 'failed';
 
-/** The state of the Send interest sheet. `outcome` is null while the form is shown. */
-export function useSendInterest(
-  profileId: string,
-  memberName: string,
-  isOpen: boolean,
-) {
-  const dispatch = useAppDispatch();
-  const { actorQuery, interestQuota } = useActor();
+type SendInterestState = {
+  status: SendStatus;
+  error?: QueryError;
+  sendInterest(note: string): void;
+  resetStatus(): void;
+};
+
+/** Sends an interest to the member of `card` through the outbox. */
+export function useSendInterest(card: ProfileCard): SendInterestState {
+  const actorQuery = useActorQuery();
   const { discardWrite, enqueueWrite } = useOutboxActions();
-  const isOffline = useAppSelector(state => state.connection.isOffline);
-  const write = useQueuedSend(profileId);
+  const write = useQueuedSend(card.id);
   const isDelayed = useIsWriteDelayed(write);
-  const [drafts, setDrafts] = useState<Partial<Record<string, string>>>({});
+  // The outbox removes a confirmed write, so only this flag distinguishes `sent` from `idle`.
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const note = drafts[profileId] ?? write?.args.note ?? '';
-  // Offline, the cached quota can be from an earlier day, so the server decides later.
-  const isAtLimit = interestQuota.remainingInterestCount === 0 && !isOffline;
-  const shouldRefreshQuota = isOpen && isAtLimit && !isSubmitted;
-  useSuppressFailureToast(isOpen ? write?.id : undefined);
+  const isCrossed = hasErrorCode(write?.error, 'interest_already_received');
+  useSuppressFailureToast(isSubmitted ? write?.id : undefined);
 
-  useEffect(() => {
-    if (shouldRefreshQuota) {
-      dispatch(baseApi.util.invalidateTags(['Me']));
+  function getStatus(): SendStatus {
+    switch (write?.status) {
+      case 'waiting':
+        return isDelayed ? 'waiting' : 'sending';
+      case 'failed':
+        return isCrossed ? 'crossed' : 'failed';
+      default:
+        return isSubmitted ? 'sent' : 'idle';
     }
-  }, [dispatch, shouldRefreshQuota]);
-
-  function getOutcome(): SendOutcome | null {
-    if (write?.status === 'waiting') {
-      return isDelayed ? 'waiting' : null;
-    }
-    if (isSubmitted && !write?.error) {
-      return 'sent';
-    }
-    if (
-      isSubmitted &&
-      hasErrorCode(write?.error, 'interest_already_received')
-    ) {
-      return 'crossed';
-    }
-    return isAtLimit ? 'limit' : null;
   }
 
-  const outcome = getOutcome();
-
-  function setNote(text: string | undefined) {
-    setDrafts(previousDrafts => ({ ...previousDrafts, [profileId]: text }));
-  }
-
-  function submitInterest() {
-    if (write) {
+  function sendInterest(note: string) {
+    if (write?.status === 'failed') {
       discardWrite(write.id);
     }
     enqueueWrite({
       type: 'sendInterest',
-      args: { ...actorQuery, clientId: nanoid(), toProfileId: profileId, note },
-      memberName,
+      args: { ...actorQuery, clientId: nanoid(), toProfileId: card.id, note },
+      memberName: getCardName(card),
     });
     setIsSubmitted(true);
   }
 
-  /** Keeps an unsent note, so that it is still there when the sheet opens again. */
-  function resetSheet() {
-    if (outcome === 'sent') {
-      setNote(undefined);
-    }
-    if (outcome === 'crossed' && write) {
+  function resetStatus() {
+    if (write && isCrossed) {
       discardWrite(write.id);
     }
     setIsSubmitted(false);
   }
 
   return {
-    outcome,
-    note,
+    status: getStatus(),
     error: write?.error,
-    isSending: write?.status === 'waiting',
-    setNote,
-    submitInterest,
-    resetSheet,
+    sendInterest,
+    resetStatus,
   };
 }

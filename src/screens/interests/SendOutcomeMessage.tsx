@@ -1,5 +1,8 @@
+import { isEqual } from 'date-fns/isEqual';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useGetMeQuery } from '../../api/meApi';
 import dailyLimitImage from '../../assets/images/illustrations/daily-limit.webp';
 import emptyInterestsImage from '../../assets/images/illustrations/empty-interests.webp';
 import interestSentImage from '../../assets/images/illustrations/interest-sent.webp';
@@ -12,7 +15,6 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import InterestQuotaRow from './InterestQuotaRow';
 import { useInterestWording } from './useInterestWording';
-import type { SendOutcome } from './useSendInterest';
 
 const illustrations = {
   sent: interestSentImage,
@@ -21,15 +23,23 @@ const illustrations = {
   limit: dailyLimitImage,
 };
 
+export type SendOutcome = keyof typeof illustrations;
+
 type Props = { outcome: SendOutcome; memberName: string };
 
-export default function SendInterestOutcome({ outcome, memberName }: Props) {
+export default function SendOutcomeMessage({ outcome, memberName }: Props) {
   const { t } = useTranslation();
   const { formatTime } = useDateFormat();
-  const { interestQuota } = useActor();
+  const { actorQuery, interestQuota } = useActor();
+  const { dailyInterestLimit, resetsAt } = interestQuota;
   const { role, values } = useInterestWording(memberName);
   const title = t(`interests.sheet.${outcome}.title`);
+  const resetMessage = isEqual(resetsAt, startOfDay(resetsAt))
+    ? t('interests.sheet.limit.resetsAtMidnight')
+    : t('interests.sheet.limit.resetsAt', { time: formatTime(resetsAt) });
   useAnnouncement(title);
+  // Refetches the quota, because the cached one can be from an earlier day.
+  useGetMeQuery(actorQuery, { skip: outcome !== 'limit' });
 
   return (
     <>
@@ -41,9 +51,9 @@ export default function SendInterestOutcome({ outcome, memberName }: Props) {
         <AppText variant="bodyLarge" color="textMuted" isCentered>
           {t(`interests.sheet.${outcome}.${role}`, {
             ...values,
-            count: interestQuota.dailyInterestLimit,
-            time: formatTime(interestQuota.resetsAt),
+            count: dailyInterestLimit,
           })}
+          {outcome === 'limit' && `\n${resetMessage}`}
         </AppText>
       </View>
       {outcome === 'sent' && <InterestQuotaRow hasBackground />}
