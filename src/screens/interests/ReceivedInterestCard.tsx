@@ -12,17 +12,26 @@ import ProfileCardSummary from '../shared/ProfileCardSummary';
 import InterestAnswerButtons from './InterestAnswerButtons';
 import InterestExpiryPill from './InterestExpiryPill';
 import InterestNote from './InterestNote';
+import { useMarkInterestRead } from './useMarkInterestRead';
 
 const PHOTO_ASPECT_RATIO = 4 / 3;
 
 type Props = {
   interest: InterestResponse;
+  isVisible: boolean;
   onOpenMenu: (card: ProfileCard) => void;
 };
 
-export default function ReceivedInterestCard({ interest, onOpenMenu }: Props) {
+export default function ReceivedInterestCard({
+  interest,
+  isVisible,
+  onOpenMenu,
+}: Props) {
   const { t } = useTranslation();
   const card = interest.otherProfile;
+  useMarkInterestRead(
+    isVisible && interest.readAt === null ? interest.id : undefined,
+  );
 
   return (
     <Card isPadded={false} style={styles.card}>

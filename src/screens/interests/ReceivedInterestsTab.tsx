@@ -5,16 +5,14 @@ import PagedList from '../shared/PagedList';
 import ProfileCardsSkeleton from '../shared/ProfileCardsSkeleton';
 import ReceivedInterestCard from './ReceivedInterestCard';
 import { useInterestList } from './useInterestList';
-import { useMarkInterestsRead } from './useMarkInterestsRead';
 
 // A share of the viewport, because a card with large text can be taller than the screen.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 40 };
 
 export default function ReceivedInterestsTab() {
   const { query, emptyState } = useInterestList('received');
-  const handleViewableItemsChanged = useMarkInterestsRead(
-    query.currentData?.pages,
-  );
+  // Indexes, not items: the list reports no change when a new item takes a visible index.
+  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
   const [menuCard, setMenuCard] = useState<ProfileCard>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -29,11 +27,17 @@ export default function ReceivedInterestsTab() {
         query={query}
         emptyState={emptyState}
         skeleton={<ProfileCardsSkeleton />}
-        renderItem={({ item }) => (
-          <ReceivedInterestCard interest={item} onOpenMenu={openMenu} />
+        renderItem={({ item, index }) => (
+          <ReceivedInterestCard
+            interest={item}
+            isVisible={visibleIndexes.includes(index)}
+            onOpenMenu={openMenu}
+          />
         )}
         viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={handleViewableItemsChanged}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setVisibleIndexes(viewableItems.map(token => token.index))
+        }
       />
       {menuCard && (
         <SafetyMenu

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ProfileResponse } from '../../api/schema.generated';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { getCardName } from '../../utils/profileCards';
 import InterestActions from '../interests/InterestActions';
 import PhotoRequestCard from '../privacy/PhotoRequestCard';
 import BlockStatusNote from '../safety/BlockStatusNote';
@@ -10,8 +11,8 @@ import SafetyMenu from '../safety/SafetyMenu';
 import type { QueryResult } from '../shared/QueryView';
 import StaleDataNote from '../shared/StaleDataNote';
 import ShortlistButton from '../shortlist/ShortlistButton';
+import PendingInterestCard from './PendingInterestCard';
 import ProfileView from './ProfileView';
-import ReceivedInterestNote from './ReceivedInterestNote';
 
 type Props = { profile: ProfileResponse; query: QueryResult<ProfileResponse> };
 
@@ -46,7 +47,12 @@ export default function MemberProfile({ profile, query }: Props) {
       >
         <BlockStatusNote profileId={card.id} isFullBleed={false} />
         <StaleDataNote query={query} />
-        <ReceivedInterestNote card={card} />
+        {card.interest?.status === 'pending' && (
+          <PendingInterestCard
+            interest={card.interest}
+            memberName={getCardName(card)}
+          />
+        )}
         <PhotoRequestCard card={card} />
       </ProfileView>
       <SafetyMenu

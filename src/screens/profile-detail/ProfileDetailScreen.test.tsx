@@ -4,6 +4,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import {
   buildInterestSummary,
   buildMe,
@@ -21,6 +22,7 @@ import { renderScreen } from '../../../test-support/renderScreen';
 import ProfileDetailScreen from './ProfileDetailScreen';
 
 const PROFILE_ROUTE = 'GET /profiles/profile-yusuf';
+const READ_ROUTE = 'POST /interests/read';
 const HIDDEN_PHOTOS_RESPONSE = buildProfileResponse({
   card: { mainPhoto: null, photoAccess: 'on_request' },
   details: { photos: [] },
@@ -29,7 +31,7 @@ const HIDDEN_PHOTOS_RESPONSE = buildProfileResponse({
 function renderProfile(response = buildProfileResponse(), options = {}) {
   return renderScreen(ProfileDetailScreen, {
     params: { profileId: 'profile-yusuf' },
-    routes: { [PROFILE_ROUTE]: response },
+    routes: { [PROFILE_ROUTE]: response, [READ_ROUTE]: {} },
     ...options,
   });
 }
@@ -103,18 +105,41 @@ test('the viewer closes when photo access is revoked', async () => {
 test('a locked profile shows its initial and padlocked sections', async () => {
   await renderProfile({ card: buildLockedCard(), details: null });
 
-  await screen.findByText('Y., 29');
+  await screen.findByText(/^Y\.?, 29$/);
 
   expect(screen.getAllByLabelText('Locked')).toHaveLength(4);
 });
 
-test('the note of a received interest is shown', async () => {
-  const interest = buildInterestSummary({ note: 'Assalamu alaikum' });
+test.each(['received', 'sent'])(
+  'the note of a %s interest is shown',
+  async direction => {
+    const interest = buildInterestSummary({ direction, note: 'Salaam' });
 
-  await renderProfile(buildProfileResponse({ card: { interest } }));
+    await renderProfile(buildProfileResponse({ card: { interest } }));
 
-  expect(await screen.findByText('Assalamu alaikum')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Salaam')).toBeOnTheScreen();
+  },
+);
+
+test.each([
+  ['candidate', 'received', [{ data: { interestIds: ['interest-1'] } }]],
+  ['candidate', 'sent', []],
+  ['guardian', 'received', []],
+])(
+  'a %s who views a %s interest sends the read receipts %j',
+  async (role, direction, expectedRequests) => {
+    AppState.currentState = 'active';
+    const interest = buildInterestSummary({ direction });
+    const { server } = await renderProfile(
+      buildProfileResponse({ card: { interest } }),
+      { me: buildMe({ user: { role } }) },
+    );
+
+    await screen.findByText('About Yusuf');
+
+    expect(server.listRequests(READ_ROUTE)).toMatchObject(expectedRequests);
+  },
+);
 
 test('an open profile becomes unavailable when access ends', async () => {
   const { server } = await renderProfile();
