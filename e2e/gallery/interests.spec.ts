@@ -1,4 +1,4 @@
-import { pressDialogButton } from '../support/buttons';
+import { getButton, pressDialogButton } from '../support/buttons';
 import { expect, test } from '../support/fixtures';
 import {
   abortRequests,
@@ -22,9 +22,7 @@ test('lists', async ({ api, captureScreen, openApp, t }) => {
     await api.createSession('maryam@example.com'),
     '/interests/received',
   );
-  const declineButton = page
-    .getByRole('button', { name: t('interests.actions.decline'), exact: true })
-    .first();
+  const declineButton = getButton(page, t('interests.actions.decline')).first();
   await expect(declineButton).toBeVisible();
   await captureScreen(page, 'interests-received');
 
@@ -33,9 +31,10 @@ test('lists', async ({ api, captureScreen, openApp, t }) => {
   await pressDialogButton(page, t('common.cancel'));
 
   await selectTab(page, t, 'sent');
-  const withdrawButton = page
-    .getByRole('button', { name: t('interests.actions.withdraw'), exact: true })
-    .first();
+  const withdrawButton = getButton(
+    page,
+    t('interests.actions.withdraw'),
+  ).first();
   await expect(withdrawButton).toBeVisible();
   await captureScreen(page, 'interests-sent');
 
@@ -44,7 +43,9 @@ test('lists', async ({ api, captureScreen, openApp, t }) => {
   await pressDialogButton(page, t('common.cancel'));
 
   await selectTab(page, t, 'accepted');
-  await expect(page.getByRole('button', { name: 'Yusuf' })).toBeVisible();
+  await expect(
+    getButton(page, t('interests.actions.openChatWith', { name: 'Yusuf' })),
+  ).toBeVisible();
   await captureScreen(page, 'interests-accepted');
 });
 
@@ -56,6 +57,26 @@ test('read receipt', async ({ api, captureScreen, openApp, t }) => {
 
   await expect(page.getByText(t('interests.seen')).first()).toBeVisible();
   await captureScreen(page, 'interests-sent-premium');
+});
+
+test('long name and queued withdrawal', async ({
+  api,
+  captureScreen,
+  openApp,
+  t,
+}) => {
+  const member = await api.createCandidate('female', 'Maryam');
+  await api.sendInterest(member, await api.createCandidate('male', LONG_NAME));
+  const page = await openApp(member, '/interests/sent');
+  await getButton(page, t('interests.actions.withdraw')).click();
+
+  await disableNetwork(page);
+  await pressDialogButton(page, t('interests.actions.withdraw'));
+
+  await page
+    .getByText(t('interests.writes.withdraw.waiting'))
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'interests-sent-waiting');
 });
 
 test('locked sender and queued acceptance', async ({
@@ -70,19 +91,16 @@ test('locked sender and queued acceptance', async ({
     member,
   );
   const page = await openApp(member, '/interests/received');
-  const acceptButton = page.getByRole('button', {
-    name: t('interests.actions.accept'),
-    exact: true,
-  });
+  const acceptButton = getButton(page, t('interests.actions.accept'));
   await expect(acceptButton).toBeVisible();
   await captureScreen(page, 'interests-received-locked');
 
   await disableNetwork(page);
   await acceptButton.click();
 
-  await expect(
-    page.getByText(t('interests.writes.accept.waiting')),
-  ).toBeVisible();
+  await page
+    .getByText(t('interests.writes.waitingMessage'))
+    .scrollIntoViewIfNeeded();
   await captureScreen(page, 'interests-received-waiting');
 });
 
@@ -134,7 +152,7 @@ test('unverified', async ({ api, captureScreen, openApp, t }) => {
   );
 
   await expect(
-    page.getByText(t('interests.empty.unverified.title')),
+    page.getByText(t('discover.unverified.candidate.in_review.title')),
   ).toBeVisible();
   await captureScreen(page, 'interests-unverified');
 });

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
-import { failRequests, stallRequests } from '../support/network';
+import {
+  disableNetwork,
+  failRequests,
+  stallRequests,
+} from '../support/network';
 
 const LONG_NAME = 'Sayida Fatima Zahra bint Abdurrahman Ali';
 
@@ -90,6 +94,37 @@ test('long name', async ({ api, captureScreen, openApp, t }) => {
 
   await expect(page.getByText(t('profileDetail.sections.faith'))).toBeVisible();
   await captureScreen(page, 'profile-detail-long-name');
+});
+
+test('accepted interest, then offline', async ({
+  api,
+  captureScreen,
+  openApp,
+  t,
+}) => {
+  const page = await openSeedProfile(api, openApp, 'maryam');
+  await expect(page.getByText(t('interests.actions.openChat'))).toBeVisible();
+  await captureScreen(page, 'profile-detail-accepted');
+
+  await disableNetwork(page);
+
+  await page
+    .getByText(t('offline.note.message'))
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-detail-offline-cached');
+});
+
+test('declined interest', async ({ api, captureScreen, openApp, t }) => {
+  const viewer = await api.createCandidate('male', 'Idris');
+  const member = await api.createCandidate('female', 'Sakina');
+  const { id } = await api.sendInterest(viewer, member);
+  await api.sendRequest('POST', `/interests/${id}/decline`, member);
+
+  const page = await openApp(viewer, `/profiles/${member.profileId}`);
+
+  await expect(page.getByText(t('profileDetail.sections.faith'))).toBeVisible();
+  await captureScreen(page, 'profile-detail-declined');
 });
 
 test('unavailable profile', async ({ api, captureScreen, openApp, t }) => {

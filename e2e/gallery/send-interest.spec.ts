@@ -42,7 +42,7 @@ test('form and confirmation', async ({ captureScreen, t }) => {
 });
 
 test('note over the limit', async ({ captureScreen }) => {
-  await page.getByRole('textbox').fill(NOTE.repeat(5));
+  await page.getByRole('textbox').fill(`${NOTE} `.repeat(5));
 
   await captureScreen(page, 'send-interest-note-too-long');
 });
@@ -52,7 +52,10 @@ test('rejected', async ({ api, captureScreen, t }) => {
 
   await pressDialogButton(page, t('interests.actions.send'));
 
-  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await expect(
+    page.getByText(t('discover.photoPlaceholder.locked')),
+  ).toBeAttached();
+  await page.getByRole('dialog').getByRole('alert').scrollIntoViewIfNeeded();
   await captureScreen(page, 'send-interest-rejected');
 });
 

@@ -38,7 +38,6 @@ export default function FiltersButton() {
       />
       <Sheet
         isOpen={isOpen}
-        isTall
         title={t('discover.filters.title')}
         onClose={() => setIsOpen(false)}
         footer={

@@ -131,7 +131,8 @@ const styles = StyleSheet.create({
     marginHorizontal: THUMB_SIZE / 2 - TRACK_INSET,
   },
   track: {
-    marginHorizontal: TRACK_INSET,
+    marginHorizontal: TRACK_INSET - THUMB_SIZE / 2,
+    paddingHorizontal: THUMB_SIZE / 2,
     borderRadius: radii.pill,
     backgroundColor: colors.primaryTintBorder,
   },

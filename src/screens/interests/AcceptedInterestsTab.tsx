@@ -1,6 +1,6 @@
-import SkeletonRows from '../../components/SkeletonRows';
 import PagedList from '../shared/PagedList';
-import AcceptedInterestRow from './AcceptedInterestRow';
+import ProfileRowCardsSkeleton from '../shared/ProfileRowCardsSkeleton';
+import AcceptedInterestCard from './AcceptedInterestCard';
 import { useInterestList } from './useInterestList';
 
 export default function AcceptedInterestsTab() {
@@ -10,8 +10,8 @@ export default function AcceptedInterestsTab() {
     <PagedList
       query={query}
       emptyState={emptyState}
-      skeleton={<SkeletonRows />}
-      renderItem={({ item }) => <AcceptedInterestRow interest={item} />}
+      skeleton={<ProfileRowCardsSkeleton />}
+      renderItem={({ item }) => <AcceptedInterestCard interest={item} />}
     />
   );
 }

@@ -1,22 +1,19 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import QuotaBar from '../../components/QuotaBar';
 import RichText from '../../components/RichText';
-import { colors, radii, spacing } from '../../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 
-type Props = { hasBackground?: boolean; style?: StyleProp<ViewStyle> };
+type Props = { style?: StyleProp<ViewStyle> };
 
-export default function InterestQuotaRow({
-  hasBackground = false,
-  style,
-}: Props) {
+export default function InterestQuotaRow({ style }: Props) {
   const { dailyInterestLimit, remainingInterestCount } =
     useActor().interestQuota;
   const isLargeText = useIsLargeText();
 
   return (
-    <View style={[styles.row, hasBackground && styles.background, style]}>
+    <View style={[styles.row, style]}>
       <RichText
         i18nKey="interests.sheet.quota"
         values={{
@@ -26,6 +23,7 @@ export default function InterestQuotaRow({
         variant="secondary"
         color="textMuted"
         boldColor="textPrimary"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.text}
       />
       {!isLargeText && (
@@ -43,12 +41,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-  },
-  background: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.backgroundGrouped,
   },
   text: { flex: 1 },
 });

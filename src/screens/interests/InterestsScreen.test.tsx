@@ -3,7 +3,10 @@ import {
   buildInterest,
   createInterestListRoute,
 } from '../../../test-support/factories/interests';
-import { buildMe } from '../../../test-support/factories/members';
+import {
+  buildMe,
+  buildOwnProfile,
+} from '../../../test-support/factories/members';
 import {
   buildErrorResult,
   NETWORK_ERROR_RESULT,
@@ -57,7 +60,7 @@ test('one request provides the counts of every tab', async () => {
   expect(server.listRequests('GET /interests')).toHaveLength(1);
 });
 
-test('prevents screen capture', async () => {
+test('screen capture is prevented', async () => {
   const { services } = await renderInterests({});
 
   await screen.findByText('No interests yet');
@@ -188,6 +191,8 @@ test.each([
   [{ status: 'expired' }, 'Expired'],
   [{ isSentByGuardian: true, sentByGuardianName: 'Imran' }, /Sent by .?Imran/],
   [{ isSentByGuardian: true }, /Sent by a guardian/],
+  [{ sentByUserId: buildMe().user.id }, 'Sent by you'],
+  [{ sentByUserId: 'user-of-the-candidate' }, /Sent by .?Maryam/],
 ])('a sent interest with %j shows %s', async (overrides, expectedText) => {
   await renderInterests({ sent: [buildInterest(overrides)] });
 
@@ -196,25 +201,44 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test.each([
-  ['a candidate', 'Chat', { interestId: 'interest-1' }, {}],
-  [
-    'a guardian without chat access',
-    'ProfileDetail',
-    { profileId: 'profile-yusuf' },
-    GUARDIAN_OPTIONS,
-  ],
-])(
-  'for %s an accepted interest opens %s',
-  async (_, expectedScreen, expectedParams, options) => {
-    const { onNavigate } = await renderInterests(
-      { accepted: [buildInterest({ status: 'accepted' })] },
-      options,
-    );
-    await selectTab(/Accepted/);
+async function renderAcceptedInterest(options) {
+  const result = await renderInterests(
+    { accepted: [buildInterest({ status: 'accepted' })] },
+    options,
+  );
+  await selectTab(/Accepted/);
+  return result;
+}
 
-    await pressButton(/Yusuf/);
+test.each([
+  [/Yusuf, 29/, 'ProfileDetail', { profileId: 'profile-yusuf' }],
+  [/Open chat with .?Yusuf/, 'Chat', { interestId: 'interest-1' }],
+])(
+  'the button %s of an accepted interest opens %s',
+  async (buttonName, expectedScreen, expectedParams) => {
+    const { onNavigate } = await renderAcceptedInterest();
+
+    await pressButton(buttonName);
 
     expect(onNavigate).toHaveBeenCalledWith(expectedScreen, expectedParams);
   },
 );
+
+test('a guardian without chat access has no Open chat button', async () => {
+  await renderAcceptedInterest(GUARDIAN_OPTIONS);
+
+  await screen.findByText('Private chat');
+
+  expect(screen.queryByText('Open chat')).toBeNull();
+});
+
+test('an unverified member requests no interests', async () => {
+  const me = buildMe({
+    profile: buildOwnProfile({ verificationStage: 'in_review' }),
+  });
+  const { server } = await renderInterests({}, { me });
+
+  await screen.findByText('Your verification is in review');
+
+  expect(server.listRequests('GET /interests')).toEqual([]);
+});

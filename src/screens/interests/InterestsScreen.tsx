@@ -5,9 +5,11 @@ import {
 import { useTranslation } from 'react-i18next';
 import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
+import { useActor } from '../../hooks/useActor';
 import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtection';
 import type { InterestsTabParamList } from '../../navigation/types';
 import NotificationBell from '../notifications/NotificationBell';
+import UnverifiedView from '../shared/UnverifiedView';
 import AcceptedInterestsTab from './AcceptedInterestsTab';
 import InterestTabChips from './InterestTabChips';
 import ReceivedInterestsTab from './ReceivedInterestsTab';
@@ -21,6 +23,7 @@ function renderTabChips(props: BottomTabBarProps) {
 
 export default function InterestsScreen() {
   const { t } = useTranslation();
+  const { verificationStage } = useActor().profile;
   useScreenCaptureProtection();
 
   return (
@@ -33,15 +36,19 @@ export default function InterestsScreen() {
         />
       }
     >
-      <Tab.Navigator
-        backBehavior="none"
-        tabBar={renderTabChips}
-        screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
-      >
-        <Tab.Screen name="Received" component={ReceivedInterestsTab} />
-        <Tab.Screen name="Sent" component={SentInterestsTab} />
-        <Tab.Screen name="Accepted" component={AcceptedInterestsTab} />
-      </Tab.Navigator>
+      {verificationStage === 'verified' ? (
+        <Tab.Navigator
+          backBehavior="none"
+          tabBar={renderTabChips}
+          screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+        >
+          <Tab.Screen name="Received" component={ReceivedInterestsTab} />
+          <Tab.Screen name="Sent" component={SentInterestsTab} />
+          <Tab.Screen name="Accepted" component={AcceptedInterestsTab} />
+        </Tab.Navigator>
+      ) : (
+        <UnverifiedView stage={verificationStage} />
+      )}
     </Screen>
   );
 }

@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import type { InterestResponse } from '../../api/schema.generated';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
-import { spacing } from '../../constants/theme';
+import UserText from '../../components/UserText';
+import { colors, radii, spacing } from '../../constants/theme';
 import type { ProfileCard } from '../../utils/profileCards';
 import BlockStatusNote from '../safety/BlockStatusNote';
 import GuardianLabel from '../shared/GuardianLabel';
 import ProfileCardSummary from '../shared/ProfileCardSummary';
 import InterestAnswerButtons from './InterestAnswerButtons';
 import InterestExpiryPill from './InterestExpiryPill';
-import InterestNote from './InterestNote';
 import { useMarkInterestRead } from './useMarkInterestRead';
 
-const PHOTO_ASPECT_RATIO = 4 / 3;
+export const RECEIVED_PHOTO_ASPECT_RATIO = 4 / 3;
 
 type Props = {
   interest: InterestResponse;
@@ -37,7 +37,7 @@ export default function ReceivedInterestCard({
     <Card isPadded={false} style={styles.card}>
       <ProfileCardSummary
         card={card}
-        photoAspectRatio={PHOTO_ASPECT_RATIO}
+        photoAspectRatio={RECEIVED_PHOTO_ASPECT_RATIO}
         cornerButton={
           <IconButton
             icon={Ellipsis}
@@ -54,7 +54,11 @@ export default function ReceivedInterestCard({
       </ProfileCardSummary>
       <View style={styles.body}>
         <BlockStatusNote profileId={card.id} isFullBleed={false} />
-        <InterestNote note={interest.note} background="primaryTint" />
+        {interest.note !== '' && (
+          <View style={styles.note}>
+            <UserText color="textBody">{interest.note}</UserText>
+          </View>
+        )}
         <InterestAnswerButtons
           card={card}
           interestId={interest.id}
@@ -68,4 +72,10 @@ export default function ReceivedInterestCard({
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
   body: { gap: spacing.md, padding: 14, paddingTop: 0 },
+  note: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.card,
+    backgroundColor: colors.primaryTint,
+  },
 });

@@ -3,7 +3,9 @@ import type { ProfileCard } from '../../utils/profileCards';
 import SafetyMenu from '../safety/SafetyMenu';
 import PagedList from '../shared/PagedList';
 import ProfileCardsSkeleton from '../shared/ProfileCardsSkeleton';
-import ReceivedInterestCard from './ReceivedInterestCard';
+import ReceivedInterestCard, {
+  RECEIVED_PHOTO_ASPECT_RATIO,
+} from './ReceivedInterestCard';
 import { useInterestList } from './useInterestList';
 
 // A share of the viewport, because a card with large text can be taller than the screen.
@@ -26,7 +28,11 @@ export default function ReceivedInterestsTab() {
       <PagedList
         query={query}
         emptyState={emptyState}
-        skeleton={<ProfileCardsSkeleton />}
+        skeleton={
+          <ProfileCardsSkeleton
+            photoAspectRatio={RECEIVED_PHOTO_ASPECT_RATIO}
+          />
+        }
         renderItem={({ item, index }) => (
           <ReceivedInterestCard
             interest={item}

@@ -1,3 +1,6 @@
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import MailX from 'lucide-react-native/icons/mail-x';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InterestAction } from '../../api/interestsApi';
@@ -7,6 +10,8 @@ import { useActor } from '../../hooks/useActor';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import { getCardName, type ProfileCard } from '../../utils/profileCards';
 import { useInterestWording } from './useInterestWording';
+
+const dialogIcons = { accept: MailCheck, decline: MailX, withdraw: Undo2 };
 
 type Props = Omit<ComponentProps<typeof Button>, 'label' | 'onPress'> & {
   action: InterestAction;
@@ -47,6 +52,7 @@ export default function ResolveInterestButton({
       />
       <ConfirmDialog
         isOpen={isDialogOpen}
+        icon={dialogIcons[action]}
         title={t(`interests.confirm.${action}.title`)}
         message={t(`interests.confirm.${action}.${role}`, values)}
         confirmLabel={t(`interests.actions.${action}`)}

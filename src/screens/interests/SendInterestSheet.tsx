@@ -105,7 +105,7 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
         }
         onChangeText={setNote}
       />
-      <InterestQuotaRow hasBackground />
+      <InterestQuotaRow />
     </Sheet>
   );
 }

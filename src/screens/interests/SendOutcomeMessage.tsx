@@ -56,7 +56,7 @@ export default function SendOutcomeMessage({ outcome, memberName }: Props) {
           {outcome === 'limit' && `\n${resetMessage}`}
         </AppText>
       </View>
-      {outcome === 'sent' && <InterestQuotaRow hasBackground />}
+      {outcome === 'sent' && <InterestQuotaRow />}
     </>
   );
 }

@@ -1,24 +1,24 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import SkeletonRows from '../../components/SkeletonRows';
 import { spacing } from '../../constants/theme';
 import PagedList from '../shared/PagedList';
-import QueuedInterestRow from './QueuedInterestRow';
-import SentInterestRow from './SentInterestRow';
+import ProfileRowCardsSkeleton from '../shared/ProfileRowCardsSkeleton';
+import QueuedInterestCard from './QueuedInterestCard';
+import SentInterestCard from './SentInterestCard';
 import { useInterestList } from './useInterestList';
 import { useQueuedSends } from './useInterestWrites';
 
 export default function SentInterestsTab() {
   const { query, emptyState } = useInterestList('sent');
-  const queuedRows = useQueuedSends().map(write => (
-    <QueuedInterestRow key={write.id} write={write} />
+  const queuedCards = useQueuedSends().map(write => (
+    <QueuedInterestCard key={write.id} write={write} />
   ));
   const hasItems = Boolean(query.currentData?.pages[0]?.items.length);
 
-  // The empty and offline states of PagedList would hide the queued rows.
-  if (queuedRows.length > 0 && !hasItems) {
+  // The empty and offline states of PagedList would hide the queued cards.
+  if (queuedCards.length > 0 && !hasItems) {
     return (
       <ScrollView contentContainerStyle={styles.content}>
-        {queuedRows}
+        {queuedCards}
       </ScrollView>
     );
   }
@@ -26,9 +26,9 @@ export default function SentInterestsTab() {
     <PagedList
       query={query}
       emptyState={emptyState}
-      skeleton={<SkeletonRows />}
-      ListHeaderComponent={<>{queuedRows}</>}
-      renderItem={({ item }) => <SentInterestRow interest={item} />}
+      skeleton={<ProfileRowCardsSkeleton />}
+      ListHeaderComponent={<>{queuedCards}</>}
+      renderItem={({ item }) => <SentInterestCard interest={item} />}
     />
   );
 }

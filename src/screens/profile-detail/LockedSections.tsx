@@ -1,10 +1,13 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import IconCircle from '../../components/IconCircle';
-import { colors, radii, spacing } from '../../constants/theme';
+import Divider from '../../components/Divider';
+import StatusPill from '../../components/StatusPill';
+import { spacing } from '../../constants/theme';
 import NoticeRow from './NoticeRow';
 
 const SECTION_NAMES = ['about', 'faith', 'career', 'preferences'] as const;
@@ -13,44 +16,41 @@ export default function LockedSections() {
   const { t } = useTranslation();
 
   return (
-    <>
-      <Card>
-        <NoticeRow
-          icon={ShieldCheck}
-          title={t('profileDetail.locked.title')}
-          description={t('profileDetail.locked.description')}
-        />
-      </Card>
+    <Card>
+      <NoticeRow
+        icon={ShieldCheck}
+        title={t('profileDetail.locked.title')}
+        description={t('profileDetail.locked.description')}
+      />
       {SECTION_NAMES.map(sectionName => (
-        <Card
-          key={sectionName}
-          title={t(`profileDetail.sections.${sectionName}`)}
-        >
-          <View
-            accessible
-            role="img"
-            aria-label={t('profileDetail.locked.section')}
-            style={styles.row}
-          >
-            <IconCircle icon={LockKeyhole} tone="neutral" />
-            <View style={styles.bars}>
-              <View style={styles.bar} />
-              <View style={[styles.bar, styles.shortBar]} />
-            </View>
+        <Fragment key={sectionName}>
+          <Divider />
+          <View accessible style={styles.row}>
+            <AppText
+              variant="label"
+              weight="medium"
+              color="textBody"
+              style={styles.title}
+            >
+              {t(`profileDetail.sections.${sectionName}`)}
+            </AppText>
+            <StatusPill
+              icon={LockKeyhole}
+              label={t('profileDetail.locked.section')}
+            />
           </View>
-        </Card>
+        </Fragment>
       ))}
-    </>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  bars: { flex: 1, gap: spacing.sm },
-  bar: {
-    height: 10,
-    borderRadius: radii.pill,
-    backgroundColor: colors.skeleton,
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
   },
-  shortBar: { width: '60%' },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

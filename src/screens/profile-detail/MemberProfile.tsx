@@ -5,6 +5,7 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getCardName } from '../../utils/profileCards';
 import InterestActions from '../interests/InterestActions';
+import { useRelationship } from '../interests/useRelationship';
 import PhotoRequestCard from '../privacy/PhotoRequestCard';
 import BlockStatusNote from '../safety/BlockStatusNote';
 import SafetyMenu from '../safety/SafetyMenu';
@@ -21,10 +22,14 @@ export default function MemberProfile({ profile, query }: Props) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isLargeText = useIsLargeText();
   const { card } = profile;
+  const relationship = useRelationship(card);
+  // The error and its two buttons need the whole footer.
+  const hasFailedWrite =
+    relationship.state === 'queued' && relationship.write.status === 'failed';
 
   const footer = (
     <View style={isLargeText ? styles.stackedFooter : styles.footer}>
-      {card.access === 'full' && (
+      {card.access === 'full' && !hasFailedWrite && (
         <ShortlistButton
           card={card}
           isLabelVisible={isLargeText}

@@ -19,10 +19,10 @@ export default function PendingInterestCard({ interest, memberName }: Props) {
   useMarkInterestRead(isReceived ? interest.id : undefined);
 
   return (
-    <Card isTinted>
+    <Card isTinted={isReceived}>
       <NoticeRow
         icon={isReceived ? Mail : Send}
-        tone="surface"
+        tone={isReceived ? 'surface' : 'primary'}
         title={t(`profileDetail.interest.${titleKey}`, { name: memberName })}
         description={t('interests.sentAgo', {
           time: formatRelativeTime(interest.createdAt),

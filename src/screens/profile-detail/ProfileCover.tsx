@@ -17,6 +17,11 @@ import {
 import ProfilePhoto from '../shared/ProfilePhoto';
 import CoverScrim from './CoverScrim';
 
+/** A tall caption extends the cover instead of hiding this much of the photo. */
+const MIN_PHOTO_HEIGHT = 230;
+/** The distance above the caption's text over which its scrim fades in. */
+const SCRIM_FADE_HEIGHT = 80;
+
 type Props = {
   card: VisibleProfileCard;
   badge?: ReactNode;
@@ -94,18 +99,23 @@ export default function ProfileCover({ card, badge, onPhotoPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cover: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 230 },
+  cover: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingTop: MIN_PHOTO_HEIGHT,
+  },
   statusBarScrim: { width: '100%', opacity: 0.6, transform: [{ scaleY: -1 }] },
   placeholderScrim: { opacity: 0.7 },
-  caption: { gap: spacing.xs, padding: spacing.lg, pointerEvents: 'none' },
-  // The scrim needs this height to fade in above the text.
-  photoCaption: { marginTop: -100, paddingTop: 100 },
+  caption: { gap: 6, padding: spacing.lg, pointerEvents: 'none' },
+  photoCaption: {
+    marginTop: -SCRIM_FADE_HEIGHT,
+    paddingTop: SCRIM_FADE_HEIGHT,
+  },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    gap: spacing.sm,
   },
   locationRow: { justifyContent: 'space-between' },
   location: {

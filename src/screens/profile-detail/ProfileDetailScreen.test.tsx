@@ -107,7 +107,7 @@ test('a locked profile shows its initial and padlocked sections', async () => {
 
   await screen.findByText(/^Y\.?, 29$/);
 
-  expect(screen.getAllByLabelText('Locked')).toHaveLength(4);
+  expect(screen.getAllByText('Locked')).toHaveLength(4);
 });
 
 test.each(['received', 'sent'])(

@@ -6,6 +6,7 @@ import type { ValueTag } from '../../api/schema.generated';
 import AppText from '../../components/AppText';
 import IconCircle from '../../components/IconCircle';
 import { colors, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 type Props = { tags: ValueTag[]; ownerLabel: string; isShared?: boolean };
 
@@ -15,6 +16,7 @@ export default function ValueRows({
   isShared = false,
 }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return tags.map(tag => (
     <View key={tag} accessible role="listitem" style={styles.row}>
@@ -23,7 +25,7 @@ export default function ValueRows({
         tone={isShared ? 'success' : 'neutral'}
         size={22}
       />
-      <View style={styles.labels}>
+      <View style={[styles.labels, isLargeText && styles.wrapping]}>
         <AppText
           weight={isShared ? 'medium' : 'regular'}
           color={isShared ? 'textPrimary' : 'textMuted'}
@@ -34,7 +36,7 @@ export default function ValueRows({
         <AppText
           variant="secondary"
           color={isShared ? 'success' : 'textMuted'}
-          style={styles.label}
+          style={isLargeText ? styles.label : styles.inlineOwner}
         >
           {ownerLabel}
         </AppText>
@@ -55,10 +57,11 @@ const styles = StyleSheet.create({
   labels: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  label: { maxWidth: '100%' },
+  wrapping: { flexWrap: 'wrap' },
+  label: { flexShrink: 1 },
+  inlineOwner: { flexShrink: 0, maxWidth: '45%' },
 });

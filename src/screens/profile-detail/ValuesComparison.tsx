@@ -41,10 +41,8 @@ type Props = { card: FullProfileCard; memberTags: ValueTag[] };
 
 export default function ValuesComparison({ card, memberTags }: Props) {
   const { t } = useTranslation();
-  const { isGuardian, profile } = useActor();
-  const keyPrefix = isGuardian
-    ? 'profileDetail.comparison.guardian'
-    : 'profileDetail.comparison.candidate';
+  const { profile, role } = useActor();
+  const keyPrefix = `profileDetail.comparison.${role}` as const;
   const viewer = { name: profile.displayName };
   const isUnshared = (tag: ValueTag) => !card.sharedValues.includes(tag);
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import ScoreBadge from '../../components/ScoreBadge';
 import VerifiedPill from '../../components/VerifiedPill';
 import { spacing } from '../../constants/theme';
@@ -6,20 +6,23 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { VisibleProfileCard } from '../../utils/profileCards';
 import ProfilePhoto from './ProfilePhoto';
 
-export const CARD_PHOTO_ASPECT_RATIO = 6 / 5;
+const DEFAULT_ASPECT_RATIO = 6 / 5;
+
+/** With large text, a square keeps the enlarged badges off the face and the placeholder's caption. */
+export function useCardPhotoStyle(
+  aspectRatio = DEFAULT_ASPECT_RATIO,
+): ViewStyle {
+  return { width: '100%', aspectRatio: useIsLargeText() ? 1 : aspectRatio };
+}
 
 type Props = { card: VisibleProfileCard; aspectRatio?: number };
 
 /** The photo of a list card with its badges. */
-export default function ProfileCardPhoto({
-  card,
-  aspectRatio = CARD_PHOTO_ASPECT_RATIO,
-}: Props) {
-  // A square keeps the enlarged badges off the face and the placeholder's caption.
-  const frameStyle = { aspectRatio: useIsLargeText() ? 1 : aspectRatio };
+export default function ProfileCardPhoto({ card, aspectRatio }: Props) {
+  const frameStyle = useCardPhotoStyle(aspectRatio);
 
   return (
-    <View style={[styles.frame, frameStyle]}>
+    <View style={frameStyle}>
       <ProfilePhoto card={card} layout="card" />
       <View style={styles.badges}>
         <VerifiedPill isOnPhoto />
@@ -30,7 +33,6 @@ export default function ProfileCardPhoto({
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%' },
   badges: {
     flex: 1,
     alignItems: 'flex-start',

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguage } from '../../hooks/useLanguage';
 import {
   getCardSubtitle,
@@ -32,6 +33,7 @@ export default function ProfileCardSummary({
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <View>
@@ -48,12 +50,13 @@ export default function ProfileCardSummary({
               <AppText variant="section" style={styles.title}>
                 {getCardTitle(card)}
               </AppText>
-              {statusPill}
+              {!isLargeText && statusPill}
             </View>
             <AppText variant="secondary" color="textMuted">
               {getCardSubtitle(card, language)}
             </AppText>
           </View>
+          {isLargeText && statusPill}
           {children}
         </View>
         {card.access !== 'unavailable' && (
@@ -71,10 +74,9 @@ const styles = StyleSheet.create({
   body: { gap: spacing.sm, padding: 14, paddingTop: 10 },
   titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'flex-start',
     columnGap: spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 2 },
+  title: { flex: 1, paddingVertical: 2 },
   cornerButton: { position: 'absolute', top: 7, end: 7 },
 });

@@ -5,12 +5,18 @@ import LoadingView from '../../components/LoadingView';
 import Skeleton from '../../components/Skeleton';
 import { spacing } from '../../constants/theme';
 import PhotoSkeleton from './PhotoSkeleton';
-import { CARD_PHOTO_ASPECT_RATIO } from './ProfileCardPhoto';
+import { useCardPhotoStyle } from './ProfileCardPhoto';
 
-function CardSkeleton() {
-  return (
+type Props = { header?: ReactNode; photoAspectRatio?: number };
+
+export default function ProfileCardsSkeleton({
+  header,
+  photoAspectRatio,
+}: Props) {
+  const photoStyle = useCardPhotoStyle(photoAspectRatio);
+  const card = (
     <Card isPadded={false}>
-      <PhotoSkeleton style={styles.photo}>
+      <PhotoSkeleton style={photoStyle}>
         <View style={styles.badges}>
           <View style={styles.topBadges}>
             <Skeleton width={82} height={26} color="surface" />
@@ -30,17 +36,13 @@ function CardSkeleton() {
       </View>
     </Card>
   );
-}
 
-type Props = { header?: ReactNode };
-
-export default function ProfileCardsSkeleton({ header }: Props) {
   return (
     <View style={styles.container}>
       {header}
       <LoadingView style={styles.cards}>
-        <CardSkeleton />
-        <CardSkeleton />
+        {card}
+        {card}
       </LoadingView>
     </View>
   );
@@ -49,7 +51,6 @@ export default function ProfileCardsSkeleton({ header }: Props) {
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden', paddingHorizontal: spacing.lg },
   cards: { gap: 14 },
-  photo: { width: '100%', aspectRatio: CARD_PHOTO_ASPECT_RATIO },
   badges: {
     position: 'absolute',
     inset: spacing.md,

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ListRenderItem } from '@shopify/flash-list';
-import Clock from 'lucide-react-native/icons/clock';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,15 +10,14 @@ import {
 import type { ShortlistEntryResponse } from '../../api/schema.generated';
 import emptyIllustration from '../../assets/images/illustrations/empty-shortlist.webp';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
-import { spacing } from '../../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 import { useActor } from '../../hooks/useActor';
 import { useIsWriteDelayed } from '../../hooks/useIsWriteDelayed';
 import type { VisibleProfileCard } from '../../utils/profileCards';
 import SendInterestSheet from '../interests/SendInterestSheet';
 import PagedList from '../shared/PagedList';
+import ProfileRowCardsSkeleton from '../shared/ProfileRowCardsSkeleton';
 import ShortlistCard from './ShortlistCard';
-import ShortlistSkeleton from './ShortlistSkeleton';
 import { useShortlistWrites } from './useShortlistWrites';
 
 type SheetState = { card: VisibleProfileCard; isOpen: boolean };
@@ -50,21 +48,16 @@ export default function ShortlistEntries() {
   );
 
   const header = (
-    <>
-      {isWaiting && (
-        <Banner
-          tone="neutral"
-          icon={Clock}
-          message={t('shortlist.waitingChanges', {
-            count: waitingWrites.length,
-          })}
-          style={styles.banner}
-        />
-      )}
-      <AppText variant="secondary" color="textMuted" style={styles.note}>
-        {t(`shortlist.privacyNote.${role}`, values)}
-      </AppText>
-    </>
+    <AppText
+      variant="secondary"
+      color={isWaiting ? 'warning' : 'textMuted'}
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      style={styles.note}
+    >
+      {isWaiting
+        ? t('shortlist.waitingChanges', { count: waitingWrites.length })
+        : t(`shortlist.privacyNote.${role}`, values)}
+    </AppText>
   );
 
   return (
@@ -72,7 +65,7 @@ export default function ShortlistEntries() {
       <PagedList
         query={query}
         renderItem={renderEntry}
-        skeleton={<ShortlistSkeleton />}
+        skeleton={<ProfileRowCardsSkeleton header={header} />}
         ListHeaderComponent={header}
         emptyState={{
           illustration: emptyIllustration,
@@ -95,6 +88,5 @@ export default function ShortlistEntries() {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.sm },
   note: { paddingBottom: spacing.md },
 });

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Divider from '../../components/Divider';
+import Touchable from '../../components/Touchable';
+import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useLanguage } from '../../hooks/useLanguage';
+import {
+  getCardSubtitle,
+  getCardTitle,
+  type ProfileCard,
+} from '../../utils/profileCards';
+import ProfileAvatar from './ProfileAvatar';
+
+export const ROW_PHOTO_SIZE = 76;
+
+type Props = PropsWithChildren<{
+  card: ProfileCard;
+  pills: ReactNode;
+  cornerButton?: ReactNode;
+}>;
+
+/**
+ * The card of Shortlist, Sent and Accepted: a row that opens the profile, above the footer `children`.
+ * With large text it omits the subtitle, so that a whole card fits on a small screen.
+ */
+export default function ProfileRowCard({
+  card,
+  pills,
+  cornerButton,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const pillRow = pills && <View style={styles.pills}>{pills}</View>;
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <Touchable
+        accessibilityHint={t('discover.card.openHint')}
+        disabled={card.access === 'unavailable'}
+        onPress={() =>
+          navigation.navigate('ProfileDetail', { profileId: card.id })
+        }
+        style={styles.summary}
+      >
+        <View style={styles.row}>
+          <ProfileAvatar
+            card={card}
+            size={isLargeText ? undefined : ROW_PHOTO_SIZE}
+            shape="square"
+          />
+          <View style={styles.text}>
+            <AppText variant="section" style={styles.title}>
+              {getCardTitle(card)}
+            </AppText>
+            {!isLargeText && (
+              <>
+                <AppText
+                  variant="secondary"
+                  color="textMuted"
+                  numberOfLines={1}
+                >
+                  {getCardSubtitle(card, language)}
+                </AppText>
+                {pillRow}
+              </>
+            )}
+          </View>
+        </View>
+        {isLargeText && pillRow}
+      </Touchable>
+      <View style={styles.cornerButton}>{cornerButton}</View>
+      <Divider />
+      <View style={styles.footer}>{children}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.md },
+  summary: { padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  // The padding clears the corner button.
+  title: { paddingEnd: spacing.xl },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  cornerButton: { position: 'absolute', top: 2, end: 0 },
+  footer: { paddingHorizontal: spacing.md, paddingVertical: 10 },
+});
