@@ -33,7 +33,7 @@ function renderInterests(lists, { routes, ...options } = {}) {
 }
 
 /** An open dialog's button follows the button of the same name that opened it. */
-async function pressButton(name) {
+async function pressLastButton(name) {
   await userEvent.press(
     (await screen.findAllByRole('button', { name })).at(-1),
   );
@@ -48,7 +48,7 @@ async function acceptInterest(response, options) {
     { received: [buildInterest()] },
     { routes: { [ACCEPT_ROUTE]: response }, ...options },
   );
-  await pressButton('Accept');
+  await pressLastButton('Accept');
   return result;
 }
 
@@ -120,7 +120,7 @@ describe.each(['interest_not_pending', 'not_found'])(
         'It has ended.',
       );
       server.routes['GET /interests'] = createInterestListRoute({});
-      await pressButton('Accept');
+      await pressLastButton('Accept');
       await screen.findByText('No interests yet');
       return store;
     }
@@ -144,7 +144,7 @@ test('Retry sends a rejected acceptance again', async () => {
   await screen.findByRole('alert');
   server.routes[ACCEPT_ROUTE] = buildInterest({ status: 'accepted' });
 
-  await pressButton('Retry');
+  await pressLastButton('Retry');
 
   expect(await screen.findByText(/The chat is now open/)).toBeOnTheScreen();
 });
@@ -152,12 +152,12 @@ test('Retry sends a rejected acceptance again', async () => {
 test('Discard restores the buttons after a rejection', async () => {
   await acceptInterest(ERROR_RESULT);
 
-  await pressButton('Discard');
+  await pressLastButton('Discard');
 
   expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
 });
 
-test('the acceptance of a guardian is not sent before its confirmation', async () => {
+test('an acceptance by a guardian is not sent before its confirmation', async () => {
   const { server } = await acceptInterest(buildInterest(), GUARDIAN_OPTIONS);
 
   await screen.findByText(/accepting for .?Maryam/);
@@ -165,7 +165,7 @@ test('the acceptance of a guardian is not sent before its confirmation', async (
   expect(server.listRequests(ACCEPT_ROUTE)).toEqual([]);
 });
 
-test('a confirmed withdrawal of a guardian carries actingProfileId', async () => {
+test('a confirmed withdrawal by a guardian carries actingProfileId', async () => {
   const route = 'POST /interests/interest-1/withdraw';
   const { server } = await renderInterests(
     { sent: [buildInterest({ direction: 'sent' })] },
@@ -176,8 +176,8 @@ test('a confirmed withdrawal of a guardian carries actingProfileId', async () =>
   );
   await selectTab(/Sent/);
 
-  await pressButton('Withdraw');
-  await pressButton('Withdraw');
+  await pressLastButton('Withdraw');
+  await pressLastButton('Withdraw');
 
   await waitFor(() =>
     expect(server.listRequests(route)).toMatchObject([
@@ -218,7 +218,7 @@ test.each([
   async (buttonName, expectedScreen, expectedParams) => {
     const { onNavigate } = await renderAcceptedInterest();
 
-    await pressButton(buttonName);
+    await pressLastButton(buttonName);
 
     expect(onNavigate).toHaveBeenCalledWith(expectedScreen, expectedParams);
   },

@@ -102,7 +102,7 @@ test('the viewer closes when photo access is revoked', async () => {
   expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
 });
 
-test('a locked profile shows its initial and padlocked sections', async () => {
+test('every section of a locked profile is marked as locked', async () => {
   await renderProfile({ card: buildLockedCard(), details: null });
 
   await screen.findByText(/^Y\.?, 29$/);

@@ -60,7 +60,7 @@ test('a locked profile can be removed', async () => {
   expect(server.listRequests(REMOVE_ROUTE)).toHaveLength(1);
 });
 
-test('the removal of a guardian names the candidate', async () => {
+test('a removal by a guardian carries actingProfileId', async () => {
   const actorQuery = { actingProfileId: 'profile-maryam' };
   const { server } = await renderShortlist({}, { actorQuery });
 
