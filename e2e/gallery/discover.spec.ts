@@ -76,7 +76,7 @@ test('cached suggestions while offline', async ({
 
   await disableNetwork(page);
 
-  await expect(page.getByText(t('offline.note.message'))).toBeVisible();
+  await expect(page.getByText(t('offline.note.title'))).toBeVisible();
   await captureScreen(page, 'discover-offline-cached');
 });
 

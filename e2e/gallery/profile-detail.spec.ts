@@ -108,10 +108,7 @@ test('accepted interest, then offline', async ({
 
   await disableNetwork(page);
 
-  await page
-    .getByText(t('offline.note.message'))
-    .last()
-    .scrollIntoViewIfNeeded();
+  await page.getByText(t('offline.note.title')).last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'profile-detail-offline-cached');
 });
 
