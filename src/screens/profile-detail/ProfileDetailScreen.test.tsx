@@ -105,7 +105,7 @@ test('the viewer closes when photo access is revoked', async () => {
 test('every section of a locked profile is marked as locked', async () => {
   await renderProfile({ card: buildLockedCard(), details: null });
 
-  await screen.findByText(/^Y\.?, 29$/);
+  await screen.findByText('Y, 29');
 
   expect(screen.getAllByText('Locked')).toHaveLength(4);
 });
