@@ -29,6 +29,6 @@ export default function SharedValuesRow({ tags }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { overflow: 'hidden' },
+  line: { alignSelf: 'stretch', overflow: 'hidden' },
   invisible: { opacity: 0 },
 });

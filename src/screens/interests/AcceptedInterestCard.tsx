@@ -41,6 +41,7 @@ export default function AcceptedInterestCard({ interest }: Props) {
             icon={MessageCircle}
             variant={card.access === 'unavailable' ? 'neutral' : 'outline'}
             size="compact"
+            isPinned
             onPress={() =>
               navigation.navigate('Chat', { interestId: interest.id })
             }

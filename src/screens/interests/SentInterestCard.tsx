@@ -58,6 +58,7 @@ export default function SentInterestCard({ interest }: Props) {
               key={interest.id}
               action="withdraw"
               variant="text"
+              isPinned
               card={card}
               interestId={interest.id}
             />

@@ -18,7 +18,7 @@ import ProfilePhoto from '../shared/ProfilePhoto';
 import CoverScrim from './CoverScrim';
 
 /** A tall caption extends the cover instead of hiding this much of the photo. */
-const MIN_PHOTO_HEIGHT = 230;
+const MIN_PHOTO_HEIGHT = 210;
 /** The distance above the caption's text over which its scrim fades in. */
 const SCRIM_FADE_HEIGHT = 80;
 
@@ -39,7 +39,7 @@ export default function ProfileCover({ card, badge, onPhotoPress }: Props) {
   );
 
   return (
-    <View style={styles.cover}>
+    <View style={[styles.cover, { paddingTop: insets.top + MIN_PHOTO_HEIGHT }]}>
       {hasPhoto ? (
         <Touchable
           aria-label={t('profileDetail.openPhoto')}
@@ -47,9 +47,14 @@ export default function ProfileCover({ card, badge, onPhotoPress }: Props) {
           style={StyleSheet.absoluteFill}
         >
           {photo}
-          <CoverScrim
-            style={[styles.statusBarScrim, { height: 2 * insets.top }]}
-          />
+          {insets.top > 0 && (
+            <CoverScrim
+              style={[
+                styles.statusBarScrim,
+                { height: insets.top + SCRIM_FADE_HEIGHT / 2 },
+              ]}
+            />
+          )}
         </Touchable>
       ) : (
         photo
@@ -99,12 +104,8 @@ export default function ProfileCover({ card, badge, onPhotoPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cover: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    paddingTop: MIN_PHOTO_HEIGHT,
-  },
-  statusBarScrim: { width: '100%', opacity: 0.6, transform: [{ scaleY: -1 }] },
+  cover: { flexGrow: 1, justifyContent: 'flex-end' },
+  statusBarScrim: { width: '100%', opacity: 0.55, transform: [{ scaleY: -1 }] },
   placeholderScrim: { opacity: 0.7 },
   caption: { gap: 6, padding: spacing.lg, pointerEvents: 'none' },
   photoCaption: {

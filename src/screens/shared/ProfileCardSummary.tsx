@@ -14,6 +14,9 @@ import {
 } from '../../utils/profileCards';
 import ProfileCardPhoto from './ProfileCardPhoto';
 
+/** A longer title needs the whole line, so the status pill follows the subtitle. */
+const MAX_INLINE_TITLE_LENGTH = 16;
+
 type Props = PropsWithChildren<{
   card: ProfileCard;
   photoAspectRatio?: number;
@@ -33,7 +36,9 @@ export default function ProfileCardSummary({
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
+  const title = getCardTitle(card);
+  const isPillInline =
+    !useIsLargeText() && title.length <= MAX_INLINE_TITLE_LENGTH;
 
   return (
     <View>
@@ -45,18 +50,18 @@ export default function ProfileCardSummary({
         style={styles.content}
       >
         <View style={styles.body}>
-          <View>
+          <View style={styles.heading}>
             <View style={styles.titleRow}>
               <AppText variant="section" style={styles.title}>
-                {getCardTitle(card)}
+                {title}
               </AppText>
-              {!isLargeText && statusPill}
+              {isPillInline && statusPill}
             </View>
             <AppText variant="secondary" color="textMuted">
               {getCardSubtitle(card, language)}
             </AppText>
           </View>
-          {isLargeText && statusPill}
+          {!isPillInline && statusPill}
           {children}
         </View>
         {card.access !== 'unavailable' && (
@@ -71,12 +76,19 @@ export default function ProfileCardSummary({
 const styles = StyleSheet.create({
   // The photo is drawn first, but a screen reader must read the name before the photo's badges.
   content: { flexDirection: 'column-reverse' },
-  body: { gap: spacing.sm, padding: 14, paddingTop: 10 },
+  body: {
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    padding: 14,
+    paddingTop: 10,
+  },
+  heading: { alignSelf: 'stretch' },
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
     columnGap: spacing.sm,
   },
-  title: { flex: 1, paddingVertical: 2 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 2 },
   cornerButton: { position: 'absolute', top: 7, end: 7 },
 });

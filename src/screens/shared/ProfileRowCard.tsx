@@ -38,7 +38,11 @@ export default function ProfileRowCard({
   const language = useLanguage();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const pillRow = pills && <View style={styles.pills}>{pills}</View>;
+  const title = (
+    <AppText variant="section" style={styles.title}>
+      {getCardTitle(card)}
+    </AppText>
+  );
 
   return (
     <Card isPadded={false} style={styles.card}>
@@ -50,6 +54,7 @@ export default function ProfileRowCard({
         }
         style={styles.summary}
       >
+        {isLargeText && title}
         <View style={styles.row}>
           <ProfileAvatar
             card={card}
@@ -57,11 +62,9 @@ export default function ProfileRowCard({
             shape="square"
           />
           <View style={styles.text}>
-            <AppText variant="section" style={styles.title}>
-              {getCardTitle(card)}
-            </AppText>
             {!isLargeText && (
               <>
+                {title}
                 <AppText
                   variant="secondary"
                   color="textMuted"
@@ -69,12 +72,11 @@ export default function ProfileRowCard({
                 >
                   {getCardSubtitle(card, language)}
                 </AppText>
-                {pillRow}
               </>
             )}
+            {pills && <View style={styles.pills}>{pills}</View>}
           </View>
         </View>
-        {isLargeText && pillRow}
       </Touchable>
       <View style={styles.cornerButton}>{cornerButton}</View>
       <Divider />
@@ -91,6 +93,6 @@ const styles = StyleSheet.create({
   // The padding clears the corner button.
   title: { paddingEnd: spacing.xl },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
-  cornerButton: { position: 'absolute', top: 2, end: 0 },
+  cornerButton: { position: 'absolute', top: 2, end: spacing.xs },
   footer: { paddingHorizontal: spacing.md, paddingVertical: 10 },
 });

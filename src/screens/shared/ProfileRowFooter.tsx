@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: MIN_TOUCH_TARGET_SIZE,

@@ -46,6 +46,7 @@ export default function ShortlistCard({ entry, onSendInterest }: Props) {
             icon={Send}
             variant="outline"
             size="compact"
+            isPinned
             onPress={onSendInterest}
           />
         ) : (
