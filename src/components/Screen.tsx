@@ -59,9 +59,11 @@ export default function Screen({
   refreshControl,
   children,
 }: Props) {
-  // With large text, a fixed footer would cover most of a small screen.
+  const isLargeText = useIsLargeText();
+  // With large text, a fixed footer would cover most of a small screen. Without a footer, the
+  // bottom inset scrolls, so that the content passes under the home bar.
   const isFooterScrollable =
-    useIsLargeText() && isScrollable && !isFooterPinned;
+    isScrollable && (!footer || (isLargeText && !isFooterPinned));
   const defaultScrollRef = useRef<ScrollView>(null);
   const scrollViewRef = scrollRef ?? defaultScrollRef;
   // An error that is added to a scrolled footer would push its button off screen.
@@ -93,10 +95,12 @@ export default function Screen({
     <View style={[styles.fill, { backgroundColor: colors[background] }]}>
       <ScreenStatusBar contentColor={statusBarStyle} />
       {backdrop && <View style={styles.backdrop}>{backdrop}</View>}
-      {/* Edge-to-edge Android does not resize the window, so both platforms pad. The keyboard covers the bottom inset. */}
+      {/* Edge-to-edge Android does not resize the window, so both platforms pad. The keyboard covers a fixed bottom inset. */}
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={topBarHeight - paddingBottom}
+        keyboardVerticalOffset={
+          topBarHeight - (isFooterScrollable ? 0 : paddingBottom)
+        }
         style={[styles.fill, { paddingTop }]}
       >
         {header}
