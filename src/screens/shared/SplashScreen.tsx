@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StatusBar, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -10,11 +11,12 @@ import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
 
 /** The native launch screens center a mark of the same size. */
 const MARK_SIZE = 100;
-/** A fast start ends within this delay, and so shows no flash of text. */
-const CAPTION_DELAY_MS = 500;
+/** A fast start ends before this time. It is absolute, because each startup phase remounts the screen. */
+const CAPTION_TIME = Date.now() + 500;
 
 export default function SplashScreen() {
   const { t } = useTranslation();
+  const [captionDelayMs] = useState(() => CAPTION_TIME - Date.now());
 
   return (
     <LoadingView style={styles.screen}>
@@ -23,7 +25,7 @@ export default function SplashScreen() {
       <LogoMark size={MARK_SIZE} variant="onPrimary" />
       <Animated.View
         aria-hidden
-        entering={FadeIn.delay(CAPTION_DELAY_MS)}
+        entering={captionDelayMs > 0 ? FadeIn.delay(captionDelayMs) : undefined}
         style={styles.caption}
       >
         <Wordmark fontSize={38} color="onPrimary" />
