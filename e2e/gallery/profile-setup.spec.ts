@@ -25,6 +25,10 @@ test('setup steps', async ({ api, captureScreen, openApp, t }) => {
 
   for (const [step, fillStep] of Object.entries(steps)) {
     await fillStep(page, t);
+    await page
+      .getByRole('heading')
+      .first()
+      .evaluate(heading => heading.scrollIntoView({ block: 'end' }));
     await captureScreen(page, `setup-${step}`);
     await pressButton(page, t('common.continue'));
   }

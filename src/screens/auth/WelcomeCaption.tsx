@@ -16,8 +16,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLanguage } from '../../hooks/useLanguage';
 
-/** On a narrower screen the headline shrinks, so that its lines do not wrap. */
-const FULL_SIZE_SCREEN_WIDTH = 390;
+/** On a smaller screen the headline shrinks, so that it neither wraps nor displaces the illustration. */
+const FULL_SIZE_SCREEN = { width: 390, height: 760 };
 
 type Props = {
   pageName: 'verified' | 'privacy' | 'family';
@@ -27,9 +27,13 @@ type Props = {
 export default function WelcomeCaption({ pageName, isVisible }: Props) {
   const { t } = useTranslation();
   const { lineHeightScale } = typefaces[useLanguage()];
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isShortScreen = useIsShortScreen();
-  const scale = Math.min(width / FULL_SIZE_SCREEN_WIDTH, 1);
+  const scale = Math.min(
+    width / FULL_SIZE_SCREEN.width,
+    height / FULL_SIZE_SCREEN.height,
+    1,
+  );
   const { fontSize, lineHeight } = textVariants.display;
   const message = t(`auth.welcome.${pageName}.message`);
   const fadeStyle = useAnimatedStyle(
@@ -74,5 +78,5 @@ export default function WelcomeCaption({ pageName, isVisible }: Props) {
 
 const styles = StyleSheet.create({
   // Captions in a row overlap, so the row has the height of the tallest on every page.
-  caption: { gap: spacing.md, width: '100%', marginEnd: '-100%' },
+  caption: { gap: spacing.sm, width: '100%', marginEnd: '-100%' },
 });

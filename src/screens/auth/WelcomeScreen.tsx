@@ -18,6 +18,7 @@ import {
 } from '../../constants/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useIsRtl } from '../../hooks/useIsRtl';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { ScreenProps } from '../../navigation/types';
 import LanguagePill from '../shared/LanguagePill';
 import BrandHeader from './BrandHeader';
@@ -35,6 +36,7 @@ const SWIPE_DISTANCE = 30;
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const isRtl = useIsRtl();
+  const isShortScreen = useIsShortScreen();
   const scrollRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
   const isLastPage = pageIndex === PAGES.length - 1;
@@ -81,7 +83,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       backdrop={<LatticeBackground />}
       gutter="wide"
       statusBarStyle="light"
-      contentStyle={styles.content}
+      contentStyle={isShortScreen && styles.compactContent}
       header={<BrandHeader isOnPrimary trailing={<LanguagePill />} />}
       hasFooterBorder={false}
       isFooterPinned
@@ -136,9 +138,9 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 0 },
-  page: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
-  illustration: { flexGrow: 1, minHeight: 100, maxHeight: 430 },
+  compactContent: { paddingBottom: 0 },
+  page: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  illustration: { flexGrow: 1, minHeight: 120, maxHeight: 430 },
   captions: { flexDirection: 'row' },
   controls: { flexDirection: 'row', alignItems: 'center' },
   leadingControl: { flex: 1, alignItems: 'flex-start' },

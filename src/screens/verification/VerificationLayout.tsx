@@ -18,11 +18,11 @@ import OnboardingHeader from '../profile-setup/OnboardingHeader';
 
 /** The stages that ask for photos use less height, which keeps both rows in view. */
 const illustrationsByStage = {
-  not_started: { source: introImage, maxHeight: 230 },
-  resubmission_required: { source: introImage, maxHeight: 190 },
-  rejected: { source: rejectedImage, maxHeight: 160 },
-  in_review: { source: pendingImage, maxHeight: 290 },
-  verified: { source: approvedImage, maxHeight: 290 },
+  not_started: { source: introImage, maxHeight: 208 },
+  resubmission_required: { source: introImage, maxHeight: 186 },
+  rejected: { source: rejectedImage, maxHeight: 140 },
+  in_review: { source: pendingImage, maxHeight: 274 },
+  verified: { source: approvedImage, maxHeight: 274 },
 };
 
 type Props = PropsWithChildren<{

@@ -10,8 +10,8 @@ export default function VerificationSkeleton() {
     <View style={styles.container}>
       <View style={styles.heading}>
         <Arch
-          width={170}
-          height={210}
+          width={152}
+          height={188}
           fill={colors.skeleton}
           style={styles.arch}
         />
