@@ -38,9 +38,6 @@ async function resendCode() {
   await pressButton('Send a new code');
 }
 
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
-
 test('shows the destination in a left-to-right isolate', async () => {
   await renderCode();
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
-import { AppState, View } from 'react-native';
+import { View } from 'react-native';
+import { setAppState } from '../../../test-support/appState';
 import { buildLocalImage } from '../../../test-support/factories/localImages';
 import {
   buildMe,
@@ -57,25 +58,11 @@ function listDeletedFileNames(services) {
   );
 }
 
-function changeAppState(state) {
-  AppState.currentState = state;
-  return act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener(state),
-    ),
-  );
-}
-
 async function denyCamera({ permissions }) {
   permissions.checkPermission.mockResolvedValue('denied');
   permissions.requestPermission.mockResolvedValue('denied');
   await pressButtons('Photograph my ID');
 }
-
-beforeEach(() => {
-  AppState.currentState = 'active';
-  AppState.addEventListener.mockClear();
-});
 
 test('deletes both local files after the upload', async () => {
   const { services } = await renderVerification();
@@ -122,7 +109,7 @@ test.each([
   await renderVerification();
   await pressButtons('Photograph my ID');
 
-  await changeAppState(state);
+  await setAppState(state);
 
   expect(screen.getByTestId('camera')).toHaveProp('isActive', isActive);
 });
@@ -153,10 +140,10 @@ test('offers the system settings when camera access is denied', async () => {
 test('opens the camera after access is granted in the system settings', async () => {
   const { services } = await renderVerification();
   await denyCamera(services);
-  await changeAppState('background');
+  await setAppState('background');
   services.permissions.checkPermission.mockResolvedValue('granted');
 
-  await changeAppState('active');
+  await setAppState('active');
 
   expect(await screen.findByTestId('camera')).toBeOnTheScreen();
 });
