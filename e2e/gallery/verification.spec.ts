@@ -1,3 +1,4 @@
+import { API_URL } from '../support/addresses';
 import { getButton, pressButton } from '../support/buttons';
 import { stubCameraStreams } from '../support/camera';
 import { expect, test } from '../support/fixtures';
@@ -63,6 +64,22 @@ for (const [login, stage] of [
 
     await expect(getStageMessage(page, t, stage)).toBeVisible();
     await captureScreen(page, `verification-${stage.replace('_', '-')}`);
+  });
+}
+
+for (const [name, rejectReason] of [
+  ['photo-rejected', 'photo_guidelines'],
+  ['expired', null],
+]) {
+  test(`outcome ${name}`, async ({ api, captureScreen, openApp, t }) => {
+    const page = await openApp(await createApplicant(api), '/', newPage =>
+      newPage.route(`${API_URL}/verification`, route =>
+        route.fulfill({ json: { stage: 'rejected', rejectReason } }),
+      ),
+    );
+
+    await expect(getStageMessage(page, t, 'rejected')).toBeVisible();
+    await captureScreen(page, `verification-${name}`);
   });
 }
 

@@ -74,7 +74,7 @@ export default function ConsentScreen({
     >
       <View ref={contentRef} collapsable={false} style={styles.form}>
         {!isShortScreen && (
-          <Illustration source={roleImages[role]} maxHeight={200} />
+          <Illustration source={roleImages[role]} maxHeight={176} />
         )}
         <View style={styles.heading}>
           <TwoColorHeading i18nKey="auth.consent.title" isCentered />
