@@ -39,7 +39,9 @@ export default function DeletionConfirmationStep({ onBack, onCancel }: Props) {
       header={<DeletionHeader stepNumber={2} onBack={goBack} />}
     >
       <View style={styles.question}>
-        {!isShortScreen && <Illustration source={closedIllustration} />}
+        {!isShortScreen && (
+          <Illustration source={closedIllustration} maxHeight={232} />
+        )}
         <View style={styles.group}>
           <TwoColorHeading i18nKey="account.deletion.confirmTitle" isCentered />
           <AppText language="en" variant="label" isCentered>

@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    aspectRatio: 5 / 6,
+    aspectRatio: 1,
     padding: spacing.xs,
     backgroundColor: colors.surfaceMuted,
   },

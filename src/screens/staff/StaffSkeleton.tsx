@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   line: { marginStart: spacing.lg, marginTop: spacing.xs, marginBottom: 20 },
   idImage: { aspectRatio: 10 / 7 },
   portraits: { flexDirection: 'row', gap: spacing.sm },
-  portrait: { flex: 1, aspectRatio: 3 / 4 },
+  portrait: { flex: 1, aspectRatio: 7 / 8 },
 });
