@@ -7,7 +7,7 @@ import LatticeBackground from '../../components/LatticeBackground';
 import LoadingView from '../../components/LoadingView';
 import LogoMark from '../../components/LogoMark';
 import Wordmark from '../../components/Wordmark';
-import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
+import { colors, COMPACT_MAX_FONT_SCALE } from '../../constants/theme';
 
 /** The native launch screens center a mark of the same size. */
 const MARK_SIZE = 100;
