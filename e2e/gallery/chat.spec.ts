@@ -1,3 +1,4 @@
+import { getButton } from '../support/buttons';
 import {
   createChat,
   createMessages,
@@ -159,19 +160,21 @@ test('long thread', async ({ api, captureScreen, openApp, t }) => {
       22,
     ),
     `https://example.com/${'directions'.repeat(9)}`,
-    '🌙',
+    'Ameen',
   ]);
   const page = await openApp(maryam, chatPath);
-  await getBubble(page, '🌙').hover();
-  await disableNetwork(page);
-  await expect(page.getByText(t('offline.note.title')).last()).toBeVisible();
-  await expect(getBubble(page, '🌙')).toBeInViewport({ ratio: 1 });
-  await captureScreen(page, 'chat-cached');
-
+  const lastBubble = getBubble(page, 'Ameen');
+  const scrollButton = getButton(page, t('chat.history.scrollToLatest'));
+  await lastBubble.hover();
   await page.mouse.wheel(0, -10_000);
-
-  await expect(
-    page.getByRole('button', { name: t('chat.history.scrollToLatest') }),
-  ).toBeVisible();
+  await expect(scrollButton).toBeVisible();
   await captureScreen(page, 'chat-scrolled');
+
+  await scrollButton.click();
+  await expect(lastBubble).toBeInViewport({ ratio: 1 });
+  await disableNetwork(page);
+
+  await expect(page.getByText(t('offline.note.title')).last()).toBeVisible();
+  await expect(lastBubble).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'chat-cached');
 });

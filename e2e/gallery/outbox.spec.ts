@@ -29,7 +29,7 @@ test('unsent items', async ({ api, captureScreen, openApp, t }) => {
     name: t('offline.outbox.discard'),
   });
   await expect(discardButtons).toHaveCount(2);
-  // The error toast covers the header until it expires.
+  // The error toast covers the first item until it expires.
   await expect(page.getByRole('status')).toBeHidden();
   await discardButtons.first().scrollIntoViewIfNeeded();
   await captureScreen(page, 'outbox-failed');

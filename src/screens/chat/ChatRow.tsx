@@ -67,7 +67,7 @@ export default memo(function ChatRow({ chat, ...viewer }: Props) {
           <UserText
             variant="section"
             weight={isUnread ? 'bold' : 'semiBold'}
-            numberOfLines={1}
+            numberOfLines={isLargeText ? 2 : 1}
             style={styles.text}
           >
             {name}
