@@ -50,6 +50,7 @@ export default memo(function ChatRow({ chat, ...viewer }: Props) {
       weight={isUnread ? 'semiBold' : 'regular'}
       color={isUnread ? 'primary' : 'textMuted'}
       maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      style={styles.time}
     >
       {time}
     </AppText>
@@ -127,6 +128,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  time: { flexShrink: 0 },
   prefix: { flexShrink: 0, maxWidth: '50%' },
   text: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { act } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { setAppState } from '../../../test-support/appState';
 import { receiveMessage, renderChat } from '../../../test-support/renderChat';
 
 const EXPECTED_RECEIPT = { interestId: 'interest-1', sequenceNumber: 2 };
@@ -8,17 +8,6 @@ const EXPECTED_RECEIPT = { interestId: 'interest-1', sequenceNumber: 2 };
 function stallRequest() {
   return new Promise(() => {});
 }
-
-function setAppState(appState) {
-  AppState.currentState = appState;
-  return act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener(appState),
-    ),
-  );
-}
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 test('a message in the focused thread is marked as read', async () => {
   const { server } = await renderChat();
