@@ -61,7 +61,7 @@ MIN_TAG_COUNT: ColumnElement[int] = func.greatest(
 SCORE = calculate_percentage(SHARED_TAG_COUNT, MIN_TAG_COUNT).label("score")
 # Equivalent to SCORE == 100, and faster: one set of tags contains the other.
 HAS_TOP_SCORE = and_(SHARED_MASK.in_([Profile.value_mask, VIEWER_MASK]), SHARED_MASK != 0)
-# HAS_TOP_SCORE implies it, and ix_profiles_discover_by_signature can search for it.
+# Implied by HAS_TOP_SCORE. Unlike that condition, it can use an index.
 HAS_TOP_SIGNATURE = Profile.value_signature == any_(TOP_SIGNATURES)
 
 # Always true. ix_profiles_discover_by_filter needs a condition on each of its leading columns.

@@ -7,7 +7,7 @@ from baytain.clock import get_current_time
 from baytain.database import db, roll_back_transaction
 from baytain.errors.chat import ChatAwaitingAcceptanceError
 from baytain.errors.common import ApiError
-from baytain.models.chat import Conversation, Message
+from baytain.models.chat import Conversation, Message, MessageKind
 from baytain.models.profiles import Profile
 from baytain.operations.notifications import send_message_push
 from baytain.policies.actors import Actor, SocketActor
@@ -30,17 +30,23 @@ APPEND_MESSAGE_STATEMENT = text("""
         WHERE interest_id = :interest_id AND :profile_id IN (profile_a_id, profile_b_id)
         RETURNING *
     ), message AS (
-        INSERT INTO messages (
-            id, kind, sender_user_id, client_id, body,
-            conversation_id, sequence_number, sent_at
-        )
+        INSERT INTO messages
+            (id, kind, sender_user_id, client_id, body, conversation_id, sequence_number, sent_at)
         SELECT gen_random_uuid(), 'text', :user_id, :client_id, :body,
-            id, last_sequence_number, last_activity_at
+            conversation.id, last_sequence_number, last_activity_at
         FROM conversation
-        RETURNING *
+        RETURNING id, conversation_id, sequence_number, sent_at
     )
     SELECT message.*, profile_a_id, profile_b_id, closed FROM message, conversation
-""")
+""").columns(
+    Message.id,
+    Message.conversation_id,
+    Message.sequence_number,
+    Message.sent_at,
+    Conversation.profile_a_id,
+    Conversation.profile_b_id,
+    Conversation.closed,
+)
 
 
 def send_message(actor: SocketActor, request: SendMessageRequest) -> MessageResponse:
@@ -68,7 +74,18 @@ def _create_message(actor: SocketActor, request: SendMessageRequest) -> MessageR
     [recipient] = participants.values()
     require_send_access([sender, recipient], is_closed=row["closed"])
 
-    message = MessageResponse.model_validate(dict(row), extra="ignore")
+    message = MessageResponse(
+        id=row["id"],
+        conversation_id=row["conversation_id"],
+        sequence_number=row["sequence_number"],
+        sent_at=row["sent_at"],
+        kind=MessageKind.TEXT,
+        sender_user_id=actor.user_id,
+        client_id=request.client_id,
+        body=request.body,
+        delivered_at=None,
+        read_at=None,
+    )
     event = NewMessageEvent(interest_id=request.interest_id, message=message)
     emit_session_event(sender.reader_session_ids + recipient.reader_session_ids, event)
     send_message_push(recipient)

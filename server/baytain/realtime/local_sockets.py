@@ -33,7 +33,7 @@ def close_all_sockets() -> None:
 
 
 def monitor_revocations(app: Flask) -> None:
-    """Apply each revocation whose disconnect message Redis did not deliver. Never returns."""
+    """Disconnect each revoked socket whose disconnect message was lost. Never returns."""
     while True:
         gevent.sleep(REVOCATION_CHECK_INTERVAL_SECONDS)
         try:
