@@ -4,14 +4,10 @@ import os
 from contextlib import ExitStack
 
 import pytest
-from pydantic import SecretStr
 
-from baytain.app import create_app
-from dev.configuration import create_dev_settings, create_fake_adapters
 from dev.database import drop_database, get_database_url, migrate_database
-from dev.fakes.message_sender import FakeMessageSender
 from tests.support.local_servers import find_unused_port
-from tests.support.production_server import SECRET_KEY, run_production_server
+from tests.support.production_server import create_local_app, run_production_server
 from tests.support.redis_server import RedisServer
 
 
@@ -25,16 +21,13 @@ def database_url():
 
 @pytest.fixture(scope="session", autouse=True)
 def app_context(database_url, tmp_path_factory):
-    """Let the tests create rows and tokens for the workers."""
-    settings = create_dev_settings(database_url, tmp_path_factory.mktemp("storage"))
-    settings.secret_key = SecretStr(SECRET_KEY)
-    with create_app(settings, create_fake_adapters(settings, FakeMessageSender())).app_context():
+    with create_local_app(database_url, tmp_path_factory.mktemp("storage")).app_context():
         yield
 
 
 @pytest.fixture
 def redis_server(tmp_path):
-    server = RedisServer(os.environ.get("FAULT_REDIS_PORT") or find_unused_port(), tmp_path)
+    server = RedisServer(find_unused_port(), tmp_path)
     server.start_process()
     yield server
     server.kill_process()

@@ -119,3 +119,14 @@ def test_sign_out_during_redis_outage_disconnects_socket_on_other_worker(servers
 
         with pytest.raises(SocketRejectedError):
             client.receive_event()
+
+
+def test_message_during_redis_outage_skips_signed_out_socket(servers, redis_server):
+    sender, recipient = create_clients(servers[0], servers[0])
+
+    with servers[0].connect_socket(recipient.token) as client, redis_server.simulate_outage():
+        servers[1].send_request("POST", "/auth/sign-out", recipient.token).raise_for_status()
+        sender.send_messages(["after-sign-out"])
+
+        with pytest.raises(SocketRejectedError):
+            client.receive_event()

@@ -26,3 +26,8 @@ def sender_socket(test_client, sender):
 @pytest.fixture
 def recipient_socket(test_client, recipient):
     return test_client.connect_socket(recipient)
+
+
+@pytest.fixture
+def single_message_rate_limit(settings):
+    settings.messages_per_minute = 1

@@ -13,6 +13,12 @@ def prepare_send(socket, conversation):
     return socket.prepare_event("message:send", build_send_payload(conversation))
 
 
+def prepare_replays(test_client, conversation, sender):
+    sockets = [test_client.connect_socket(sender) for _ in range(4)]
+    payload = build_send_payload(conversation)
+    return [socket.prepare_event("message:send", payload) for socket in sockets]
+
+
 def test_parallel_sends_get_contiguous_sequence_numbers(
     test_client, conversation, sender, recipient
 ):
@@ -24,14 +30,14 @@ def test_parallel_sends_get_contiguous_sequence_numbers(
 
 
 def test_parallel_replays_return_one_message(test_client, conversation, sender):
-    sockets = [test_client.connect_socket(sender) for _ in range(4)]
-    payload = build_send_payload(conversation)
-
-    acknowledgements = run_concurrently(
-        [socket.prepare_event("message:send", payload) for socket in sockets]
-    )
+    acknowledgements = run_concurrently(prepare_replays(test_client, conversation, sender))
 
     assert len({acknowledgement["data"]["id"] for acknowledgement in acknowledgements}) == 1
+
+
+def test_parallel_replays_use_one_sequence_number(test_client, conversation, sender):
+    run_concurrently(prepare_replays(test_client, conversation, sender))
+
     assert conversation.last_sequence_number == 1
 
 

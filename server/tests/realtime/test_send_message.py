@@ -11,14 +11,9 @@ from baytain.models.profiles import AccountStatus
 from baytain.models.verification import VerificationStatus
 from baytain.rate_limits import limiter
 from dev.factories.members import create_candidate, create_guardian, create_guardian_link
-from dev.factories.pairs import create_interest, create_message
+from dev.factories.pairs import create_interest
 from tests.support.chat import build_send_payload, list_stored_messages, send_message
 from tests.support.queries import count_queries
-
-
-@pytest.fixture
-def single_message_rate_limit(settings):
-    settings.messages_per_minute = 1
 
 
 def test_message_reaches_recipient(conversation, sender_socket, recipient_socket):
@@ -41,58 +36,6 @@ def test_send_executes_three_statements(conversation, sender_socket):
     event = sender_socket.prepare_event("message:send", build_send_payload(conversation))
 
     assert count_queries(event) == 3
-
-
-def test_replay_is_stored_once(conversation, sender_socket):
-    for _ in range(2):
-        send_message(sender_socket, conversation, clientId="replayed-id")
-
-    assert len(list_stored_messages()) == 1
-
-
-@pytest.mark.parametrize(
-    ("is_delivered", "is_closed", "expected_event_names"),
-    [(False, False, ["message:new"]), (True, False, []), (False, True, [])],
-)
-def test_replay_emits_only_undelivered_message_of_open_chat(
-    conversation,
-    sender,
-    sender_socket,
-    recipient_socket,
-    is_delivered,
-    is_closed,
-    expected_event_names,
-):
-    message = create_message(conversation, sender)
-    message.delivered_at = message.sent_at if is_delivered else None
-    conversation.closed = is_closed
-
-    send_message(sender_socket, conversation, clientId=message.client_id)
-
-    assert recipient_socket.list_event_names() == expected_event_names
-
-
-def test_replay_leaves_no_gap_in_sequence_numbers(conversation, sender_socket):
-    for _ in range(2):
-        send_message(sender_socket, conversation, clientId="replayed-id")
-
-    acknowledgement = send_message(sender_socket, conversation)
-
-    assert acknowledgement["data"]["sequenceNumber"] == 2
-
-
-def test_replay_returns_original_after_closure(conversation, sender_socket):
-    original = send_message(sender_socket, conversation, clientId="replayed-id")
-    conversation.closed = True
-
-    assert send_message(sender_socket, conversation, clientId="replayed-id") == original
-
-
-@pytest.mark.usefixtures("single_message_rate_limit")
-def test_replay_returns_original_at_rate_limit(conversation, sender_socket):
-    original = send_message(sender_socket, conversation, clientId="replayed-id")
-
-    assert send_message(sender_socket, conversation, clientId="replayed-id") == original
 
 
 @pytest.mark.usefixtures("single_message_rate_limit")
@@ -246,12 +189,3 @@ def test_invalid_field_is_rejected(conversation, sender_socket, overrides, expec
 @pytest.mark.parametrize("payload", [None, "text", 5, [[]]])
 def test_payload_that_is_not_an_object_is_rejected(sender_socket, payload):
     assert sender_socket.emit_event("message:send", payload)["error"]["code"] == "invalid_input"
-
-
-def test_recipient_gets_one_push_despite_replay(adapters, conversation, recipient, sender_socket):
-    recipient.user.push_token = "recipient-device"
-
-    for _ in range(2):
-        send_message(sender_socket, conversation, clientId="replayed-id")
-
-    assert [push.push_token for push in adapters.push_sender.sent_messages] == ["recipient-device"]

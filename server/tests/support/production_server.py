@@ -13,8 +13,13 @@ from threading import Thread
 from typing import Any
 
 import requests
+from flask import Flask
+from pydantic import SecretStr
 
+from baytain.app import create_app
+from dev.configuration import create_dev_settings, create_fake_adapters
 from dev.database import SERVER_DIRECTORY
+from dev.fakes.message_sender import FakeMessageSender
 from tests.support.local_servers import LOOPBACK_HOST, bind_unused_port, get_port
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 from tests.support.websocket_client import WebSocketClient
@@ -126,3 +131,10 @@ def run_production_server(
             server.wait_for_exit()
             # pytest shows this output if the test failed.
             print(*server.log_lines[-20:], sep="")
+
+
+def create_local_app(database_url: str, storage_directory: Path) -> Flask:
+    """Return an app for this process, whose tokens and signed URLs a ProductionServer accepts."""
+    settings = create_dev_settings(database_url, storage_directory)
+    settings.secret_key = SecretStr(SECRET_KEY)
+    return create_app(settings, create_fake_adapters(settings, FakeMessageSender()))
