@@ -65,14 +65,11 @@ test('message states', async ({ api, captureScreen, openApp, t }) => {
   await setChatAccess(api, maryam, true);
   const { id } = await api.createAcceptedInterest(yusuf, maryam);
   const reply =
-    'Wa alaikum assalam. We are all well. My father enjoyed your note.';
+    'Wa alaikum assalam. Of course. My father would be glad to talk.';
   await createMessages(yusuf, id, [
-    'Assalamu alaikum, Maryam. Thank you for accepting. How is your family?',
+    'Assalamu alaikum, Maryam. May my parents call yours this weekend?',
   ]);
   await createMessages(maryam, id, [reply]);
-  await createMessages(yusuf, id, [
-    'That is kind of him. May my parents call him this weekend?',
-  ]);
   const page = await openApp(maryam, `/chat/${id}`, interceptMessages);
   const readerPage = await openApp(yusuf, `/chat/${id}`);
   await expect(getBubble(page, reply)).toContainText(t('chat.status.read'));
