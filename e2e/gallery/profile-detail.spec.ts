@@ -106,9 +106,17 @@ test('accepted interest, then offline', async ({
   await expect(page.getByText(t('interests.actions.openChat'))).toBeVisible();
   await captureScreen(page, 'profile-detail-accepted');
 
+  // The browser loads a photo only once it is in view.
+  for (const photo of await page.getByTestId('member-photo').all()) {
+    await photo.scrollIntoViewIfNeeded();
+    await expect(photo.locator('img').last()).toHaveJSProperty(
+      'complete',
+      true,
+    );
+  }
   await disableNetwork(page);
 
-  await page.getByText(t('offline.note.title')).last().scrollIntoViewIfNeeded();
+  await scrollToCenter(page.getByText(t('offline.note.title')).last());
   await captureScreen(page, 'profile-detail-offline-cached');
 });
 

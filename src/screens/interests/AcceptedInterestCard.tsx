@@ -4,7 +4,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import type { InterestResponse } from '../../api/schema.generated';
 import Button from '../../components/Button';
-import ScoreBadge from '../../components/ScoreBadge';
 import StatusPill from '../../components/StatusPill';
 import { useActor } from '../../hooks/useActor';
 import { getCardName } from '../../utils/profileCards';
@@ -20,14 +19,7 @@ export default function AcceptedInterestCard({ interest }: Props) {
   const card = interest.otherProfile;
 
   return (
-    <ProfileRowCard
-      card={card}
-      pills={
-        card.access === 'full' && (
-          <ScoreBadge score={card.valuesScore} isCompact />
-        )
-      }
-    >
+    <ProfileRowCard card={card}>
       <ProfileRowFooter
         label={t('interests.status.accepted')}
         timestamp={interest.respondedAt ?? interest.createdAt}

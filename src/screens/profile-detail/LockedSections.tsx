@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
-import StatusPill from '../../components/StatusPill';
+import IconCircle from '../../components/IconCircle';
 import { spacing } from '../../constants/theme';
 import NoticeRow from './NoticeRow';
 
@@ -25,7 +25,7 @@ export default function LockedSections() {
       {SECTION_NAMES.map(sectionName => (
         <Fragment key={sectionName}>
           <Divider />
-          <View accessible style={styles.row}>
+          <View style={styles.row}>
             <AppText
               variant="label"
               weight="medium"
@@ -34,10 +34,13 @@ export default function LockedSections() {
             >
               {t(`profileDetail.sections.${sectionName}`)}
             </AppText>
-            <StatusPill
-              icon={LockKeyhole}
-              label={t('profileDetail.locked.section')}
-            />
+            <View
+              accessible
+              role="img"
+              aria-label={t('profileDetail.locked.section')}
+            >
+              <IconCircle icon={LockKeyhole} tone="neutral" size={28} />
+            </View>
           </View>
         </Fragment>
       ))}
@@ -46,11 +49,6 @@ export default function LockedSections() {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  title: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
 });

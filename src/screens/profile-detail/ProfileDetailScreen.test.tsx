@@ -107,7 +107,7 @@ test('every section of a locked profile is marked as locked', async () => {
 
   await screen.findByText('Y, 29');
 
-  expect(screen.getAllByText('Locked')).toHaveLength(4);
+  expect(screen.getAllByLabelText('Locked')).toHaveLength(4);
 });
 
 test.each(['received', 'sent'])(

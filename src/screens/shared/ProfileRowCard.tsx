@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
+import ScoreBadge from '../../components/ScoreBadge';
 import Touchable from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -20,7 +21,8 @@ export const ROW_PHOTO_SIZE = 76;
 
 type Props = PropsWithChildren<{
   card: ProfileCard;
-  pills: ReactNode;
+  /** Defaults to the values score. */
+  pills?: ReactNode;
   cornerButton?: ReactNode;
 }>;
 
@@ -42,6 +44,10 @@ export default function ProfileRowCard({
     <AppText variant="section" style={styles.title}>
       {getCardTitle(card)}
     </AppText>
+  );
+  // The regular badge limits its font scale, so it stays on one line.
+  const scoreBadge = card.access === 'full' && (
+    <ScoreBadge score={card.valuesScore} isCompact={!isLargeText} />
   );
 
   return (
@@ -69,12 +75,13 @@ export default function ProfileRowCard({
                   variant="secondary"
                   color="textMuted"
                   numberOfLines={1}
+                  style={styles.subtitle}
                 >
                   {getCardSubtitle(card, language)}
                 </AppText>
               </>
             )}
-            {pills && <View style={styles.pills}>{pills}</View>}
+            <View style={styles.pills}>{pills ?? scoreBadge}</View>
           </View>
         </View>
       </Touchable>
@@ -87,12 +94,13 @@ export default function ProfileRowCard({
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
-  summary: { padding: spacing.md },
+  summary: { gap: spacing.xs, padding: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   // The padding clears the corner button.
   title: { paddingEnd: spacing.xl },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  subtitle: { marginBottom: 6 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   cornerButton: { position: 'absolute', top: 2, end: spacing.xs },
   footer: { paddingHorizontal: spacing.md, paddingVertical: 10 },
 });

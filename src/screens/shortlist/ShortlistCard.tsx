@@ -2,7 +2,6 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import type { ShortlistEntryResponse } from '../../api/schema.generated';
 import Button from '../../components/Button';
-import ScoreBadge from '../../components/ScoreBadge';
 import { getCardName } from '../../utils/profileCards';
 import InterestStatusPill from '../interests/InterestStatusPill';
 import { useRelationship } from '../interests/useRelationship';
@@ -27,15 +26,7 @@ export default function ShortlistCard({ entry, onSendInterest }: Props) {
   }
 
   return (
-    <ProfileRowCard
-      card={card}
-      pills={
-        card.access === 'full' && (
-          <ScoreBadge score={card.valuesScore} isCompact />
-        )
-      }
-      cornerButton={<ShortlistButton card={card} />}
-    >
+    <ProfileRowCard card={card} cornerButton={<ShortlistButton card={card} />}>
       <ProfileRowFooter label={getAttribution()} timestamp={entry.createdAt}>
         {canSendInterest ? (
           <Button
