@@ -93,6 +93,6 @@ export default function DeletionEffectsStep({ onBack, onContinue }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.md },
+  content: { gap: spacing.md, paddingTop: spacing.xs },
   action: { marginTop: 'auto' },
 });

@@ -59,7 +59,7 @@ export default function PurchaseActions({
     active: (
       <View style={styles.column}>
         <ManageSubscriptionButton store={billing.store} variant="outline" />
-        <SubscriptionTerms />
+        {noticeName === null && <SubscriptionTerms />}
       </View>
     ),
   };
