@@ -14,7 +14,7 @@ test('two candidates', async ({ api, captureScreen, openApp, t }) => {
   await captureScreen(page, 'guardian-home');
 
   await disableNetwork(page);
-  await expect(page.getByText(t('offline.note.message'))).toBeVisible();
+  await expect(page.getByText(t('offline.note.title'))).toBeVisible();
   await captureScreen(page, 'guardian-home-offline-cached');
 });
 
