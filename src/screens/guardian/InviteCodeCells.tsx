@@ -1,15 +1,10 @@
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewProps,
-} from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import AppText from '../../components/AppText';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsRtl } from '../../hooks/useIsRtl';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
-const MIN_REGULAR_SCREEN_WIDTH = 360;
 const INDEX_GROUPS = [
   [0, 1, 2, 3],
   [4, 5, 6, 7],
@@ -29,7 +24,7 @@ export default function InviteCodeCells({
   ...viewProps
 }: Props) {
   const isLargeText = useIsLargeText();
-  const isNarrowScreen = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
+  const isNarrowScreen = useIsNarrowScreen();
   const rowStyle = useIsRtl() ? styles.reversedRow : styles.row;
 
   return (
