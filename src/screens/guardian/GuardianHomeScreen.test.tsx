@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   buildGuardianMe,
   buildLinkedCandidate,
@@ -21,6 +22,12 @@ function renderHome(candidates, suspendedLinks) {
   });
 }
 
+function setFontScale(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+beforeEach(() => setFontScale(1));
+
 test('explains how to get a code when no candidate is linked', async () => {
   await renderHome([]);
 
@@ -37,6 +44,15 @@ test.each([
   await renderHome([buildLinkedCandidate(overrides)]);
 
   expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test('with large text, only the pills that need attention remain', async () => {
+  setFontScale(2);
+
+  await renderHome([buildLinkedCandidate({ pendingInterestCount: 2 })]);
+
+  expect(await screen.findByText('2 interests waiting')).toBeVisible();
+  expect(screen.queryByText('Verified')).toBeNull();
 });
 
 test('a shortcut opens the area of its own candidate', async () => {

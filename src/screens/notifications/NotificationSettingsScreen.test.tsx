@@ -1,5 +1,5 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { setAppState } from '../../../test-support/appState';
 import { buildMe } from '../../../test-support/factories/members';
 import { buildErrorResult } from '../../../test-support/fakeTransports';
 import { renderScreen } from '../../../test-support/renderScreen';
@@ -19,20 +19,6 @@ function renderSettings({ saveResponse = {}, push, canSendPush = true } = {}) {
     },
   });
 }
-
-async function setAppState(appState) {
-  AppState.currentState = appState;
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener(appState),
-    ),
-  );
-}
-
-beforeEach(() => {
-  AppState.addEventListener.mockClear();
-  AppState.currentState = 'active';
-});
 
 test('a switch saves its category', async () => {
   const { server } = await renderSettings();
