@@ -107,13 +107,14 @@ test('accepted interest, then offline', async ({
   await captureScreen(page, 'profile-detail-accepted');
 
   // The browser loads a photo only once it is in view.
-  for (const photo of await page.getByTestId('member-photo').all()) {
-    await photo.scrollIntoViewIfNeeded();
-    await expect(photo.locator('img').last()).toHaveJSProperty(
-      'complete',
-      true,
-    );
-  }
+  const thumbnail = page.getByLabel(
+    t('common.imageViewer.position', { current: 3, total: 3 }),
+  );
+  await thumbnail.scrollIntoViewIfNeeded();
+  await expect(thumbnail.locator('img').last()).toHaveJSProperty(
+    'complete',
+    true,
+  );
   await disableNetwork(page);
 
   await scrollToCenter(page.getByText(t('offline.note.title')).last());

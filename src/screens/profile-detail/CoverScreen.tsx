@@ -15,6 +15,7 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import { ANIMATION_DURATION_MS, colors, spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import CoverScrim from './CoverScrim';
 
 const COVER_HEIGHT_RATIO = 0.55;
 /** The header's height plus that of the cover's caption. */
@@ -73,6 +74,9 @@ export default function CoverScreen({
       footer={!isLargeText && footer}
     >
       <View style={[styles.header, { paddingTop: insets.top }]}>
+        {isCoverDark && insets.top > 0 && (
+          <CoverScrim style={styles.statusBarScrim} />
+        )}
         <Animated.View
           style={[
             styles.headerBackground,
@@ -104,6 +108,13 @@ export default function CoverScreen({
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, start: 0, end: 0, zIndex: 1 },
+  statusBarScrim: {
+    top: 0,
+    bottom: spacing.xl,
+    width: '100%',
+    opacity: 0.55,
+    transform: [{ scaleY: -1 }],
+  },
   headerBackground: {
     position: 'absolute',
     inset: 0,

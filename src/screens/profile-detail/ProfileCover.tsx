@@ -47,14 +47,6 @@ export default function ProfileCover({ card, badge, onPhotoPress }: Props) {
           style={StyleSheet.absoluteFill}
         >
           {photo}
-          {insets.top > 0 && (
-            <CoverScrim
-              style={[
-                styles.statusBarScrim,
-                { height: insets.top + SCRIM_FADE_HEIGHT / 2 },
-              ]}
-            />
-          )}
         </Touchable>
       ) : (
         photo
@@ -105,7 +97,6 @@ export default function ProfileCover({ card, badge, onPhotoPress }: Props) {
 
 const styles = StyleSheet.create({
   cover: { flexGrow: 1, justifyContent: 'flex-end' },
-  statusBarScrim: { width: '100%', opacity: 0.55, transform: [{ scaleY: -1 }] },
   placeholderScrim: { opacity: 0.7 },
   caption: { gap: 6, padding: spacing.lg, pointerEvents: 'none' },
   photoCaption: {
