@@ -3,8 +3,6 @@ import { act, renderHook } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { useIsWriteDelayed } from './useIsWriteDelayed';
 
-jest.useFakeTimers();
-
 test.each([
   { status: 'waiting', isOffline: false, elapsedMs: 500, expected: false },
   { status: 'waiting', isOffline: false, elapsedMs: 1000, expected: true },

@@ -8,9 +8,7 @@ import {
   toCalendarDate,
 } from './dates';
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 8, 12) });
-});
+beforeEach(() => jest.setSystemTime(new Date(2027, 0, 8, 12)));
 
 test.each([
   ['2009-01-08', '2027-01-08', 18],

@@ -21,8 +21,6 @@ function confirmSignOut() {
   return userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('asks the server to revoke the session', async () => {
   const { server } = await renderDialog();
 
@@ -44,7 +42,6 @@ test.each([
 
 test('signs out on the phone when the request stalls', async () => {
   const { session } = await renderDialog(() => new Promise(() => {}));
-  jest.useFakeTimers();
   await confirmSignOut();
 
   await act(() => jest.advanceTimersByTimeAsync(3000));

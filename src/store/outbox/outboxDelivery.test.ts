@@ -94,7 +94,6 @@ async function simulateSteps(stepNames) {
 }
 
 test('each message is delivered once and in order, despite disconnects, restarts and lost acknowledgements', async () => {
-  jest.useFakeTimers();
   const stepSequences = fc.array(fc.constantFrom(...STEP_NAMES), {
     maxLength: 40,
     size: 'max',

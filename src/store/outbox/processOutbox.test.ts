@@ -25,8 +25,6 @@ function listStatuses(store) {
   return store.getState().outbox.items.map(item => item.status);
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 test('an item is stored before it is sent', async () => {
   let storedOutbox;
   const { store } = await startTestSession({
