@@ -9,6 +9,7 @@ import {
 import {
   colors,
   COMPACT_MAX_FONT_SCALE,
+  DISABLED_OPACITY,
   MIN_TOUCH_TARGET_SIZE,
   radii,
   spacing,
@@ -122,7 +123,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.xs,
   },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

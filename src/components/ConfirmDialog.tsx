@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import Banner from './Banner';
-import Button from './Button';
+import Button, { type ButtonVariant } from './Button';
 import ButtonRow from './ButtonRow';
 import Dialog, { type DialogProps } from './Dialog';
 
@@ -8,7 +8,7 @@ type Props = Omit<DialogProps, 'footer'> & {
   confirmLabel: string;
   cancelLabel?: string;
   error?: string;
-  isDestructive?: boolean;
+  confirmVariant?: ButtonVariant;
   isBusy?: boolean;
   onConfirm: () => void;
 };
@@ -17,7 +17,7 @@ export default function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   error,
-  isDestructive = false,
+  confirmVariant,
   isBusy = false,
   onConfirm,
   children,
@@ -48,7 +48,7 @@ export default function ConfirmDialog({
             />
             <Button
               label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
+              variant={confirmVariant}
               size="compact"
               isPinned
               isBusy={isBusy}

@@ -18,7 +18,7 @@ export type DialogProps = PropsWithChildren<{
   isOpen: boolean;
   title: string;
   message?: string;
-  icon?: LucideIcon;
+  icon: LucideIcon;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
   onClose: () => void;
@@ -77,7 +77,7 @@ export default function Dialog({
             ]}
           >
             <View style={styles.heading}>
-              {icon && !isLargeText && <IconCircle icon={icon} size={56} />}
+              {!isLargeText && <IconCircle icon={icon} size={56} />}
               <AppText
                 role="heading"
                 variant="sheetTitle"

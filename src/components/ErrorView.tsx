@@ -3,17 +3,17 @@ import errorIllustration from '../assets/images/illustrations/error.webp';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import StatusView from './StatusView';
 
-type Props = { title?: string; message?: string; onRetry: () => void };
+type Props = { message?: string; onRetry: () => void };
 
-export default function ErrorView({ title, message, onRetry }: Props) {
+export default function ErrorView({ message, onRetry }: Props) {
   const { t } = useTranslation();
-  const displayedTitle = title ?? t('common.errorView.title');
-  useAnnouncement(displayedTitle);
+  const title = t('common.errorView.title');
+  useAnnouncement(title);
 
   return (
     <StatusView
       illustration={errorIllustration}
-      title={displayedTitle}
+      title={title}
       message={message ?? t('common.errorView.message')}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />

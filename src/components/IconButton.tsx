@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   colors,
+  DISABLED_OPACITY,
   MIN_TOUCH_TARGET_SIZE,
   radii,
   type ColorName,
@@ -79,7 +80,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_TARGET_SIZE,
     minHeight: MIN_TOUCH_TARGET_SIZE,
   },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -30,8 +30,6 @@ export function getPhotoImage(
 type Props = {
   photo: PhotoSource;
   size?: PhotoSize;
-  /** Without a label the photo is decorative. */
-  label?: string;
   /** Defaults to filling the parent. */
   style?: StyleProp<ViewStyle>;
 };
@@ -39,17 +37,14 @@ type Props = {
 export default function MemberPhoto({
   photo,
   size = 'card',
-  label,
   style = StyleSheet.absoluteFill,
 }: Props) {
   return (
-    <View aria-hidden={!label} style={[styles.frame, style]}>
+    <View aria-hidden style={[styles.frame, style]}>
       <Image
         {...getPhotoImage(photo, size)}
         testID="member-photo"
         recyclingKey={photo.id}
-        accessible={Boolean(label)}
-        accessibilityLabel={label}
         contentFit="cover"
         contentPosition="top"
         style={styles.image}

@@ -6,6 +6,7 @@ import { FlatList } from 'react-native-actions-sheet';
 import {
   colors,
   COMPACT_MAX_FONT_SCALE,
+  DISABLED_OPACITY,
   radii,
   spacing,
 } from '../constants/theme';
@@ -130,7 +131,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   selected: { backgroundColor: colors.primaryTint },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
   label: { flex: 1, alignItems: 'flex-start' },
   empty: { paddingVertical: spacing.xxl },
 });

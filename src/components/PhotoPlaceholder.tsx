@@ -1,12 +1,6 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState } from 'react';
-import {
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   colors,
@@ -36,8 +30,6 @@ type Props = {
   layout?: 'card' | 'cover';
   /** The height at the bottom of a cover that its screen's caption occupies. */
   captionHeight?: number;
-  /** Defaults to filling the parent. */
-  style?: StyleProp<ViewStyle>;
 };
 
 export default function PhotoPlaceholder({
@@ -46,7 +38,6 @@ export default function PhotoPlaceholder({
   message,
   layout = 'card',
   captionHeight = DEFAULT_CAPTION_HEIGHT,
-  style = StyleSheet.absoluteFill,
 }: Props) {
   const insets = useSafeAreaInsets();
   const [archWidth, setArchWidth] = useState(0);
@@ -88,11 +79,7 @@ export default function PhotoPlaceholder({
   return (
     <View
       testID="photo-placeholder"
-      style={[
-        styles.placeholder,
-        { backgroundColor: artwork.gradient[1] },
-        style,
-      ]}
+      style={[styles.placeholder, { backgroundColor: artwork.gradient[1] }]}
     >
       <LatticeBackground colors={artwork.gradient} />
       {layout === 'card' ? (
@@ -127,7 +114,7 @@ export default function PhotoPlaceholder({
 }
 
 const styles = StyleSheet.create({
-  placeholder: { overflow: 'hidden' },
+  placeholder: { position: 'absolute', inset: 0, overflow: 'hidden' },
   // The vertical padding clears the pills that a card draws in its corners.
   card: {
     flex: 1,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../constants/theme';
+import { colors, DISABLED_OPACITY, spacing } from '../constants/theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { SelectOption } from '../utils/searchOptions';
 import AppText from './AppText';
@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
   },
-  disabled: { opacity: 0.5 },
+  disabled: { opacity: DISABLED_OPACITY },
   label: { flex: 1 },
 });

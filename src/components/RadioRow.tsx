@@ -13,7 +13,6 @@ type Props = {
   title: string;
   description?: string;
   isSelected: boolean;
-  isDisabled?: boolean;
   onPress: () => void;
 };
 
@@ -22,7 +21,6 @@ export default function RadioRow({
   title,
   description,
   isSelected,
-  isDisabled = false,
   onPress,
 }: Props) {
   const isLargeText = useIsLargeText();
@@ -31,13 +29,8 @@ export default function RadioRow({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
-      style={[
-        rowStyles.row,
-        isSelected && styles.selected,
-        isDisabled && rowStyles.disabled,
-      ]}
+      style={[rowStyles.row, isSelected && styles.selected]}
     >
       {icon && !isLargeText && (
         <IconCircle icon={icon} tone={isSelected ? 'surface' : 'neutral'} />

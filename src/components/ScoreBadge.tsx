@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import Pill from './Pill';
 import StatusPill from './StatusPill';
 
@@ -7,15 +6,14 @@ type Props = {
   score: number;
   /** The smaller, tinted form for list rows. */
   isCompact?: boolean;
-  style?: StyleProp<ViewStyle>;
 };
 
-export default function ScoreBadge({ score, isCompact = false, style }: Props) {
+export default function ScoreBadge({ score, isCompact = false }: Props) {
   const { t } = useTranslation();
   const label = t('common.valuesScore', { score });
 
   return isCompact ? (
-    <StatusPill label={label} tone="success" style={style} />
+    <StatusPill label={label} tone="success" />
   ) : (
     <Pill
       label={label}
@@ -23,7 +21,6 @@ export default function ScoreBadge({ score, isCompact = false, style }: Props) {
       foreground="onPrimary"
       background="success"
       isOnPhoto
-      style={style}
     />
   );
 }

@@ -10,7 +10,6 @@ import Touchable from './Touchable';
 
 export type SelectFieldProps = FormFieldProps & {
   placeholder?: string;
-  isDisabled?: boolean;
 };
 
 type Props = SelectFieldProps & {
@@ -24,7 +23,6 @@ export default function SelectField({
   valueLabel,
   placeholder,
   icon = ChevronDown,
-  isDisabled = false,
   onPress,
   ...fieldProps
 }: Props) {
@@ -45,18 +43,16 @@ export default function SelectField({
             : label
         }
         accessibilityHint={error ?? hint}
-        disabled={isDisabled}
         onPress={openPicker}
         style={[
           fieldStyles.box,
           styles.box,
           Boolean(error) && fieldStyles.highlighted,
-          isDisabled && fieldStyles.disabled,
         ]}
       >
         <AppText
           variant="bodyLarge"
-          color={valueLabel && !isDisabled ? 'textPrimary' : 'textMuted'}
+          color={valueLabel ? 'textPrimary' : 'textMuted'}
           numberOfLines={3}
           style={styles.value}
         >

@@ -4,7 +4,7 @@ import {
   isValidElement,
   type PropsWithChildren,
 } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import AppText from './AppText';
 import Card from './Card';
@@ -15,7 +15,6 @@ type Props = PropsWithChildren<{
   title?: string;
   footnote?: string;
   role?: 'radiogroup';
-  style?: StyleProp<ViewStyle>;
 }>;
 
 /** Draws a divider between its direct children. */
@@ -23,13 +22,12 @@ export default function SettingsGroup({
   title,
   footnote,
   role,
-  style,
   children,
 }: Props) {
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (
-    <View style={[styles.group, style]}>
+    <View style={styles.group}>
       {title ? <SectionHeading title={title} style={styles.caption} /> : null}
       <Card isPadded={false} role={role} aria-label={role && title}>
         {rows.map((row, index) => (

@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
@@ -16,8 +15,6 @@ type Props = {
   label: string;
   value?: string;
   badgeCount?: number;
-  /** Replaces the chevron. */
-  trailing?: ReactNode;
   isDestructive?: boolean;
   onPress?: () => void;
 };
@@ -27,7 +24,6 @@ export default function SettingsRow({
   label,
   value,
   badgeCount = 0,
-  trailing,
   isDestructive = false,
   onPress,
 }: Props) {
@@ -57,8 +53,7 @@ export default function SettingsRow({
         ) : null}
       </View>
       <CountBadge count={badgeCount} />
-      {trailing ??
-        (onPress && <Icon icon={ChevronRight} color="borderControl" />)}
+      {onPress && <Icon icon={ChevronRight} color="borderControl" />}
     </>
   );
 

@@ -19,7 +19,6 @@ type Props = {
   title: string;
   description?: string;
   value: boolean;
-  isDisabled?: boolean;
   onChange: (value: boolean) => void;
 };
 
@@ -29,7 +28,6 @@ export default function SwitchRow({
   title,
   description,
   value,
-  isDisabled = false,
   onChange,
 }: Props) {
   const isLargeText = useIsLargeText();
@@ -50,9 +48,8 @@ export default function SwitchRow({
       aria-label={title}
       accessibilityHint={description}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
-      style={[rowStyles.row, isDisabled && rowStyles.disabled]}
+      style={rowStyles.row}
     >
       {icon && !isLargeText && <IconCircle icon={icon} />}
       <RowText title={title} description={description} />

@@ -8,23 +8,19 @@ import {
 import { textVariants, typefaces } from '../constants/typography';
 import { useLanguage } from '../hooks/useLanguage';
 import AppText from './AppText';
-import BackButton from './BackButton';
 
 type Props = {
   title?: string;
   /** Replaces the title. */
   leading?: ReactNode;
-  /** For a tab's screen that is pushed on a stack, as a guardian opens it. */
-  onBack?: () => void;
   trailing?: ReactNode;
 };
 
-export default function TabHeader({ title, leading, onBack, trailing }: Props) {
+export default function TabHeader({ title, leading, trailing }: Props) {
   const { overhang } = typefaces[useLanguage()];
 
   return (
     <View style={styles.header}>
-      {onBack && <BackButton onPress={onBack} />}
       <View style={styles.leading}>
         {leading ?? (
           <AppText

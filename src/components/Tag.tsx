@@ -1,17 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { tones, type Tone } from '../constants/theme';
+import { tones } from '../constants/theme';
 import Pill from './Pill';
 
-type Props = { label: string; tone?: Tone; icon?: LucideIcon };
+type Props = { label: string };
 
-export default function Tag({ label, tone = 'primary', icon }: Props) {
+export default function Tag({ label }: Props) {
   return (
-    <Pill
-      label={label}
-      icon={icon}
-      size="regular"
-      weight="medium"
-      {...tones[tone]}
-    />
+    <Pill label={label} size="regular" weight="medium" {...tones.primary} />
   );
 }

@@ -1,11 +1,10 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import Pill from './Pill';
 
-type Props = { isOnPhoto?: boolean; style?: StyleProp<ViewStyle> };
+type Props = { isOnPhoto?: boolean };
 
-export default function VerifiedPill({ isOnPhoto = false, style }: Props) {
+export default function VerifiedPill({ isOnPhoto = false }: Props) {
   const { t } = useTranslation();
 
   return (
@@ -16,7 +15,6 @@ export default function VerifiedPill({ isOnPhoto = false, style }: Props) {
       foreground="success"
       background={isOnPhoto ? 'surface' : 'successTint'}
       isOnPhoto={isOnPhoto}
-      style={style}
     />
   );
 }

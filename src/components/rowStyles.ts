@@ -11,5 +11,4 @@ export const rowStyles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  disabled: { opacity: 0.5 },
 });

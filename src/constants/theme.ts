@@ -93,6 +93,8 @@ export const MIN_TOUCH_TARGET_SIZE = 44;
 
 export const HEADER_HEIGHT = 60;
 
+export const DISABLED_OPACITY = 0.4;
+
 export const ANIMATION_DURATION_MS = 220;
 
 /** The font scale limit for text in a control that cannot grow, such as a badge or a tab. */

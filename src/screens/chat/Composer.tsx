@@ -8,7 +8,12 @@ import CharacterCounter from '../../components/CharacterCounter';
 import FieldError from '../../components/FieldError';
 import IconButton from '../../components/IconButton';
 import { limits } from '../../constants/limits.generated';
-import { colors, COMPACT_MAX_FONT_SCALE, spacing } from '../../constants/theme';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  DISABLED_OPACITY,
+  spacing,
+} from '../../constants/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useOutboxActions } from '../../hooks/useOutbox';
 import { draftChanged } from '../../store/chatDraftsSlice';
@@ -111,5 +116,5 @@ const styles = StyleSheet.create({
   },
   // Only a restriction dims the button; an empty draft does not.
   undimmedButton: { opacity: 1 },
-  disabledInput: { opacity: 0.5 },
+  disabledInput: { opacity: DISABLED_OPACITY },
 });

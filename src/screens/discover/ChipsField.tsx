@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Chip from '../../components/Chip';
 import FormField from '../../components/FormField';
+import SelectableChip from '../../components/SelectableChip';
 import { spacing } from '../../constants/theme';
 import { toggleItem } from '../../utils/arrays';
 
@@ -23,7 +23,7 @@ export default function ChipsField<Value extends string>({
     <FormField label={label} style={styles.field}>
       <View role="group" aria-label={label} style={styles.chips}>
         {options.map(option => (
-          <Chip
+          <SelectableChip
             key={option}
             label={getOptionLabel(option)}
             isSelected={values.includes(option)}

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import Chip from '../../components/Chip';
+import RemovableChip from '../../components/RemovableChip';
 import { spacing } from '../../constants/theme';
 import { useActiveFilters } from './useActiveFilters';
 
@@ -14,12 +14,7 @@ export default function FilterChips() {
       contentContainerStyle={styles.chips}
     >
       {activeFilters.map(({ label, onRemove }) => (
-        <Chip
-          key={label}
-          variant="removable"
-          label={label}
-          onPress={onRemove}
-        />
+        <RemovableChip key={label} label={label} onPress={onRemove} />
       ))}
     </ScrollView>
   );

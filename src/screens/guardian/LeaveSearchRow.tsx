@@ -31,7 +31,7 @@ export default function LeaveSearchRow({ link }: Props) {
       <WriteStatusNote write={write} />
       <ConfirmDialog
         isOpen={isConfirmationOpen}
-        isDestructive
+        confirmVariant="destructive"
         icon={UserRoundMinus}
         title={t('guardian.leave.title', { name })}
         message={t('guardian.leave.message', { context: link.gender })}

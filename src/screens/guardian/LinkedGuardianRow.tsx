@@ -51,7 +51,7 @@ export default function LinkedGuardianRow({ guardian }: Props) {
       <WriteStatusNote write={write} />
       <ConfirmDialog
         isOpen={isConfirmationOpen}
-        isDestructive
+        confirmVariant="destructive"
         icon={UserRoundX}
         title={t('guardian.link.revokeTitle', { name })}
         message={t('guardian.link.revokeMessage')}

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { interestsApi } from '../../api/interestsApi';
-import Chip from '../../components/Chip';
+import TabChip from '../../components/TabChip';
 import { spacing } from '../../constants/theme';
 import { useActorQuery } from '../../hooks/useActor';
 
@@ -33,9 +33,8 @@ export default function InterestTabChips({
       contentContainerStyle={styles.chips}
     >
       {TABS.map(({ routeName, category }, index) => (
-        <Chip
+        <TabChip
           key={category}
-          variant="tab"
           label={t(`interests.categories.${category}`)}
           count={data?.pages[0]?.counts[category]}
           isSelected={index === state.index}

@@ -56,6 +56,7 @@ export default function ResolveInterestButton({
         title={t(`interests.confirm.${action}.title`)}
         message={t(`interests.confirm.${action}.${role}`, values)}
         confirmLabel={t(`interests.actions.${action}`)}
+        confirmVariant={action === 'accept' ? 'success' : 'primary'}
         onConfirm={queueAction}
         onClose={() => setIsDialogOpen(false)}
       />

@@ -89,7 +89,7 @@ export default function StoredPhoto({ photo, index }: Props) {
         title={t('photos.removal.title')}
         message={t('photos.removal.message', wording)}
         confirmLabel={t('common.remove')}
-        isDestructive
+        confirmVariant="destructive"
         isBusy={removalRequest.isLoading}
         error={removalRequest.error && getErrorMessage(removalRequest.error)}
         onConfirm={() => removePhoto(photoArguments)}

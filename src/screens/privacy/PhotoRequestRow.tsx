@@ -113,7 +113,7 @@ export default function PhotoRequestRow({ photoRequest }: Props) {
         title={t('privacy.photoRequests.revokeTitle', { name })}
         message={t('privacy.photoRequests.revokeMessage')}
         confirmLabel={t('privacy.photoRequests.revoke')}
-        isDestructive
+        confirmVariant="destructive"
         onConfirm={() => answerRequest('deny')}
         onClose={() => setIsConfirmationOpen(false)}
       />

@@ -47,7 +47,7 @@ export default function RecoveryScreen({ onRestart }: Props) {
       <ConfirmDialog
         isOpen={isSignOutDialogOpen}
         icon={LogOut}
-        isDestructive
+        confirmVariant="destructive"
         title={t('errors.recovery.signOutTitle')}
         message={t('errors.recovery.signOutMessage')}
         confirmLabel={t('errors.recovery.signOut')}

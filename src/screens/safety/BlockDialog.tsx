@@ -78,7 +78,7 @@ export default function BlockDialog({
       {...content}
       isOpen={isOpen}
       confirmLabel={t(`safety.${action}.confirm`)}
-      isDestructive={isBlocked}
+      confirmVariant={isBlocked ? 'destructive' : 'primary'}
       cancelLabel={t(isWaiting ? 'common.close' : 'common.cancel')}
       isBusy={isWaiting}
       error={errorMessage}

@@ -37,7 +37,7 @@ export default function LeaveConfirmation({
       message={message}
       confirmLabel={t('profile.leave.confirm')}
       cancelLabel={t('profile.leave.cancel')}
-      isDestructive
+      confirmVariant="destructive"
       onConfirm={leaveScreen}
       onClose={() => setBlockedAction(undefined)}
     />

@@ -30,7 +30,7 @@ export default function DecisionDialog({ decision, ...dialogProps }: Props) {
       title={t(`staff.${decision}.title`)}
       message={t(`staff.${decision}.message`)}
       confirmLabel={t(`staff.${decision}.confirm`)}
-      isDestructive={decision === 'block'}
+      confirmVariant={decision === 'block' ? 'destructive' : 'primary'}
     />
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ValueTag } from '../../../api/schema.generated';
-import Chip from '../../../components/Chip';
 import FormField from '../../../components/FormField';
 import RichText from '../../../components/RichText';
 import SectionHeading from '../../../components/SectionHeading';
+import SelectableChip from '../../../components/SelectableChip';
 import { spacing } from '../../../constants/theme';
 import { toggleItem } from '../../../utils/arrays';
 import { fieldLimits } from '../stepSchemas';
@@ -49,7 +49,7 @@ export default function ValueTagPicker({
           <SectionHeading title={t(`profileSetup.valueGroups.${name}`)} />
           <View style={styles.tags}>
             {tags.map(tag => (
-              <Chip
+              <SelectableChip
                 key={tag}
                 label={t(`options.valueTag.${tag}`)}
                 isSelected={selectedTags.includes(tag)}
