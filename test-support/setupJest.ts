@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 const INTL_APIS_MISSING_FROM_HERMES = [
   'DisplayNames',
   'DurationFormat',
@@ -11,6 +13,9 @@ const INTL_APIS_MISSING_FROM_HERMES = [
 for (const apiName of INTL_APIS_MISSING_FROM_HERMES) {
   Reflect.deleteProperty(Intl, apiName);
 }
+
+// React Native's mock has a font scale of 2, which selects the large-text layouts.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
