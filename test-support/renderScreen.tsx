@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   createNavigationContainerRef,
   NavigationContainer,
@@ -6,36 +5,15 @@ import {
 import { render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { baseApi } from '../src/api/baseApi';
 import { meApi } from '../src/api/meApi';
 import ToastHost from '../src/components/ToastHost';
 import { ActorQueryContext } from '../src/hooks/useActor';
 import { screenOptions, Stack } from '../src/navigation/Stack';
 import { ServicesContext } from '../src/services/ServicesContext';
-import { startSession } from '../src/store/session';
 import { SessionContext } from '../src/store/SessionContext';
 import { buildMe } from './factories/members';
 import { createFakeServices } from './fakeServices';
-import { createFakeTransports } from './fakeTransports';
-
-const openSessions = [];
-
-afterEach(async () => {
-  for (const { stop, store } of openSessions.splice(0)) {
-    await stop();
-    store.dispatch(baseApi.util.resetApiState());
-  }
-  await AsyncStorage.clear();
-});
-
-/** Starts a signed-in session, with its store and outbox, on fake transports. */
-export async function startTestSession(routes = {}) {
-  const server = createFakeTransports(routes);
-  const onInvalidSession = jest.fn();
-  const session = await startSession(server, onInvalidSession);
-  openSessions.push(session);
-  return { ...session, server, onInvalidSession };
-}
+import { startTestSession } from './testSession';
 
 /**
  * Renders `component` as the only screen of a stack. Each navigation to another screen is

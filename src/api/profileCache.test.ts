@@ -3,7 +3,7 @@ import {
   buildProfileResponse,
   buildShortlistEntry,
 } from '../../test-support/factories/profiles';
-import { startTestSession } from '../../test-support/renderScreen';
+import { startTestSession } from '../../test-support/testSession';
 import { patchProfileCard } from './profileCache';
 import { profilesApi } from './profilesApi';
 

@@ -1,7 +1,7 @@
 import { setAppState } from '../../test-support/appState';
 import { buildMe } from '../../test-support/factories/members';
 import { NETWORK_ERROR_RESULT } from '../../test-support/fakeTransports';
-import { startTestSession } from '../../test-support/renderScreen';
+import { startTestSession } from '../../test-support/testSession';
 import { meApi } from '../api/meApi';
 import { connectionLost } from './connectionSlice';
 

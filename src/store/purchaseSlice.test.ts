@@ -2,7 +2,7 @@ import {
   buildErrorResult,
   NETWORK_ERROR_RESULT,
 } from '../../test-support/fakeTransports';
-import { startTestSession } from '../../test-support/renderScreen';
+import { startTestSession } from '../../test-support/testSession';
 import { purchasesApi } from '../api/purchasesApi';
 import { eraseAccountData } from './session';
 

@@ -1,5 +1,5 @@
 import { buildMe } from '../../../test-support/factories/members';
-import { startTestSession } from '../../../test-support/renderScreen';
+import { startTestSession } from '../../../test-support/testSession';
 import { meApi } from '../../api/meApi';
 import {
   MAX_CHARACTER_COUNT,

@@ -5,7 +5,7 @@ import {
   buildReceiptEvent,
 } from '../../../test-support/factories/chat';
 import { buildMe } from '../../../test-support/factories/members';
-import { startTestSession } from '../../../test-support/renderScreen';
+import { startTestSession } from '../../../test-support/testSession';
 import { chatQueriesApi } from '../../api/chatQueriesApi';
 import { meApi } from '../../api/meApi';
 

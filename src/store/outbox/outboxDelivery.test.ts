@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 import { buildMessage } from '../../../test-support/factories/chat';
 import { NETWORK_ERROR_RESULT } from '../../../test-support/fakeTransports';
-import { startTestSession } from '../../../test-support/renderScreen';
+import { startTestSession } from '../../../test-support/testSession';
 import { writeQueued } from './outboxSlice';
 
 const STEP_NAMES = [

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { startTestSession } from '../../../test-support/renderScreen';
+import { startTestSession } from '../../../test-support/testSession';
 
 const STORAGE_KEY = 'persist:outbox';
 

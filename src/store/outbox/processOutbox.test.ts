@@ -3,7 +3,7 @@ import {
   buildErrorResult,
   NETWORK_ERROR_RESULT,
 } from '../../../test-support/fakeTransports';
-import { startTestSession } from '../../../test-support/renderScreen';
+import { startTestSession } from '../../../test-support/testSession';
 import { connectionLost } from '../connectionSlice';
 import { writeQueued, writeRetried } from './outboxSlice';
 
