@@ -1,7 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PersistConfig } from 'redux-persist';
 
-/** The unsent text of each thread, by interest id. */
-const initialState: Record<string, string> = {};
+type ChatDraftsState = { textByInterestId: Record<string, string> };
+
+const initialState: ChatDraftsState = { textByInterestId: {} };
 
 export const chatDraftsSlice = createSlice({
   name: 'chatDrafts',
@@ -11,9 +14,17 @@ export const chatDraftsSlice = createSlice({
       state,
       { payload }: PayloadAction<{ interestId: string; text: string }>,
     ) {
-      state[payload.interestId] = payload.text;
+      state.textByInterestId[payload.interestId] = payload.text;
     },
   },
 });
 
 export const { draftChanged } = chatDraftsSlice.actions;
+
+export const chatDraftsPersistConfig: PersistConfig<ChatDraftsState> = {
+  key: 'chatDrafts',
+  version: 1,
+  storage: AsyncStorage,
+  // After the default timeout, redux-persist would overwrite the stored drafts.
+  timeout: 0,
+};

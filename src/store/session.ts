@@ -4,6 +4,7 @@ import { persistStore, purgeStoredState, type Persistor } from 'redux-persist';
 import { baseApi, httpRequestSettled, type Transports } from '../api/baseApi';
 import { hasErrorCode } from '../api/errors';
 import { cachePersistConfig } from './cache/cachePersistence';
+import { chatDraftsPersistConfig } from './chatDraftsSlice';
 import { createStore, type AppStore } from './createStore';
 import { subscribeToServerEvents } from './events/subscribeToServerEvents';
 import { addAppListener } from './listeners';
@@ -57,10 +58,11 @@ export async function startSession(
   return { store, stop };
 }
 
-/** Erases the cached responses, the outbox and the cached images from the phone. */
+/** Erases the persisted state and the cached images from the phone. */
 export async function eraseAccountData(): Promise<void> {
   await Promise.all([
     purgeStoredState(cachePersistConfig),
+    purgeStoredState(chatDraftsPersistConfig),
     purgeStoredState(outboxPersistConfig),
     purgeStoredState(purchasePersistConfig),
     Image.clearDiskCache(),

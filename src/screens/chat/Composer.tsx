@@ -32,7 +32,9 @@ export default function Composer({ chat }: Props) {
   const { enqueueWrite } = useOutboxActions();
   const interestId = chat.interest.id;
   const isDisabled = !chat.state.canSend;
-  const draft = useAppSelector(state => state.chatDrafts[interestId] ?? '');
+  const draft = useAppSelector(
+    state => state.chatDrafts.textByInterestId[interestId] ?? '',
+  );
   const body = draft.trim();
   const bodyLength = countCodePoints(body);
   const isTooLong = bodyLength > MAX_LENGTH;
