@@ -54,6 +54,16 @@ test('suggestions and filters', async ({ api, captureScreen, openApp, t }) => {
   await captureScreen(page, 'discover-no-matches');
 });
 
+test('countries filter', async ({ api, captureScreen, openApp, t }) => {
+  const page = await openApp(await api.createSession('yusuf@example.com'));
+
+  await openFilters(page, t);
+  await page.getByText(t('discover.filters.anyCountry')).click();
+
+  await expect(page.getByPlaceholder(t('common.search'))).toBeVisible();
+  await captureScreen(page, 'discover-filters-countries');
+});
+
 test('cached suggestions while offline', async ({
   api,
   captureScreen,
