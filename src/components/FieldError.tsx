@@ -1,9 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { StyleSheet, View } from 'react-native';
-import { iconSizes } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import AppText from './AppText';
-import Icon from './Icon';
+import IconText from './IconText';
 
 type Props = { message?: string };
 
@@ -14,22 +11,8 @@ export default function FieldError({ message }: Props) {
   }
 
   return (
-    <View style={styles.row}>
-      <Icon icon={CircleAlert} size={iconSizes.sm} color="primary" />
-      <AppText
-        role="alert"
-        variant="secondary"
-        weight="medium"
-        color="primary"
-        style={styles.message}
-      >
-        {message}
-      </AppText>
-    </View>
+    <IconText role="alert" icon={CircleAlert} weight="medium" color="primary">
+      {message}
+    </IconText>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  message: { flexShrink: 1 },
-});

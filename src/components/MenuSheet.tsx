@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
+import { useDeferredAction } from '../hooks/useDeferredAction';
 import Button from './Button';
 import IconCircle from './IconCircle';
 import RowText from './RowText';
@@ -21,31 +21,21 @@ type Props = Pick<SheetProps, 'isOpen' | 'title' | 'message' | 'onClose'> & {
   items: readonly MenuItem[];
 };
 
-/** Runs the chosen item after the sheet has closed, because iOS cannot present two modals at once. */
 export default function MenuSheet({ items, ...sheetProps }: Props) {
   const { t } = useTranslation();
-  const chosenItemRef = useRef<MenuItem>(null);
-
-  function chooseItem(item: MenuItem) {
-    chosenItemRef.current = item;
-    sheetProps.onClose();
-  }
-
-  function runChosenItem() {
-    const item = chosenItemRef.current;
-    chosenItemRef.current = null;
-    item?.onPress();
-  }
+  const { closeSheet, runDeferredAction } = useDeferredAction(
+    sheetProps.onClose,
+  );
 
   return (
-    <Sheet {...sheetProps} onClosed={runChosenItem}>
+    <Sheet {...sheetProps} onClosed={runDeferredAction}>
       <View>
         {items.map(item => (
           <Touchable
             key={item.label}
             aria-label={item.label}
             accessibilityHint={item.description}
-            onPress={() => chooseItem(item)}
+            onPress={() => closeSheet(item.onPress)}
             style={styles.item}
           >
             <IconCircle

@@ -5,10 +5,7 @@ import OptionList, {
 import Sheet, { type SheetProps } from './Sheet';
 
 type Props<Value extends string> = OptionListProps<Value> &
-  Pick<
-    SheetProps,
-    'isOpen' | 'title' | 'message' | 'footer' | 'onClose' | 'onClosed'
-  >;
+  Pick<SheetProps, 'isOpen' | 'title' | 'message' | 'footer' | 'onClose'>;
 
 /** A selection closes the sheet, unless `isMultiple` is set. */
 export default function OptionSheet<Value extends string>({

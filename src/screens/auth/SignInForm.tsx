@@ -13,12 +13,11 @@ import {
   isResponseError,
   isTransportError,
 } from '../../api/errors';
-import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import Icon from '../../components/Icon';
+import IconText from '../../components/IconText';
 import TextField from '../../components/TextField';
-import { iconSizes, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useLanguage } from '../../hooks/useLanguage';
 import {
   getDeviceCountry,
@@ -112,16 +111,9 @@ export default function SignInForm({ scrollRef }: Props) {
           onSubmitEditing={codeRequest.isLoading ? undefined : submitIdentifier}
         />
         {!errorMessage && (
-          <View style={styles.note}>
-            <Icon icon={LockKeyhole} size={iconSizes.sm} color="textMuted" />
-            <AppText
-              variant="secondary"
-              color="textMuted"
-              style={styles.noteText}
-            >
-              {t(`auth.signIn.${method}.privacyNote`)}
-            </AppText>
-          </View>
+          <IconText icon={LockKeyhole} color="textMuted">
+            {t(`auth.signIn.${method}.privacyNote`)}
+          </IconText>
         )}
       </View>
       <Button
@@ -136,6 +128,4 @@ export default function SignInForm({ scrollRef }: Props) {
 const styles = StyleSheet.create({
   form: { gap: 22 },
   field: { gap: spacing.sm },
-  note: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  noteText: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import Send from 'lucide-react-native/icons/send';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api/errors';
 import Banner from '../../components/Banner';
@@ -9,6 +9,7 @@ import TextField from '../../components/TextField';
 import { limits } from '../../constants/limits.generated';
 import { useActor } from '../../hooks/useActor';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { getCardName, type ProfileCard } from '../../utils/profileCards';
 import { countCodePoints } from '../../utils/text';
 import InterestQuotaRow from './InterestQuotaRow';
@@ -30,7 +31,7 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
   const { status, error, sendInterest, resetStatus } = useSendInterest(card);
   // Keyed by profile id, because Shortlist opens one sheet for all of its members.
   const [notes, setNotes] = useState<Partial<Record<string, string>>>({});
-  const afterCloseRef = useRef<() => void>(undefined);
+  const { closeSheet, runDeferredAction } = useDeferredAction(onClose);
   const note = notes[card.id] ?? '';
   const isNoteTooLong = countCodePoints(note) > MAX_NOTE_LENGTH;
   // Offline, the cached quota can be from an earlier day, so the server decides later.
@@ -41,18 +42,12 @@ export default function SendInterestSheet({ card, isOpen, onClose }: Props) {
     setNotes({ ...notes, [card.id]: text });
   }
 
-  function closeSheet(afterClose?: () => void) {
-    afterCloseRef.current = afterClose;
-    onClose();
-  }
-
   function handleClosed() {
     if (status === 'sent' || status === 'waiting') {
       setNote('');
     }
     resetStatus();
-    afterCloseRef.current?.();
-    afterCloseRef.current = undefined;
+    runDeferredAction();
   }
 
   const sheetProps = { isOpen, onClose, onClosed: handleClosed };

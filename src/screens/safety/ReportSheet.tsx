@@ -1,5 +1,4 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
@@ -7,6 +6,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Sheet from '../../components/Sheet';
 import { useActor } from '../../hooks/useActor';
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import ReportConfirmation from './ReportConfirmation';
 import ReportFields, { type ReportValues } from './ReportFields';
@@ -39,7 +39,7 @@ export default function ReportSheet({
     defaultValues: { text: '' },
     mode: 'onChange',
   });
-  const isBlockChosenRef = useRef(false);
+  const { closeSheet, runDeferredAction } = useDeferredAction(onClose);
   const isSubmitted = status === 'applied' || status === 'delayed';
   const reasonError = form.formState.errors.reason?.message;
   // With large text, the reasons are out of view when Submit is pressed.
@@ -59,20 +59,12 @@ export default function ReportSheet({
     });
   }
 
-  function chooseBlock() {
-    isBlockChosenRef.current = true;
-    onClose();
-  }
-
   function handleClosed() {
     stopTracking();
     if (status !== 'idle' && status !== 'failed') {
       form.reset();
     }
-    if (isBlockChosenRef.current) {
-      isBlockChosenRef.current = false;
-      onBlock?.();
-    }
+    runDeferredAction();
   }
 
   const sheetProps = { isOpen, onClose, onClosed: handleClosed };
@@ -83,7 +75,7 @@ export default function ReportSheet({
         <ReportConfirmation
           name={name}
           isSent={status === 'applied'}
-          onBlock={onBlock && chooseBlock}
+          onBlock={onBlock && (() => closeSheet(onBlock))}
           onDone={onClose}
         />
       </Sheet>

@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
-import {
-  getErrorMessage,
-  isTransportError,
-  type QueryError,
-} from '../../api/errors';
-import ErrorView from '../../components/ErrorView';
-import OfflineView from '../../components/OfflineView';
+import type { QueryError } from '../../api/errors';
 import { useRefetchOnReconnect } from '../../hooks/useRefetchOnReconnect';
+import QueryFallback from './QueryFallback';
 
 export type QueryResult<Data> = {
   currentData?: Data;
@@ -21,22 +16,17 @@ type Props<Data> = {
   children(data: Data): ReactNode;
 };
 
-/** Renders the loading, offline and error states of `query`. Cached data outlasts a failed refetch. */
+/** Renders the data of `query`, even after a failed refetch, or else its fallback. */
 export default function QueryView<Data>({
-  query: { currentData, error, isFetching, refetch },
+  query,
   skeleton,
   children,
 }: Props<Data>) {
-  useRefetchOnReconnect(refetch);
+  useRefetchOnReconnect(query.refetch);
 
-  if (currentData !== undefined) {
-    return children(currentData);
-  }
-  if (error === undefined || isFetching) {
-    return skeleton;
-  }
-  if (isTransportError(error) && error.kind === 'network') {
-    return <OfflineView onRetry={refetch} />;
-  }
-  return <ErrorView message={getErrorMessage(error)} onRetry={refetch} />;
+  return query.currentData === undefined ? (
+    <QueryFallback query={query} skeleton={skeleton} />
+  ) : (
+    children(query.currentData)
+  );
 }

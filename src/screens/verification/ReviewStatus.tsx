@@ -6,7 +6,6 @@ import type { OwnVerification } from '../../api/schema.generated';
 import Button from '../../components/Button';
 import SettingsGroup from '../../components/SettingsGroup';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useRefetchOnReconnect } from '../../hooks/useRefetchOnReconnect';
 import type { QueryResult } from '../shared/QueryView';
 import StaleDataNote from '../shared/StaleDataNote';
 import DocumentRow, { DOCUMENT_TYPES } from './DocumentRow';
@@ -24,7 +23,6 @@ export default function ReviewStatus({ verification, query }: Props) {
   const { formatRelativeTime } = useDateFormat();
   const { stage, submittedAt } = verification;
   const isVerified = stage === 'verified';
-  useRefetchOnReconnect(query.refetch);
 
   /** Sign-up has no tabs below this screen, and must not stay in the history. */
   function openTab(screen: 'Discover' | 'Profile') {

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useGetVerificationQuery } from '../../api/verificationApi';
 import Screen from '../../components/Screen';
+import { useRefetchOnReconnect } from '../../hooks/useRefetchOnReconnect';
 import { useScreenCaptureProtection } from '../../hooks/useScreenCaptureProtection';
 import OnboardingHeader from '../profile-setup/OnboardingHeader';
-import QueryView from '../shared/QueryView';
+import QueryFallback from '../shared/QueryFallback';
 import ReviewStatus from './ReviewStatus';
 import SubmissionFlow from './SubmissionFlow';
 import VerificationSkeleton from './VerificationSkeleton';
@@ -12,6 +13,7 @@ export default function VerificationScreen() {
   const { t } = useTranslation();
   const query = useGetVerificationQuery();
   const verification = query.currentData;
+  useRefetchOnReconnect(query.refetch);
   useScreenCaptureProtection();
 
   if (verification === undefined) {
@@ -20,9 +22,7 @@ export default function VerificationScreen() {
         header={<OnboardingHeader title={t('verification.title')} />}
         gutter="none"
       >
-        <QueryView query={query} skeleton={<VerificationSkeleton />}>
-          {() => null}
-        </QueryView>
+        <QueryFallback query={query} skeleton={<VerificationSkeleton />} />
       </Screen>
     );
   }
