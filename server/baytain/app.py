@@ -40,7 +40,7 @@ class Application(OpenAPI):
 def create_app(settings: Settings, adapters: Adapters) -> Application:
     app = Application(
         "baytain",
-        info={"title": "Baytain API", "version": "1.0.0"},
+        info={"title": "Baytain API", "version": "1.1.0"},
         doc_ui=False,
         static_folder=None,
         validate_response=True,
