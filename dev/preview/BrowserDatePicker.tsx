@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../src/components/Button';
@@ -16,7 +17,7 @@ export default function BrowserDatePicker({
   const [date, setDate] = useState(value ?? '');
 
   return (
-    <Dialog isOpen title={title} onClose={onCancel}>
+    <Dialog isOpen icon={CalendarDays} title={title} onClose={onCancel}>
       <input
         type="date"
         className="date-input"

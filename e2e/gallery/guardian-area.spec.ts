@@ -76,7 +76,7 @@ test('Shortlist and Profile Detail', async ({
   await pressButton(page, t('common.moreOptions'));
   await captureArea('safety-menu', t('safety.menu.reportDescription'));
   await expect(getButton(page, t('safety.menu.block'))).toBeHidden();
-  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('common.close'));
 
   await pressButton(page, t('interests.actions.send'));
   await captureArea(
