@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    minHeight: 56,
+    minHeight: 55,
     paddingTop: spacing.sm,
   },
   label: { alignSelf: 'stretch' },

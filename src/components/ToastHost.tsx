@@ -26,9 +26,10 @@ function renderToast(
   // The library keeps a hidden toast mounted off screen, where a screen reader would still reach it.
   return (
     <View role="status" aria-hidden={!isVisible} style={styles.toast}>
-      <IconCircle {...iconProps} size={36} />
+      <IconCircle {...iconProps} size={30} />
       <AppText
         weight="medium"
+        color="onPrimary"
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.message}
       >
@@ -61,15 +62,14 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    width: '92%',
-    padding: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.borderCard,
-    borderRadius: radii.section,
-    backgroundColor: colors.surface,
+    gap: 10,
+    maxWidth: '88%',
+    padding: spacing.sm,
+    paddingEnd: spacing.lg,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surfaceInverse,
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });

@@ -18,6 +18,7 @@ export const colors = {
   textMuted: '#666666',
   surface: '#FFFFFF',
   surfaceMuted: '#F5F5F5',
+  surfaceInverse: '#2B1B20',
   surfaceOnPrimary: 'rgba(255, 255, 255, 0.16)',
   backgroundGrouped: '#F7F7F7',
   backgroundAuth: '#FFF7F9',
