@@ -51,7 +51,8 @@ export default function Banner({
 }: Props) {
   const { foreground, background } = tones[tone];
   const maxFontScale = isPinned ? COMPACT_MAX_FONT_SCALE : undefined;
-  const isStacked = useIsLargeText() && !isPinned;
+  const scrolledLayout = useIsLargeText() ? stackedLayout : wrappingLayout;
+  const layout = isPinned ? pinnedLayout : scrolledLayout;
   const isError = tone === 'error';
   useAnnouncement(isError ? message ?? title : undefined);
 
@@ -60,17 +61,13 @@ export default function Banner({
       style={[
         styles.banner,
         isFullBleed && styles.fullBleed,
-        isStacked && styles.stacked,
+        layout.banner,
         { backgroundColor: colors[background] },
         style,
       ]}
     >
       <Icon icon={icon} size={20} color={foreground} />
-      <View
-        accessible
-        role={isError ? 'alert' : undefined}
-        style={isStacked ? styles.stackedText : styles.text}
-      >
+      <View accessible role={isError ? 'alert' : undefined} style={layout.text}>
         {title ? (
           <AppText
             weight="semiBold"
@@ -94,7 +91,7 @@ export default function Banner({
       {action && (
         <Touchable
           onPress={() => action.onPress()}
-          style={[styles.action, !isStacked && styles.inlineAction]}
+          style={[styles.action, isPinned && pinnedLayout.action]}
         >
           <AppText
             weight="bold"
@@ -112,25 +109,40 @@ export default function Banner({
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
   },
   fullBleed: { borderRadius: 0 },
-  text: { flex: 1, paddingVertical: 11 },
   action: {
     justifyContent: 'center',
     minWidth: MIN_TOUCH_TARGET_SIZE,
     minHeight: MIN_TOUCH_TARGET_SIZE,
   },
-  inlineAction: { maxWidth: '35%' },
-  stacked: {
-    flexDirection: 'column',
+});
+
+const pinnedLayout = StyleSheet.create({
+  banner: { flexDirection: 'row' },
+  text: { flex: 1, paddingVertical: 11 },
+  action: { maxWidth: '35%' },
+});
+
+/** An action that would leave the text less than half of the width takes a second line. */
+const wrappingLayout = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+  text: { flex: 1, minWidth: '50%', paddingVertical: 11 },
+});
+
+const stackedLayout = StyleSheet.create({
+  banner: {
     alignItems: 'flex-start',
-    gap: spacing.xs,
+    rowGap: spacing.xs,
     paddingVertical: spacing.md,
   },
-  stackedText: { alignSelf: 'stretch' },
+  text: { alignSelf: 'stretch' },
 });
