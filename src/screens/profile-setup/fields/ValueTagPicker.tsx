@@ -7,6 +7,7 @@ import SectionHeading from '../../../components/SectionHeading';
 import SelectableChip from '../../../components/SelectableChip';
 import { spacing } from '../../../constants/theme';
 import { toggleItem } from '../../../utils/arrays';
+import { showSuccessToast } from '../../../utils/toast';
 import { fieldLimits } from '../stepSchemas';
 import { VALUE_TAG_GROUPS } from './valueTagGroups';
 
@@ -26,6 +27,17 @@ export default function ValueTagPicker({
   const { t } = useTranslation();
   const { minItems, maxItems } = fieldLimits.values;
   const isAtLimit = selectedTags.length >= maxItems;
+
+  function toggleTag(tag: ValueTag) {
+    const newTags = toggleItem(selectedTags, tag);
+    onChange(newTags);
+    // The counter has usually scrolled out of view when the other tags become disabled.
+    if (newTags.length === maxItems) {
+      showSuccessToast(
+        t('common.selectedOfMaximum', { current: maxItems, maximum: maxItems }),
+      );
+    }
+  }
 
   return (
     <View style={styles.picker}>
@@ -54,7 +66,7 @@ export default function ValueTagPicker({
                 label={t(`options.valueTag.${tag}`)}
                 isSelected={selectedTags.includes(tag)}
                 isDisabled={isAtLimit && !selectedTags.includes(tag)}
-                onPress={() => onChange(toggleItem(selectedTags, tag))}
+                onPress={() => toggleTag(tag)}
               />
             ))}
           </View>
