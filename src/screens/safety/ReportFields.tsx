@@ -1,8 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import HeartOff from 'lucide-react-native/icons/heart-off';
-import MessageCircleWarning from 'lucide-react-native/icons/message-circle-warning';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,15 +12,9 @@ import TextField from '../../components/TextField';
 import { limits } from '../../constants/limits.generated';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { countCodePoints } from '../../utils/text';
+import { REPORT_REASON_ICONS } from '../shared/reportReasonIcons';
 
 const MAX_TEXT_LENGTH = limits.SubmitReportRequest.text.maxLength;
-
-const reasonIcons: Record<ReportReason, LucideIcon> = {
-  fake: UserRoundX,
-  abusive: MessageCircleWarning,
-  not_serious: HeartOff,
-  other: Ellipsis,
-};
 
 export type ReportValues = { reason: ReportReason; text: string };
 
@@ -58,7 +47,7 @@ export default function ReportFields({ control, reasonError }: Props) {
             {reportReasonValues.map(value => (
               <RadioRow
                 key={value}
-                icon={isShortScreen ? undefined : reasonIcons[value]}
+                icon={isShortScreen ? undefined : REPORT_REASON_ICONS[value]}
                 title={t(`options.reportReason.${value}`)}
                 description={t(`safety.report.reasonDescriptions.${value}`)}
                 isSelected={reason.field.value === value}
