@@ -169,7 +169,7 @@ for (const [stateName, overrides, textKey] of [
     const member = await api.createCandidate('female', 'Amina', overrides);
     const page = await openApp(member, '/privacy');
 
-    await page.getByRole('button', { name: t('privacy.preview') }).click();
+    await page.getByRole('button', { name: t('profile.preview') }).click();
 
     await expect(
       page.getByText(t(`profileDetail.preview.${textKey}`)),

@@ -40,6 +40,10 @@ test('empty queues, then offline', async ({
   await page.getByText(t('staff.reports.emptyTitle')).waitFor();
   await captureScreen(page, 'staff-reports-empty');
 
+  // A phone has the illustrations in its bundle.
+  await page.route('**/*.webp', async route =>
+    route.fulfill({ response: await route.fetch() }),
+  );
   await disableNetwork(page);
   await page.getByText(t('staff.queue.offline')).last().waitFor();
   await captureScreen(page, 'staff-queue-offline');

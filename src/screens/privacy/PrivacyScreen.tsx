@@ -35,7 +35,7 @@ export default function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
       <SettingsGroup title={t('privacy.more')}>
         <SettingsRow
           icon={Eye}
-          label={t('privacy.preview')}
+          label={t('profile.preview')}
           onPress={() => navigation.navigate('ProfilePreview')}
         />
         <SettingsRow

@@ -80,7 +80,7 @@ export default function SettingsScreen() {
           />
         )}
       </SettingsGroup>
-      <SettingsGroup title={t('settings.groups.support')}>
+      <SettingsGroup>
         <SettingsRow
           icon={DOCUMENT_ICONS.help}
           label={t('settings.help')}
