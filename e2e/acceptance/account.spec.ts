@@ -28,7 +28,7 @@ test('acceptance 12: account deletion', async ({ api, openApp, t }) => {
   expect(await listSuggestions()).not.toContain(member.profileId);
   const viewerPage = await openApp(viewer, `/profiles/${member.profileId}`);
   await expect(
-    viewerPage.getByText('This profile is no longer available'),
+    viewerPage.getByText('This profile is not available'),
   ).toBeVisible();
 });
 

@@ -102,7 +102,7 @@ test('a rejected acceptance shows its reason', async () => {
 test('the reason of a rejected acceptance is not repeated in a toast', async () => {
   await acceptInterest(ERROR_RESULT);
 
-  await screen.findByText('Could not accept');
+  await screen.findByText('Not accepted');
 
   expect(screen.getAllByText('Verify first.')).toHaveLength(1);
 });

@@ -148,7 +148,7 @@ test('an open profile becomes unavailable when access ends', async () => {
   changeAccess(server, buildErrorResult('not_found'));
 
   expect(
-    await screen.findByText('This profile is no longer available'),
+    await screen.findByText('This profile is not available'),
   ).toBeOnTheScreen();
 });
 
