@@ -14,7 +14,7 @@ export const PURCHASE_OUTCOMES = [
   'invalidReceipt',
 ] as const;
 
-export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
+type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
 
 const STORE = 'app_store';
 

@@ -8,7 +8,7 @@ import { getCardName } from '../../utils/profileCards';
  */
 export type MemberValues = { name: string; context?: Gender };
 
-export type ChatMembers = {
+type ChatMembers = {
   isGuardian: boolean;
   candidate: MemberValues;
   otherMember: MemberValues;

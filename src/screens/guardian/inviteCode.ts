@@ -2,7 +2,7 @@ import { limits } from '../../constants/limits.generated';
 import { normalizeDigits } from '../../utils/text';
 
 export const INVITE_CODE_LENGTH = limits.RedeemInviteRequest.code.maxLength;
-export const INVITE_CODE_GROUP_LENGTH = INVITE_CODE_LENGTH / 2;
+const INVITE_CODE_GROUP_LENGTH = INVITE_CODE_LENGTH / 2;
 
 const FORMATTED_CODE_PATTERN = /\b[0-9A-Z]{4}-[0-9A-Z]{4}\b/;
 

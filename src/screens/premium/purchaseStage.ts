@@ -9,7 +9,7 @@ type PurchaseState = {
   outcome: NoticeName | null;
 };
 
-export type PurchaseStage = {
+type PurchaseStage = {
   stageName: 'active' | 'unconfirmed' | 'pending' | 'planFailed' | 'offer';
   noticeName: NoticeName | null;
 };
