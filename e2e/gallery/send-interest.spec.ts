@@ -53,7 +53,7 @@ test('rejected', async ({ api, captureScreen, t }) => {
   await pressDialogButton(page, t('interests.actions.send'));
 
   await expect(
-    page.getByText(t('discover.photoPlaceholder.locked')),
+    page.getByText(t('discover.photoPlaceholder.locked'), { exact: true }),
   ).toBeAttached();
   await page.getByRole('dialog').getByRole('alert').scrollIntoViewIfNeeded();
   await captureScreen(page, 'send-interest-rejected');
